@@ -1,0 +1,140 @@
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig, globalIgnores } = require("eslint/config");
+const globals = require("globals");
+
+const APP_PATHS = [
+  "App.js",
+  "index.js",
+  "navigation",
+  "screens",
+  "components",
+  "hooks",
+  "context",
+  "services",
+  "styles",
+  "utils",
+];
+const SHARED_PATHS = ["rules", "locales"];
+const UNSHIPPED_PATHS = ["dev", "test", "bench"];
+const APP_FILES = APP_PATHS.map((entry) => (entry.endsWith(".js") ? entry : `${entry}/**/*.js`));
+
+const DEVICE_PACKAGES = [
+  "@react-native-async-storage/*",
+  "@react-native-community/*",
+  "expo-*",
+  "idb-keyval",
+  "react-native-webview",
+  // These only render, and do so on every platform.
+  "!expo-font",
+  "!expo-image",
+  "!expo-status-bar",
+  "!expo-video",
+];
+
+// Files under `target` cannot import from `from`.
+const IMPORT_ZONES = [
+  { target: [...APP_PATHS, ...SHARED_PATHS, "server"], from: UNSHIPPED_PATHS },
+  { target: [...APP_PATHS, ...SHARED_PATHS], from: "server" },
+  { target: [...SHARED_PATHS, "server"], from: APP_PATHS },
+  { target: "rules", from: "locales" },
+  {
+    target: ["screens", "components", "hooks", "context", "services", "utils"],
+    from: "navigation",
+  },
+  { target: ["components", "hooks", "context", "services", "utils"], from: "screens" },
+  { target: "context", from: "services/queries" },
+  { target: ["services/*.js", "services/!(queries)/**"], from: ["context", "services/queries"] },
+  { target: ["components/common", "styles", "utils"], from: ["context", "services"] },
+];
+
+module.exports = defineConfig([
+  globalIgnores(["dist", "data", ".expo", "ios", "android", "test-results", "screenshots"]),
+  expoConfig,
+  {
+    settings: { "import/ignore": ["node_modules"] },
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones: IMPORT_ZONES }],
+      // The plugin's resolver does not read package exports. Node and Metro check those imports.
+      "import/no-unresolved": ["error", { ignore: ["^[^.]"] }],
+      "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+      "prefer-const": "error",
+    },
+  },
+  {
+    files: ["server/**/*.js", "dev/**/*.js", "test/**/*.js", "bench/**/*.js", "*.config.js"],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ["server/**/*.js"],
+    ignores: ["server/*/index.js"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [{ regex: "[rR]outes\\.js$", message: "Only an area's index imports routes." }],
+        },
+      ],
+    },
+  },
+  {
+    files: ["rules/**/*.js"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ regex: "^(?!\\./|yup$|date-fns/)", message: "rules/ performs no I/O." }] },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], " +
+            "MemberExpression[object.name='Date'][property.name='now']",
+          message: "rules/ takes the current time as a parameter.",
+        },
+      ],
+    },
+  },
+  {
+    files: APP_FILES,
+    ignores: ["services/device/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [{ group: DEVICE_PACKAGES, message: "Use an adapter in services/device/." }],
+          paths: [
+            {
+              name: "react-native",
+              importNames: ["Alert", "AppState", "Linking", "Share"],
+              message: "Use a sheet, or an adapter in services/device/.",
+            },
+            {
+              name: "date-fns",
+              message: "Import date-fns/<function>: Metro bundles whole modules.",
+            },
+            { name: "@expo/vector-icons", message: "Use components/icons/Icon." },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: APP_FILES,
+    ignores: ["services/device/browser/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        "window",
+        "document",
+        "navigator",
+        "location",
+        "localStorage",
+        "sessionStorage",
+        "indexedDB",
+        "crypto",
+      ],
+    },
+  },
+  { files: ["test/app/**/*.js"], languageOptions: { globals: globals.jest } },
+]);

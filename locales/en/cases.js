@@ -1,0 +1,53 @@
+export default {
+  errors: {
+    invalid_transition: "The case cannot move to that status from its current one.",
+    reopen_expired: "The 10 days for reopening this case have passed.",
+  },
+  validation: {
+    rejectionReason: "Tell the client why the case is rejected.",
+  },
+  notices: {
+    caseCreated: "New case {{number}} · {{unitCode}}",
+    caseStatusChanged: "{{number}}: {{status}}",
+    caseAssigned: "{{number}} assigned to {{name}}",
+    caseCommented: "{{name}} commented on {{number}}",
+  },
+  caseStatuses: {
+    open: "Open",
+    in_review: "In review",
+    in_progress: "In progress",
+    resolved: "Resolved",
+    closed: "Closed",
+    rejected: "Rejected",
+  },
+  caseTypes: {
+    request: "Request",
+    complaint: "Complaint",
+    recommendation: "Recommendation",
+    technical: "Technical issue",
+  },
+  caseLocations: {
+    entrance: "Entrance",
+    living_room: "Living room",
+    kitchen: "Kitchen",
+    bedroom: "Bedroom",
+    bathroom: "Bathroom",
+    laundry: "Laundry",
+    balcony: "Balcony",
+    parking: "Parking or storage",
+    other: "Elsewhere",
+  },
+  caseCategories: {
+    plumbing: "Plumbing",
+    electrical: "Electrical",
+    gas: "Gas",
+    damp: "Damp",
+    paint: "Paint",
+    flooring: "Floors and tiles",
+    windows: "Windows",
+    carpentry: "Doors and cabinets",
+    appliances: "Appliances",
+    structure: "Structure",
+    other: "Other",
+  },
+};

@@ -1,0 +1,46 @@
+export default {
+  errors: {
+    not_registered: "Tu cuenta no está registrada; comunícate con la oficina del proyecto.",
+    disabled: "Cuenta desactivada.",
+    invalid_grant: "Ese inicio de sesión venció. Inicia sesión de nuevo.",
+  },
+  signIn: {
+    action: "Iniciar sesión",
+  },
+  signInPage: {
+    email: {
+      title: "Inicia sesión",
+      body: "Escribe el correo que diste a la oficina del proyecto. Te enviaremos un código.",
+      label: "Correo electrónico",
+      submit: "Enviar código",
+    },
+    code: {
+      title: "Revisa tu correo",
+      body: "Enviamos un código de 6 dígitos a {{email}}. Dura 10 minutos.",
+      label: "Código",
+      submit: "Continuar",
+      restart: "Enviar otro código o cambiar el correo",
+    },
+    done: {
+      title: "Código aceptado",
+      body: "Vuelve a Lintel para terminar de iniciar sesión.",
+      submit: "Abrir la app",
+    },
+    invalid: {
+      title: "Este enlace no funciona",
+      body: "Abre Lintel y elige Iniciar sesión de nuevo.",
+    },
+    errors: {
+      invalidEmail: "Escribe un correo como nombre@ejemplo.com.",
+      wrongCode: "Ese código no es correcto. Revísalo e inténtalo de nuevo.",
+      expiredCode: "Ese código ya no sirve. Pide uno nuevo.",
+      rateLimited: "Se pidieron demasiados códigos. Inténtalo más tarde.",
+      mailFailed: "No pudimos enviar el correo. Inténtalo en un momento.",
+    },
+  },
+  signInMail: {
+    subject: "{{code}} es tu código de acceso a Lintel",
+    heading: "Tu código de acceso",
+    body: "Dura 10 minutos y sirve una sola vez. Si no lo pediste, ignora este correo.",
+  },
+};

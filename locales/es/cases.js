@@ -1,0 +1,53 @@
+export default {
+  errors: {
+    invalid_transition: "El caso no puede pasar a ese estado desde el actual.",
+    reopen_expired: "Ya pasaron los 10 días para reabrir este caso.",
+  },
+  validation: {
+    rejectionReason: "Explica al cliente por qué se rechaza el caso.",
+  },
+  notices: {
+    caseCreated: "Nuevo caso {{number}} · {{unitCode}}",
+    caseStatusChanged: "{{number}}: {{status}}",
+    caseAssigned: "{{number}} asignado a {{name}}",
+    caseCommented: "{{name}} comentó en {{number}}",
+  },
+  caseStatuses: {
+    open: "Abierto",
+    in_review: "En revisión",
+    in_progress: "En curso",
+    resolved: "Resuelto",
+    closed: "Cerrado",
+    rejected: "Rechazado",
+  },
+  caseTypes: {
+    request: "Petición",
+    complaint: "Queja",
+    recommendation: "Sugerencia",
+    technical: "Falla técnica",
+  },
+  caseLocations: {
+    entrance: "Entrada",
+    living_room: "Sala",
+    kitchen: "Cocina",
+    bedroom: "Habitación",
+    bathroom: "Baño",
+    laundry: "Zona de ropas",
+    balcony: "Balcón",
+    parking: "Parqueadero o depósito",
+    other: "Otro lugar",
+  },
+  caseCategories: {
+    plumbing: "Plomería",
+    electrical: "Electricidad",
+    gas: "Gas",
+    damp: "Humedad",
+    paint: "Pintura",
+    flooring: "Pisos y enchapes",
+    windows: "Ventanas",
+    carpentry: "Puertas y muebles",
+    appliances: "Electrodomésticos",
+    structure: "Estructura",
+    other: "Otra",
+  },
+};

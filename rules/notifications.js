@@ -1,0 +1,26 @@
+import { CASE_READ_PERMISSIONS } from "./cases.js";
+
+const CASE_EVENT = { badge: "cases", permission: CASE_READ_PERMISSIONS, emailByDefault: true };
+const BOOKING_EVENT = {
+  badge: "appointments",
+  permission: ["appointment.book", "appointment.manage"],
+  emailByDefault: true,
+};
+
+/**
+ * Every notification event. `badge` names the menu badge that counts it, and `permission` is what
+ * a recipient needs to open its link. An `isPrivate` event never goes to untied administrators.
+ */
+export const NOTIFICATION_EVENTS = {
+  "case.created": CASE_EVENT,
+  "case.status_changed": CASE_EVENT,
+  "case.commented": CASE_EVENT,
+  "case.assigned": CASE_EVENT,
+  "case.visit_requested": CASE_EVENT,
+  "message.new": { badge: "chat", permission: "chat.use", emailByDefault: true, isPrivate: true },
+  "appointment.booked": BOOKING_EVENT,
+  "appointment.cancelled": BOOKING_EVENT,
+  "news.published": { badge: "news", permission: "news.view", emailByDefault: false },
+  "phase.updated": { badge: "projects", permission: "project.view", emailByDefault: false },
+  "handover.completed": { badge: "projects", permission: "project.view", emailByDefault: true },
+};

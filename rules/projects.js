@@ -1,0 +1,38 @@
+import {
+  createBooleanField,
+  createDateField,
+  createIdField,
+  createListField,
+  createPageSchema,
+  createSchema,
+  createTextField,
+  REQUIRED,
+} from "./validation.js";
+
+const MAX_MANAGERS = 50;
+const MAX_OWNERS = 20;
+
+export const projectSchema = createSchema({
+  name: createTextField(120).required(REQUIRED),
+  city: createTextField(120).required(REQUIRED),
+  timeZone: createTextField(64).required(REQUIRED),
+  managerIds: createListField(createIdField(), MAX_MANAGERS),
+});
+
+export const projectChangesSchema = projectSchema.partial();
+
+export const unitSchema = createSchema({
+  projectId: createIdField().required(REQUIRED),
+  code: createTextField(40).required(REQUIRED),
+  ownerIds: createListField(createIdField(), MAX_OWNERS),
+  deliveredAt: createDateField().nullable(),
+});
+
+export const unitChangesSchema = unitSchema.omit(["projectId"]).partial();
+
+export const unitQuerySchema = createPageSchema({
+  projectId: createIdField(),
+  ownerId: createIdField(),
+  delivered: createBooleanField(),
+  q: createTextField(40).nullable(),
+});

@@ -1,0 +1,3 @@
+import { userRoutes } from "./userRoutes.js";
+
+export default { routes: userRoutes };

@@ -1,0 +1,127 @@
+import { STAFF_PERMISSIONS } from "../../rules/permissions.js";
+import { buildSortKey } from "../../rules/text.js";
+import { PERMITTED_ROLES_SQL } from "../access/reach.js";
+import { createId } from "../db/ids.js";
+import { selectItem, selectPage } from "../db/paging.js";
+import { buildFilter, buildSearchQuery } from "../db/sql.js";
+
+/** Staff reach the clients whom they manage, represent or handle a case for. */
+export const USER_REACH = {
+  table: "users",
+  alias: "u",
+  permission: STAFF_PERMISSIONS,
+  ties: [
+    { userColumn: "u.id" },
+    { isStaffTie: true, userColumn: "u.repUserId" },
+    {
+      isStaffTie: true,
+      userColumn: "management.userId",
+      through: ["projectManagers management", "units managedUnit", "unitOwners ownership"],
+      condition: `managedUnit.projectId = management.projectId
+        AND ownership.unitId = managedUnit.id AND u.id = ownership.userId`,
+    },
+    {
+      isStaffTie: true,
+      userColumn: "assigned.assigneeId",
+      through: ["cases assigned"],
+      condition: "u.id = assigned.clientId",
+    },
+  ],
+};
+
+const USER_VIEW = {
+  reach: USER_REACH,
+  columns: `u.id, u.authSubject, u.email, u.fullName, u.roleId, u.departmentId, u.positionId,
+    u.active, u.repUserId, u.language, u.invitedAt, u.createdAt,
+    role.name AS roleName, role.systemKey AS roleKey, role.isStaff, rep.fullName AS repName,
+    (SELECT json_group_array(json_object(
+        'id', unit.id, 'code', unit.code, 'projectId', project.id, 'projectName', project.name
+      ) ORDER BY project.sortKey, unit.sortKey)
+     FROM unitOwners
+     JOIN units unit ON unit.id = unitOwners.unitId
+     JOIN projects project ON project.id = unit.projectId
+     WHERE unitOwners.userId = u.id) AS units`,
+  joins: `JOIN roles role ON role.id = u.roleId LEFT JOIN users rep ON rep.id = u.repUserId`,
+  parseRow: (row) => {
+    const units = JSON.parse(row.units);
+    const unitIds = units.map((unit) => unit.id);
+    return { ...row, active: Boolean(row.active), isStaff: Boolean(row.isStaff), units, unitIds };
+  },
+};
+
+const USER_FILTERS = {
+  q: "u.seq IN (SELECT rowid FROM userSearch WHERE userSearch MATCH @q)",
+  roleId: "u.roleId = @roleId",
+  active: "u.active = @active",
+  isStaff: "u.roleId IN (SELECT id FROM roles WHERE isStaff = @isStaff)",
+};
+
+export const listUsers = (db, actor, query) =>
+  selectPage(db, actor, {
+    view: USER_VIEW,
+    filter: buildFilter(USER_FILTERS, { ...query, q: buildSearchQuery(query.q) }),
+    order: { columns: ["u.sortKey", "u.seq"], direction: "ASC" },
+    query,
+  });
+
+export const findUser = (db, id) => selectItem(db, USER_VIEW, id);
+
+export const findUserIdByEmail = (db, email) =>
+  db.getValue("SELECT id FROM users WHERE email = @email", { email });
+
+/** Lists the active staff who hold any of `permissions`, for the manager and assignee pickers. */
+export const listActiveStaff = (db, permissions) =>
+  db.getRows(
+    `SELECT u.id, u.fullName, role.name AS roleName, role.systemKey AS roleKey
+     FROM users u JOIN roles role ON role.id = u.roleId
+     WHERE u.active AND u.roleId IN (${PERMITTED_ROLES_SQL}) ORDER BY u.sortKey`,
+    { permissions: JSON.stringify(permissions) },
+  );
+
+export const isActiveStaff = (db, id, permissions = STAFF_PERMISSIONS) =>
+  db.getValue(
+    `SELECT 1 FROM users WHERE id = @id AND active AND roleId IN (${PERMITTED_ROLES_SQL})`,
+    { id, permissions: JSON.stringify(permissions) },
+  ) === 1;
+
+export const listActiveAdministratorIds = (db) =>
+  db.getValues(
+    `SELECT u.id FROM roles role JOIN users u ON u.roleId = role.id
+     WHERE role.systemKey = 'administrator' AND u.active`,
+  );
+
+/** Returns the new user's id. */
+export const insertUser = (db, user) =>
+  db.getValue(
+    `INSERT INTO users
+       (id, email, fullName, sortKey, roleId, departmentId, positionId, language, createdAt)
+     VALUES
+       (@id, @email, @fullName, @sortKey, @roleId, @departmentId, @positionId, @language, @createdAt)
+     RETURNING id`,
+    {
+      departmentId: null,
+      positionId: null,
+      language: null,
+      ...user,
+      id: createId(),
+      sortKey: buildSortKey(user.fullName),
+    },
+  );
+
+export const updateUser = (db, user) =>
+  db.run(
+    `UPDATE users SET email = @email, fullName = @fullName, sortKey = @sortKey, roleId = @roleId,
+       departmentId = @departmentId, positionId = @positionId, language = @language, active = @active
+     WHERE id = @id`,
+    { ...user, sortKey: buildSortKey(user.fullName), active: Number(user.active) },
+  );
+
+export const updateUserLanguage = (db, id, language) =>
+  db.run("UPDATE users SET language = @language WHERE id = @id", { id, language });
+
+export const recordSignIn = (db, id, language) =>
+  db.run(
+    `UPDATE users SET authSubject = 'email:' || email, language = coalesce(language, @language)
+     WHERE id = @id`,
+    { id, language },
+  );

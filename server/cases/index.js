@@ -1,0 +1,7 @@
+import { caseRoutes } from "./routes.js";
+import { canReadCase, canReadCaseEvent } from "./timeline.js";
+
+export default {
+  routes: caseRoutes,
+  fileOwners: { case: canReadCase, event: canReadCaseEvent },
+};

@@ -1,0 +1,58 @@
+CREATE TABLE projects (
+  id TEXT PRIMARY KEY,
+  name TEXT NOT NULL,
+  sortKey TEXT NOT NULL UNIQUE,
+  city TEXT NOT NULL,
+  timeZone TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE projectManagers (
+  projectId TEXT NOT NULL REFERENCES projects (id),
+  userId TEXT NOT NULL REFERENCES users (id),
+  PRIMARY KEY (projectId, userId)
+) STRICT, WITHOUT ROWID;
+CREATE INDEX projectManagersByUser ON projectManagers (userId);
+
+CREATE TABLE units (
+  seq INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  projectId TEXT NOT NULL REFERENCES projects (id),
+  code TEXT NOT NULL COLLATE NOCASE,
+  sortKey TEXT NOT NULL,
+  deliveredAt TEXT,
+  UNIQUE (projectId, code)
+) STRICT;
+CREATE INDEX unitsByProject ON units (projectId, sortKey);
+CREATE INDEX unitsByCode ON units (sortKey);
+
+CREATE TABLE unitOwners (
+  unitId TEXT NOT NULL REFERENCES units (id),
+  userId TEXT NOT NULL REFERENCES users (id),
+  PRIMARY KEY (unitId, userId)
+) STRICT, WITHOUT ROWID;
+CREATE INDEX unitOwnersByUser ON unitOwners (userId);
+
+CREATE TABLE phases (
+  id TEXT PRIMARY KEY,
+  projectId TEXT NOT NULL REFERENCES projects (id),
+  "order" INTEGER NOT NULL,
+  name TEXT NOT NULL,
+  percent INTEGER NOT NULL DEFAULT 0 CHECK (percent BETWEEN 0 AND 100),
+  status TEXT NOT NULL DEFAULT 'not_started',
+  plannedStart TEXT NOT NULL,
+  plannedEnd TEXT NOT NULL,
+  actualEnd TEXT,
+  notes TEXT NOT NULL DEFAULT '',
+  updatedAt TEXT NOT NULL
+) STRICT;
+CREATE INDEX phasesByProject ON phases (projectId, "order");
+
+CREATE TABLE phasePhotos (
+  seq INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  phaseId TEXT NOT NULL REFERENCES phases (id) ON DELETE CASCADE,
+  fileKey TEXT NOT NULL REFERENCES files (fileKey),
+  caption TEXT NOT NULL,
+  takenAt TEXT NOT NULL
+) STRICT;
+CREATE INDEX phasePhotosByPhase ON phasePhotos (phaseId);

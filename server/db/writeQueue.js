@@ -1,0 +1,60 @@
+/**
+ * Group commit: operations queued in one event-loop turn share a transaction and its fsync.
+ * Each runs in its own savepoint, so an operation that throws rolls back only itself.
+ */
+export const createWriteQueue = (connection) => {
+  let pendingJobs = [];
+  let currentJob = null;
+
+  const runInSavepoint = connection.transaction((operation) => operation());
+
+  const runJobs = connection.transaction((jobs) => {
+    for (const job of jobs) {
+      currentJob = job;
+      try {
+        job.result = runInSavepoint(job.operation);
+      } catch (error) {
+        // SQLITE_FULL and SQLITE_IOERR roll back the whole transaction.
+        if (!connection.inTransaction) throw error;
+        job.error = error;
+      } finally {
+        currentJob = null;
+      }
+    }
+  });
+
+  const commitPendingJobs = () => {
+    const jobs = pendingJobs;
+    pendingJobs = [];
+    try {
+      runJobs.immediate(jobs);
+    } catch (error) {
+      for (const job of jobs) job.error = error;
+    }
+    for (const job of jobs) job.onSettled();
+  };
+
+  return {
+    /**
+     * Runs the synchronous `operation` atomically and resolves to its result once it is durable.
+     * Every check that the write depends on belongs inside `operation`.
+     */
+    async write(operation) {
+      const job = { operation, commitCallbacks: [] };
+      await new Promise((resolve) => {
+        job.onSettled = resolve;
+        pendingJobs.push(job);
+        if (pendingJobs.length === 1) setImmediate(commitPendingJobs);
+      });
+      if (job.error) throw job.error;
+      for (const callback of job.commitCallbacks) callback();
+      return job.result;
+    },
+
+    /** Calls `callback` if the current write commits. */
+    onCommit(callback) {
+      if (!currentJob) throw new Error("db.onCommit was called outside db.write");
+      currentJob.commitCallbacks.push(callback);
+    },
+  };
+};

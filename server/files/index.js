@@ -1,0 +1,3 @@
+import { fileRoutes } from "./routes.js";
+
+export default { routes: fileRoutes };

@@ -1,0 +1,35 @@
+import { createId } from "../db/ids.js";
+
+export const insertFile = (db, file) =>
+  db.run(
+    `INSERT INTO files (fileKey, uploaderId, name, mime, bytes, createdAt)
+     VALUES (@fileKey, @uploaderId, @name, @mime, @bytes, @createdAt)`,
+    file,
+  );
+
+export const findFile = (db, fileKey) =>
+  db.getRow("SELECT * FROM files WHERE fileKey = @fileKey", { fileKey });
+
+export const insertAttachment = (db, attachment) =>
+  db.run(
+    `INSERT INTO attachments (id, ownerType, ownerId, fileKey)
+     VALUES (@id, @ownerType, @ownerId, @fileKey)`,
+    { ...attachment, id: createId() },
+  );
+
+export const deleteAttachments = (db, ownerType, ownerId) =>
+  db.run("DELETE FROM attachments WHERE ownerId = @ownerId AND ownerType = @ownerType", {
+    ownerType,
+    ownerId,
+  });
+
+export const listFileOwners = (db, fileKey) =>
+  db.getRows("SELECT ownerType, ownerId FROM attachments WHERE fileKey = @fileKey", { fileKey });
+
+export const listAttachments = (db, ownerType, ownerId) =>
+  db.getRows(
+    `SELECT a.id, a.ownerType, a.ownerId, f.fileKey, f.name, f.mime, f.bytes
+     FROM attachments a JOIN files f ON f.fileKey = a.fileKey
+     WHERE a.ownerId = @ownerId AND a.ownerType = @ownerType ORDER BY a.seq`,
+    { ownerType, ownerId },
+  );

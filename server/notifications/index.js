@@ -1,0 +1,4 @@
+import { countNotificationBadges } from "./inbox.js";
+import { notificationRoutes } from "./routes.js";
+
+export default { routes: notificationRoutes, countBadges: countNotificationBadges };

@@ -1,0 +1,6 @@
+import { updateUnitDeliveryDate } from "./unitStore.js";
+
+/** Every change of a delivery date goes through this function. `deliveredAt` may be null. */
+export const setUnitDeliveryDate = (db, unitId, deliveredAt) => {
+  updateUnitDeliveryDate(db, unitId, deliveredAt);
+};

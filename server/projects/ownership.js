@@ -1,0 +1,35 @@
+import { assertInReach } from "../access/reach.js";
+import { publishAccessChange } from "../realtime/publish.js";
+import {
+  deleteOwnership,
+  insertOwnership,
+  listOwnedUnitIds,
+  listOwnerIds,
+  UNIT_REACH,
+} from "./unitStore.js";
+
+const subtractIds = (ids, excludedIds) => ids.filter((id) => !excludedIds.includes(id));
+
+/** Every change of ownership goes through this function. */
+export const setUnitOwners = (context, actor, unitId, ownerIds) => {
+  const { db } = context;
+  assertInReach(db, actor, UNIT_REACH, unitId);
+  const previousOwnerIds = listOwnerIds(db, unitId);
+  const addedIds = subtractIds(ownerIds, previousOwnerIds);
+  const removedIds = subtractIds(previousOwnerIds, ownerIds);
+
+  for (const userId of removedIds) deleteOwnership(db, { unitId, userId });
+  for (const userId of addedIds) insertOwnership(db, { unitId, userId });
+  publishAccessChange(context, [...previousOwnerIds, ...addedIds]);
+};
+
+export const setOwnedUnits = (context, actor, userId, unitIds) => {
+  const { db } = context;
+  const previousUnitIds = listOwnedUnitIds(db, userId);
+  for (const unitId of subtractIds(unitIds, previousUnitIds)) {
+    setUnitOwners(context, actor, unitId, [...listOwnerIds(db, unitId), userId]);
+  }
+  for (const unitId of subtractIds(previousUnitIds, unitIds)) {
+    setUnitOwners(context, actor, unitId, subtractIds(listOwnerIds(db, unitId), [userId]));
+  }
+};

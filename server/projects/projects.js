@@ -1,0 +1,50 @@
+import { createMessage } from "../../rules/validation.js";
+import { assertInReach } from "../access/reach.js";
+import { isActiveStaff } from "../admin/userStore.js";
+import { createId } from "../db/ids.js";
+import { createFieldConflict, createFieldError } from "../http/errors.js";
+import { publishAccessChange } from "../realtime/publish.js";
+import { getZonedDate, isTimeZone } from "../timeZones.js";
+import {
+  findProject,
+  findProjectIdByName,
+  findProjectTimeZone,
+  PROJECT_REACH,
+  replaceProjectManagers,
+  upsertProject,
+} from "./projectStore.js";
+
+const saveProject = (context, project, previousManagerIds) => {
+  const { db } = context;
+  if (!isTimeZone(project.timeZone)) throw createFieldError("timeZone", createMessage("timeZone"));
+  const duplicateId = findProjectIdByName(db, project.name);
+  if (duplicateId && duplicateId !== project.id) {
+    throw createFieldConflict("name", "project_name_taken");
+  }
+  const addedManagerIds = project.managerIds.filter((id) => !previousManagerIds.includes(id));
+  if (!addedManagerIds.every((id) => isActiveStaff(db, id))) {
+    throw createFieldError("managerIds", createMessage("activeStaff"));
+  }
+
+  upsertProject(db, project);
+  replaceProjectManagers(db, project.id, project.managerIds);
+  publishAccessChange(context, [...previousManagerIds, ...addedManagerIds]);
+  return findProject(db, project.id);
+};
+
+export const getProject = (db, actor, id) => {
+  assertInReach(db, actor, PROJECT_REACH, id);
+  return findProject(db, id);
+};
+
+/** Today's date in the project's time zone. */
+export const getProjectToday = ({ db, clock }, projectId) =>
+  getZonedDate(clock.now(), findProjectTimeZone(db, projectId));
+
+export const createProject = (context, input) =>
+  saveProject(context, { managerIds: [], ...input, id: createId() }, []);
+
+export const editProject = (context, actor, id, changes) => {
+  const project = getProject(context.db, actor, id);
+  return saveProject(context, { ...project, ...changes }, project.managerIds);
+};

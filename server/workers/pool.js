@@ -1,0 +1,27 @@
+import { Piscina } from "piscina";
+import { MINUTE_MS } from "../../rules/time.js";
+
+const MAX_THREADS = 2;
+
+/** Runs CPU-heavy read-only work (reports, PDFs) off the thread that serves requests. */
+export const createWorkerPool = ({ connection }) => {
+  const pool = new Piscina({
+    filename: new URL("./worker.js", import.meta.url).href,
+    minThreads: 0,
+    maxThreads: MAX_THREADS,
+    idleTimeout: 5 * MINUTE_MS,
+  });
+
+  return {
+    /** Calls the export `exportName` of `moduleUrl` as `(db, input)` with a read-only database. */
+    runTask: (moduleUrl, exportName, input) =>
+      pool.run({
+        moduleUrl: String(moduleUrl),
+        exportName,
+        input,
+        // An in-memory database has no file that another thread could open.
+        source: connection.memory ? connection.serialize() : connection.name,
+      }),
+    close: () => pool.destroy(),
+  };
+};

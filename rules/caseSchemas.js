@@ -1,4 +1,10 @@
-import { CASE_CATEGORIES, CASE_LOCATIONS, CASE_STATUSES, CASE_TYPES } from "./cases.js";
+import {
+  CASE_CATEGORIES,
+  CASE_LOCATIONS,
+  CASE_STATUSES,
+  CASE_TYPES,
+  QUEUE_VIEWS,
+} from "./cases.js";
 import { createFileKeysField } from "./files.js";
 import {
   createBooleanField,
@@ -64,7 +70,7 @@ export const caseQuerySchema = createPageSchema({
   unitId: createIdField(),
   assigneeId: createIdField(),
   active: createBooleanField(),
-  overdue: createBooleanField(),
+  view: createEnumField(QUEUE_VIEWS),
   q: createTextField(160).nullable(),
   sort: createEnumField(["newest", "due"]),
 });

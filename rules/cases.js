@@ -3,6 +3,7 @@ import { addDuration, DAY_MS } from "./time.js";
 export const CASE_TYPES = ["request", "complaint", "recommendation", "technical"];
 export const ACTIVE_STATUSES = ["open", "in_review", "in_progress"];
 export const CASE_STATUSES = [...ACTIVE_STATUSES, "resolved", "closed", "rejected"];
+export const QUEUE_VIEWS = ["overdue", "dueToday", "unassigned"];
 export const CASE_READ_PERMISSIONS = ["case.create", "case.manage"];
 
 export const CASE_LOCATIONS = [
@@ -57,6 +58,9 @@ export const isCaseActive = ({ status }) => ACTIVE_STATUSES.includes(status);
 
 export const isCaseOverdue = (caseRecord, now) =>
   isCaseActive(caseRecord) && now > caseRecord.dueAt;
+
+export const isReopening = (fromStatus, toStatus) =>
+  fromStatus === "resolved" && toStatus === "in_progress";
 
 export const getReopenDeadline = ({ resolvedAt }) => addDuration(resolvedAt, REOPEN_DAYS * DAY_MS);
 

@@ -1,6 +1,7 @@
 import { createIdField, createListField, createMessage } from "./validation.js";
 
-export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_FILE_BYTES = 20 * BYTES_PER_MEGABYTE;
 export const MAX_ATTACHMENTS = 5;
 export const MAX_VIDEO_SECONDS = 60;
 
@@ -18,5 +19,5 @@ export const createFileKeysField = () =>
   createListField(
     createIdField(),
     MAX_ATTACHMENTS,
-    createMessage("tooManyAttachments", { max: MAX_ATTACHMENTS }),
+    createMessage("tooManyAttachments", { count: MAX_ATTACHMENTS }),
   ).default([]);

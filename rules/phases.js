@@ -12,7 +12,10 @@ import {
 } from "./validation.js";
 
 export const PHASE_STATUSES = ["not_started", "in_progress", "done"];
+export const PHASE_EDIT_PERMISSIONS = ["phase.manage", "admin.projects"];
+export const PHASE_READ_PERMISSIONS = ["project.view", ...PHASE_EDIT_PERMISSIONS];
 export const MAX_PHASES = 50;
+export const MAX_CAPTION_LENGTH = 200;
 export const END_BEFORE_START = createMessage("endBeforeStart");
 
 /** The standard phases, each with its start and end as a fraction of the whole schedule. */
@@ -55,9 +58,12 @@ export const phaseOrderSchema = createSchema({
   phaseIds: createListField(createIdField(), MAX_PHASES).required(REQUIRED),
 });
 
-export const phasePhotoSchema = createSchema({
+export const captionSchema = createSchema({
+  caption: createTextField(MAX_CAPTION_LENGTH).nullable(),
+});
+
+export const phasePhotoSchema = captionSchema.shape({
   fileKey: createIdField().required(REQUIRED),
-  caption: createTextField(200).nullable(),
 });
 
 export const phaseQuerySchema = createPageSchema({ projectId: createIdField() });

@@ -33,6 +33,7 @@ export const unitChangesSchema = unitSchema.omit(["projectId"]).partial();
 export const unitQuerySchema = createPageSchema({
   projectId: createIdField(),
   ownerId: createIdField(),
+  sold: createBooleanField(),
   delivered: createBooleanField(),
   q: createTextField(40).nullable(),
 });

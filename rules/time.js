@@ -6,3 +6,7 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Returns the ISO 8601 instant `durationMs` after `instant`. A negative duration subtracts. */
 export const addDuration = (instant, durationMs) =>
   new Date(Date.parse(instant) + durationMs).toISOString();
+
+/** Returns the calendar date (YYYY-MM-DD) `dayCount` days after `date`. */
+export const addCalendarDays = (date, dayCount) =>
+  addDuration(date, dayCount * DAY_MS).slice(0, 10);

@@ -6,6 +6,9 @@ export default {
   },
   signIn: {
     action: "Sign in",
+    headline: "Your home, from the ground up",
+    intro: "Follow the build, book visits and get things fixed, all in one place.",
+    hint: "No password: we e-mail you a code.",
   },
   signInPage: {
     email: {
@@ -42,5 +45,18 @@ export default {
     subject: "{{code}} is your Lintel sign-in code",
     heading: "Your sign-in code",
     body: "It lasts 10 minutes and works once. If you did not ask for it, ignore this e-mail.",
+  },
+  profile: {
+    title: "Profile",
+    representative: "Representative",
+    language: "Language",
+    languageHint: "Also used for your notifications and e-mails.",
+    signOut: "Sign out",
+    signOutTitle: "Sign out?",
+    signOutMessage: "What Lintel saved for you on this device will be removed.",
+    signOutUnsent_one:
+      "{{count}} item has not reached the office. It will be lost if you sign out now.",
+    signOutUnsent_other:
+      "{{count}} items have not reached the office. They will be lost if you sign out now.",
   },
 };

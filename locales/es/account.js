@@ -6,6 +6,9 @@ export default {
   },
   signIn: {
     action: "Iniciar sesión",
+    headline: "Tu hogar, desde los cimientos",
+    intro: "Sigue la obra, agenda visitas y pide arreglos en un solo lugar.",
+    hint: "Sin contraseña: te enviamos un código por correo.",
   },
   signInPage: {
     email: {
@@ -42,5 +45,18 @@ export default {
     subject: "{{code}} es tu código de acceso a Lintel",
     heading: "Tu código de acceso",
     body: "Dura 10 minutos y sirve una sola vez. Si no lo pediste, ignora este correo.",
+  },
+  profile: {
+    title: "Perfil",
+    representative: "Representante",
+    language: "Idioma",
+    languageHint: "También se usa en tus notificaciones y correos.",
+    signOut: "Cerrar sesión",
+    signOutTitle: "¿Cerrar sesión?",
+    signOutMessage: "Se borrará lo que Lintel guardó para ti en este dispositivo.",
+    signOutUnsent_one:
+      "{{count}} elemento no ha llegado a la oficina. Se perderá si cierras sesión ahora.",
+    signOutUnsent_other:
+      "{{count}} elementos no han llegado a la oficina. Se perderán si cierras sesión ahora.",
   },
 };

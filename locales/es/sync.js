@@ -1,1 +1,12 @@
-export default {};
+export default {
+  sync: {
+    offline: "Sin conexión. Ves lo último que se cargó.",
+    offlineWithItems_one: "Sin conexión. {{count}} elemento se enviará después.",
+    offlineWithItems_other: "Sin conexión. {{count}} elementos se enviarán después.",
+    pending: "Pendiente",
+    notReceived: "La oficina aún no lo ha recibido.",
+    refused: "No se envió",
+    notCachedTitle: "No disponible sin conexión",
+    notCachedMessage: "Se cargará cuando vuelvas a tener conexión.",
+  },
+};

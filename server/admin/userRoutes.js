@@ -2,6 +2,7 @@ import { STAFF_PERMISSIONS } from "../../rules/permissions.js";
 import { userChangesSchema, userQuerySchema, userSchema } from "../../rules/users.js";
 import { createEnumField, createSchema } from "../../rules/validation.js";
 import { listRoles } from "./roleStore.js";
+import { getSetupStatus } from "./setupStore.js";
 import { createUser, editUser, getUser } from "./users.js";
 import { listActiveStaff, listUsers } from "./userStore.js";
 
@@ -39,6 +40,12 @@ export const userRoutes = [
     path: "/admin/roles",
     permission: ["admin.roles", "admin.users", "admin.notifications"],
     read: ({ db }) => ({ items: listRoles(db), next: null }),
+  },
+  {
+    method: "get",
+    path: "/admin/setup",
+    permission: "admin.projects",
+    read: ({ db }) => getSetupStatus(db),
   },
   {
     method: "get",

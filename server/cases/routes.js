@@ -7,7 +7,7 @@ import {
   statusChangeSchema,
 } from "../../rules/caseSchemas.js";
 import { createCase } from "./creation.js";
-import { listCases } from "./store.js";
+import { getQueueSummary, searchCases } from "./queue.js";
 import { buildCaseDetail, getCase } from "./timeline.js";
 import { addComment, assignCase, changeCaseStatus } from "./workflow.js";
 
@@ -17,7 +17,13 @@ export const caseRoutes = [
     path: "/cases",
     permission: CASE_READ_PERMISSIONS,
     query: caseQuerySchema,
-    read: ({ db, clock }, { actor, query }) => listCases(db, actor, query, clock.now()),
+    read: (context, { actor, query }) => searchCases(context, actor, query),
+  },
+  {
+    method: "get",
+    path: "/cases/summary",
+    permission: "case.manage",
+    read: (context, { actor }) => getQueueSummary(context, actor),
   },
   {
     method: "post",

@@ -1,4 +1,5 @@
 import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
+import { buildReachableSql } from "../access/reach.js";
 import { createHouseholdTie, createManagerTie } from "../access/ties.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildFilter, buildSearchQuery } from "../db/sql.js";
@@ -36,7 +37,10 @@ const CASE_FILTERS = {
   unitId: "c.unitId = @unitId",
   assigneeId: "c.assigneeId = @assigneeId",
   active: "c.active = @active",
-  dueBefore: "c.active = 1 AND c.dueAt < @dueBefore",
+  dueFrom: "c.dueAt >= @dueFrom",
+  dueBefore: "c.dueAt < @dueBefore",
+  dayEnds: `c.dueAt < json_extract(@dayEnds, '$."' || c.projectId || '"')`,
+  unassigned: "c.assigneeId IS NULL OR NOT (SELECT active FROM users WHERE id = c.assigneeId)",
   q: "c.seq IN (SELECT rowid FROM caseSearch WHERE caseSearch MATCH @q)",
 };
 
@@ -45,17 +49,22 @@ const CASE_ORDERS = {
   due: { columns: ["c.dueAt", "c.seq"], direction: "ASC" },
 };
 
-export const listCases = (db, actor, query, now) =>
+const buildCaseFilter = (query) =>
+  buildFilter(CASE_FILTERS, { ...query, q: buildSearchQuery(query.q) });
+
+export const listCases = (db, actor, query) =>
   selectPage(db, actor, {
     view: CASE_VIEW,
-    filter: buildFilter(CASE_FILTERS, {
-      ...query,
-      q: buildSearchQuery(query.q),
-      dueBefore: query.overdue ? now : null,
-    }),
+    filter: buildCaseFilter(query),
     order: CASE_ORDERS[query.sort ?? "newest"],
     query,
   });
+
+export const countCases = (db, actor, query) => {
+  const { conditions, params } = buildCaseFilter(query);
+  const reachableSql = buildReachableSql(CASE_REACH, actor, { conditions });
+  return db.getValue(`SELECT count(*) FROM (${reachableSql})`, { ...params, actorId: actor.id });
+};
 
 export const findCase = (db, id) => selectItem(db, CASE_VIEW, id);
 

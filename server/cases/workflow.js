@@ -1,4 +1,4 @@
-import { canReopenCase, isCaseActive, STAFF_TRANSITIONS } from "../../rules/cases.js";
+import { canReopenCase, isCaseActive, isReopening, STAFF_TRANSITIONS } from "../../rules/cases.js";
 import { createMessage } from "../../rules/validation.js";
 import { assertPermission } from "../access/reach.js";
 import { isActiveStaff } from "../admin/userStore.js";
@@ -16,8 +16,10 @@ import { updateCaseAssignee, updateCaseStatus } from "./store.js";
 import { appendCaseEvent, getCase } from "./timeline.js";
 
 const assertTransitionAllowed = ({ db, clock }, actor, caseRecord, status) => {
-  const isReopening = caseRecord.status === "resolved" && status === "in_progress";
-  if (isReopening && listOwnerIds(db, caseRecord.unitId).includes(actor.id)) {
+  if (
+    isReopening(caseRecord.status, status) &&
+    listOwnerIds(db, caseRecord.unitId).includes(actor.id)
+  ) {
     if (!canReopenCase(caseRecord, clock.now())) throw new ApiError(422, "reopen_expired");
     return;
   }

@@ -1,10 +1,9 @@
 import { rm } from "node:fs/promises";
 import { promisify } from "node:util";
 import multer from "multer";
+import { BYTES_PER_MEGABYTE } from "../../rules/files.js";
 import { REQUIRED } from "../../rules/validation.js";
 import { ApiError, createFieldError } from "../http/errors.js";
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 const convertUploadError = (error, maxBytes) => {
   if (error.code === "LIMIT_FILE_SIZE") {

@@ -1,4 +1,6 @@
 import {
+  captionSchema,
+  PHASE_EDIT_PERMISSIONS,
   phaseChangesSchema,
   phaseOrderSchema,
   phasePhotoSchema,
@@ -17,8 +19,6 @@ import {
 } from "./phases.js";
 import { listPhases, PHASE_REACH } from "./phaseStore.js";
 
-const EDIT_PERMISSIONS = ["phase.manage", "admin.projects"];
-
 export const phaseRoutes = [
   {
     method: "get",
@@ -30,7 +30,7 @@ export const phaseRoutes = [
   {
     method: "post",
     path: "/phases",
-    permission: EDIT_PERMISSIONS,
+    permission: PHASE_EDIT_PERMISSIONS,
     body: phaseSchema,
     status: 201,
     write: (context, { actor, body }) => createPhase(context, actor, body),
@@ -44,20 +44,20 @@ export const phaseRoutes = [
   {
     method: "patch",
     path: "/phases/:id",
-    permission: EDIT_PERMISSIONS,
+    permission: PHASE_EDIT_PERMISSIONS,
     body: phaseChangesSchema,
     write: (context, { actor, params, body }) => editPhase(context, actor, params.id, body),
   },
   {
     method: "delete",
     path: "/phases/:id",
-    permission: EDIT_PERMISSIONS,
+    permission: PHASE_EDIT_PERMISSIONS,
     write: (context, { actor, params }) => removePhase(context, actor, params.id),
   },
   {
     method: "post",
     path: "/phases/:id/photos",
-    permission: EDIT_PERMISSIONS,
+    permission: PHASE_EDIT_PERMISSIONS,
     body: phasePhotoSchema,
     status: 201,
     write: (context, { actor, params, body }) => addPhasePhoto(context, actor, params.id, body),
@@ -65,21 +65,21 @@ export const phaseRoutes = [
   {
     method: "patch",
     path: "/phases/:phaseId/photos/:photoId",
-    permission: EDIT_PERMISSIONS,
-    body: phasePhotoSchema.pick(["caption"]),
+    permission: PHASE_EDIT_PERMISSIONS,
+    body: captionSchema,
     write: (context, { actor, params, body }) =>
       editPhotoCaption(context, actor, params, body.caption),
   },
   {
     method: "delete",
     path: "/phases/:phaseId/photos/:photoId",
-    permission: EDIT_PERMISSIONS,
+    permission: PHASE_EDIT_PERMISSIONS,
     write: (context, { actor, params }) => removePhasePhoto(context, actor, params),
   },
   {
     method: "post",
     path: "/projects/:id/standard-phases",
-    permission: EDIT_PERMISSIONS,
+    permission: PHASE_EDIT_PERMISSIONS,
     body: scheduleSchema,
     status: 201,
     write: (context, { actor, params, body }) =>
@@ -88,7 +88,7 @@ export const phaseRoutes = [
   {
     method: "put",
     path: "/projects/:id/phase-order",
-    permission: EDIT_PERMISSIONS,
+    permission: PHASE_EDIT_PERMISSIONS,
     body: phaseOrderSchema,
     write: (context, { actor, params, body }) =>
       reorderPhases(context, actor, params.id, body.phaseIds),

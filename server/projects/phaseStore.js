@@ -1,3 +1,4 @@
+import { PHASE_READ_PERMISSIONS } from "../../rules/phases.js";
 import { createProjectTies } from "../access/ties.js";
 import { createId } from "../db/ids.js";
 import { selectItem, selectPage } from "../db/paging.js";
@@ -6,7 +7,7 @@ import { buildFilter } from "../db/sql.js";
 export const PHASE_REACH = {
   table: "phases",
   alias: "phase",
-  permission: ["project.view", "phase.manage", "admin.projects"],
+  permission: PHASE_READ_PERMISSIONS,
   ties: createProjectTies("phase.projectId"),
 };
 

@@ -42,6 +42,8 @@ export const findProject = (db, id) => selectItem(db, PROJECT_VIEW, id);
 export const findProjectTimeZone = (db, id) =>
   db.getValue("SELECT timeZone FROM projects WHERE id = @id", { id });
 
+export const listProjectTimeZones = (db) => db.getRows("SELECT id, timeZone FROM projects");
+
 /** The comparison ignores letter case and diacritics. */
 export const findProjectIdByName = (db, name) =>
   db.getValue("SELECT id FROM projects WHERE sortKey = @sortKey", { sortKey: buildSortKey(name) });

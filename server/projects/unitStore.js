@@ -29,6 +29,7 @@ const UNIT_VIEW = {
 const UNIT_FILTERS = {
   projectId: "unit.projectId = @projectId",
   ownerId: "unit.id IN (SELECT unitId FROM unitOwners WHERE userId = @ownerId)",
+  sold: "EXISTS (SELECT 1 FROM unitOwners WHERE unitId = unit.id) = @sold",
   delivered: "(unit.deliveredAt IS NOT NULL) = @delivered",
   q: "instr(lower(unit.code), lower(@q))",
 };

@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { isCaseActive } from "../../rules/cases.js";
+import { layout } from "../../styles/index.js";
+import { joinDetails } from "../../utils/format.js";
+import Card from "../common/Card.js";
+import Text from "../common/Text.js";
+import CaseStatusTag from "./CaseStatusTag.js";
+import DueText from "./DueText.js";
+
+export const describeAssignee = (t, { needsReassigning, assigneeName }) =>
+  needsReassigning
+    ? t("caseQueue.needsReassigning")
+    : (assigneeName ?? t("caseQueue.views.unassigned"));
+
+/** A case in a list. Without `onPress` it opens the case's own screen. */
+const CaseCard = ({ caseRecord, ...cardProps }) => {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormat();
+  const { isStaff } = useSession();
+  const { openLink } = useRouter();
+  return (
+    <Card
+      variant={isCaseActive(caseRecord) ? "raised" : "flat"}
+      style={layout.tightStack}
+      onPress={() => openLink(`/cases/${caseRecord.id}`)}
+      {...cardProps}
+    >
+      <View style={layout.tightRow}>
+        <Text variant="meta" style={layout.fill}>
+          {joinDetails(caseRecord.number, caseRecord.unitCode)}
+        </Text>
+        <CaseStatusTag status={caseRecord.status} />
+      </View>
+      <Text variant="cardTitle" numberOfLines={2}>
+        {caseRecord.title}
+      </Text>
+      <View style={layout.tightRow}>
+        <Text variant="meta" style={layout.fill}>
+          {joinDetails(
+            formatShortDate(caseRecord.createdAt),
+            isStaff && describeAssignee(t, caseRecord),
+          )}
+        </Text>
+        <DueText caseRecord={caseRecord} />
+      </View>
+    </Card>
+  );
+};
+
+export default CaseCard;

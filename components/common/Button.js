@@ -1,0 +1,54 @@
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { colors, layout, radii, sizes, spacing } from "../../styles/index.js";
+import Icon from "../icons/Icon.js";
+import Text from "./Text.js";
+import Touchable from "./Touchable.js";
+
+const VARIANTS = {
+  primary: { backgroundColor: colors.teal, borderColor: colors.teal, color: colors.onInk },
+  secondary: { backgroundColor: colors.card, borderColor: colors.teal, color: colors.teal },
+  danger: { backgroundColor: colors.card, borderColor: colors.red, color: colors.red },
+  plain: { borderColor: colors.transparent, color: colors.teal },
+};
+
+/** A pill button. `variant` is "primary", "secondary", "danger" or "plain". */
+const Button = ({
+  title,
+  icon,
+  variant = "primary",
+  loading = false,
+  disabled,
+  style,
+  ...props
+}) => {
+  const { color, ...surface } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={title}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      style={[layout.tightRow, styles.button, surface, style]}
+      {...props}
+    >
+      {loading && <ActivityIndicator color={color} aria-hidden />}
+      {icon && !loading && <Icon name={icon} size={18} color={color} />}
+      <Text variant="strong" color={color} style={[layout.shrink, layout.centerText]}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    justifyContent: "center",
+    minHeight: sizes.touchTarget,
+    maxWidth: "100%",
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg + spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.pill,
+  },
+});
+
+export default Button;

@@ -1,0 +1,28 @@
+import { StyleSheet, TextInput } from "react-native";
+import { colors, spacing } from "../../styles/index.js";
+import Field, { inputStyles } from "./Field.js";
+
+/** Props other than those named go to the TextInput. */
+const TextField = ({ label, value, onChange, error, hint, style, ...inputProps }) => (
+  <Field label={label} error={error} hint={hint} style={style}>
+    <TextInput
+      aria-label={label}
+      value={String(value ?? "")}
+      onChangeText={onChange}
+      placeholderTextColor={colors.muted}
+      style={[
+        inputStyles.box,
+        inputStyles.text,
+        inputProps.multiline && styles.multiline,
+        error && inputStyles.invalid,
+      ]}
+      {...inputProps}
+    />
+  </Field>
+);
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: "top" },
+});
+
+export default TextField;

@@ -1,0 +1,19 @@
+import { Component } from "react";
+
+/** Renders `renderFallback(reset)` after one of its children throws. */
+class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    const { renderFallback, children } = this.props;
+    return this.state.hasError
+      ? renderFallback(() => this.setState({ hasError: false }))
+      : children;
+  }
+}
+
+export default ErrorBoundary;

@@ -1,0 +1,51 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useRouter } from "../../context/RouterContext.js";
+import Button from "../common/Button.js";
+import ErrorBanner from "../common/ErrorBanner.js";
+import DiscardModal from "../modals/DiscardModal.js";
+import ScrollScreen from "./ScrollScreen.js";
+
+/**
+ * A screen around a `useForm` form. It asks before dropping unsaved changes. After a save it calls
+ * `onSaved(result)`, or goes back.
+ */
+const FormScreen = ({ form, submitTitle, onSaved, children, ...screenProps }) => {
+  const { t } = useTranslation();
+  const { goBack } = useRouter();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  const handleSaved = useEffectEvent((result) => (onSaved ? onSaved(result) : goBack()));
+
+  usePreventRemove(form.isDirty && !form.savedState, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (form.savedState) handleSaved(form.savedState.result);
+  }, [form.savedState]);
+
+  const footer = (
+    <>
+      <ErrorBanner message={form.errorMessage} />
+      <Button
+        title={submitTitle ?? t("common.save")}
+        loading={form.isSubmitting}
+        disabled={Boolean(form.savedState)}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen footer={footer} isRefreshable={false} {...screenProps}>
+      {children}
+      <DiscardModal
+        visible={blockedAction !== null}
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    </ScrollScreen>
+  );
+};
+
+export default FormScreen;

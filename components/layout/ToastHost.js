@@ -1,0 +1,37 @@
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import { colors, layout, sizes, spacing } from "../../styles/index.js";
+import Card from "../common/Card.js";
+import Text from "../common/Text.js";
+import Icon from "../icons/Icon.js";
+
+const ToastCard = ({ icon, color, text1 }) =>
+  Boolean(text1) && (
+    <Card role="status" aria-live="polite" style={[layout.tightRow, styles.card]}>
+      <Icon name={icon} color={color} />
+      <Text variant="strong" style={layout.shrink}>
+        {text1}
+      </Text>
+    </Card>
+  );
+
+const TOAST_CONFIG = {
+  success: (props) => <ToastCard icon="checkmark-circle" color={colors.teal} {...props} />,
+  error: (props) => <ToastCard icon="alert-circle" color={colors.red} {...props} />,
+};
+
+const ToastHost = () => (
+  <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />
+);
+
+const styles = StyleSheet.create({
+  // The margins leave the header's back button and action uncovered.
+  card: {
+    maxWidth: sizes.sheet,
+    marginHorizontal: sizes.touchTarget + spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});
+
+export default ToastHost;

@@ -1,0 +1,25 @@
+import { onlineManager, useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
+import { RefreshControl } from "react-native";
+import { colors } from "../../styles/index.js";
+
+/** A pull-to-refresh control that refetches every query in use. */
+export const useRefreshControl = () => {
+  const queryClient = useQueryClient();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const handleRefresh = async () => {
+    setIsRefreshing(true);
+    if (onlineManager.isOnline()) await queryClient.refetchQueries({ type: "active" });
+    setIsRefreshing(false);
+  };
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      colors={[colors.teal]}
+      tintColor={colors.teal}
+    />
+  );
+};

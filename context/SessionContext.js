@@ -1,0 +1,89 @@
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from "react";
+import { hasPermission, hasStaffPermission } from "../rules/permissions.js";
+import { createApi } from "../services/ApiService.js";
+import {
+  beginSignIn,
+  clearSession,
+  completeSignIn,
+  loadSession,
+  saveAccount,
+} from "../services/SessionService.js";
+import { useDevice } from "./DeviceContext.js";
+
+const SessionContext = createContext(null);
+
+export const SessionProvider = ({ i18n, children }) => {
+  const device = useDevice();
+  const [session, setSession] = useState(null);
+  const [isRestored, setIsRestored] = useState(false);
+  const [isSigningIn, setIsSigningIn] = useState(false);
+  const [signInError, setSignInError] = useState(null);
+  const language = session?.user.language;
+
+  useEffect(() => {
+    loadSession(device)
+      .then(setSession, setSignInError)
+      .finally(() => setIsRestored(true));
+  }, [device]);
+
+  useEffect(() => {
+    if (!isRestored) return undefined;
+    const api = createApi({ baseUrl: device.apiUrl, getLanguage: () => i18n.language });
+    return device.signInBrowser.subscribe(async (callbackUrl) => {
+      setIsSigningIn(true);
+      try {
+        const newSession = await completeSignIn(device, api, callbackUrl);
+        if (newSession) setSession(newSession);
+      } catch (error) {
+        setSignInError(error);
+      }
+      setIsSigningIn(false);
+    });
+  }, [device, i18n, isRestored]);
+
+  useEffect(() => {
+    if (language) i18n.changeLanguage(language);
+  }, [i18n, language]);
+
+  const signIn = useCallback(() => {
+    setSignInError(null);
+    return beginSignIn(device).catch(setSignInError);
+  }, [device]);
+
+  const endSession = useCallback(
+    async (reason = null) => {
+      await clearSession(device);
+      setSignInError(reason);
+      setSession(null);
+    },
+    [device],
+  );
+
+  const updateAccount = useCallback(
+    (account) => {
+      setSession((current) => current && { ...current, ...account });
+      return saveAccount(device, account);
+    },
+    [device],
+  );
+
+  const value = useMemo(() => {
+    const permissions = session?.permissions ?? [];
+    return {
+      ...session,
+      isRestored,
+      isSigningIn,
+      signInError,
+      isStaff: hasStaffPermission(permissions),
+      hasPermission: (required) => hasPermission(permissions, required),
+      signIn,
+      endSession,
+      updateAccount,
+    };
+  }, [session, isRestored, isSigningIn, signInError, signIn, endSession, updateAccount]);
+
+  return <SessionContext value={value}>{children}</SessionContext>;
+};
+
+/** `token`, `user` and `permissions` are undefined while nobody is signed in. */
+export const useSession = () => useContext(SessionContext);

@@ -1,0 +1,14 @@
+import { isReopening } from "./cases.js";
+
+/** The heading of a timeline event. */
+export const describeCaseEvent = (t, { kind, internal, fromStatus, toStatus, assigneeName }) => {
+  if (kind === "comment") return t(internal ? "caseEvents.internalNote" : "caseEvents.comment");
+  if (kind === "assign")
+    return assigneeName
+      ? t("caseEvents.assigned", { name: assigneeName })
+      : t("caseEvents.unassigned");
+  if (!fromStatus) return t("caseEvents.opened");
+  return isReopening(fromStatus, toStatus)
+    ? t("caseEvents.reopened")
+    : t(`caseStatuses.${toStatus}`);
+};

@@ -1,0 +1,7 @@
+/** What a new installation still lacks, for the administrator's checklist on Home. */
+export const getSetupStatus = (db) => ({
+  hasOtherUser: db.getValue("SELECT 1 FROM users LIMIT 1 OFFSET 1") === 1,
+  firstProjectId: db.getValue("SELECT min(id) FROM projects"),
+  hasUnit: db.getValue("SELECT 1 FROM units LIMIT 1") === 1,
+  hasPhase: db.getValue("SELECT 1 FROM phases LIMIT 1") === 1,
+});

@@ -1,0 +1,33 @@
+import { QUEUE_VIEWS } from "../../rules/cases.js";
+import { addCalendarDays } from "../../rules/time.js";
+import { listProjectTimeZones } from "../projects/projectStore.js";
+import { getZonedDate, getZonedInstant } from "../timeZones.js";
+import { countCases, listCases } from "./store.js";
+
+/** Maps each project id to the instant at which its current day ends. */
+const getDayEnds = (db, now) =>
+  Object.fromEntries(
+    listProjectTimeZones(db).map(({ id, timeZone }) => {
+      const tomorrow = addCalendarDays(getZonedDate(now, timeZone), 1);
+      return [id, getZonedInstant(tomorrow, "00:00", timeZone)];
+    }),
+  );
+
+const VIEW_FILTERS = {
+  overdue: (_db, now) => ({ active: true, dueBefore: now }),
+  dueToday: (db, now) => {
+    const dayEnds = getDayEnds(db, now);
+    // dueBefore bounds the index range, and dayEnds refines it per project.
+    const dueBefore = Object.values(dayEnds).sort().at(-1);
+    return { active: true, dueFrom: now, dueBefore, dayEnds: JSON.stringify(dayEnds) };
+  },
+  unassigned: () => ({ active: true, unassigned: true }),
+};
+
+export const searchCases = ({ db, clock }, actor, query) =>
+  listCases(db, actor, { ...query, ...VIEW_FILTERS[query.view]?.(db, clock.now()) });
+
+export const getQueueSummary = ({ db, clock }, actor) =>
+  Object.fromEntries(
+    QUEUE_VIEWS.map((view) => [view, countCases(db, actor, VIEW_FILTERS[view](db, clock.now()))]),
+  );

@@ -1,0 +1,62 @@
+const TOKEN_KEY = "session-token";
+const ACCOUNT_KEY = "session-account";
+const PENDING_SIGN_IN_KEY = "pending-sign-in";
+
+/** Resolves to the stored `{token, user, permissions}`, or null. */
+export const loadSession = async ({ secureStorage, preferences }) => {
+  const account = JSON.parse(await preferences.getItem(ACCOUNT_KEY));
+  if (!account) {
+    // The iOS keychain survives a reinstall and preferences do not, so a stored token is stale.
+    await secureStorage.removeItem(TOKEN_KEY);
+    return null;
+  }
+  const token = await secureStorage.getItem(TOKEN_KEY);
+  return token ? { ...account, token } : null;
+};
+
+export const saveAccount = ({ preferences }, { user, permissions }) =>
+  preferences.setItem(ACCOUNT_KEY, JSON.stringify({ user, permissions }));
+
+export const saveSession = async (device, session) => {
+  await device.secureStorage.setItem(TOKEN_KEY, session.token);
+  await saveAccount(device, session);
+};
+
+export const clearSession = async ({ secureStorage, preferences }) => {
+  await preferences.removeItem(ACCOUNT_KEY);
+  await secureStorage.removeItem(TOKEN_KEY);
+};
+
+/** Opens the hosted sign-in page. Its result arrives through `signInBrowser.subscribe`. */
+export const beginSignIn = async (device) => {
+  const { secureStorage, signInBrowser } = device;
+  // An unfinished sign-in is reused, so that a reopened page accepts the code already mailed.
+  const pendingSignIn = JSON.parse(await secureStorage.getItem(PENDING_SIGN_IN_KEY)) ?? {
+    state: device.createId(),
+    verifier: device.createId() + device.createId(),
+  };
+  await secureStorage.setItem(PENDING_SIGN_IN_KEY, JSON.stringify(pendingSignIn));
+
+  const query = new URLSearchParams({
+    redirect_uri: signInBrowser.redirectUri,
+    state: pendingSignIn.state,
+    code_challenge: await device.createCodeChallenge(pendingSignIn.verifier),
+  });
+  await signInBrowser.openPage(`${device.apiUrl}/auth/sign-in?${query}`);
+};
+
+/** Exchanges the grant in `callbackUrl` for a session. Resolves to null if its state is unknown. */
+export const completeSignIn = async (device, api, callbackUrl) => {
+  const { secureStorage } = device;
+  const query = new URLSearchParams(callbackUrl.split("?")[1]);
+  const pendingSignIn = JSON.parse(await secureStorage.getItem(PENDING_SIGN_IN_KEY));
+  if (!pendingSignIn || query.get("state") !== pendingSignIn.state) return null;
+  await secureStorage.removeItem(PENDING_SIGN_IN_KEY);
+
+  const session = await api.post("/auth/session", {
+    grant: query.get("grant"),
+    verifier: pendingSignIn.verifier,
+  });
+  await saveSession(device, session);
+  return session;
+};

@@ -1,0 +1,9 @@
+/** Uploads a local file, `{id, name, mime}`, and resolves to its file key. */
+export const uploadLocalFile = async ({ api, storage }, file, onProgress) => {
+  const filePart = await storage.getFormPart(file);
+  const { fileKey } = await api.postFile("/files", filePart, {
+    fields: { name: file.name },
+    onProgress,
+  });
+  return fileKey;
+};

@@ -1,0 +1,25 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { commonAdapters } from "../common.js";
+import DateTimeInput from "./DateTimeInput.js";
+import { openVideoSource, shareDownload } from "./downloads.js";
+import { subscribeToNetwork } from "./network.js";
+import { createSignInBrowser } from "./signInBrowser.js";
+import { createUserStorage } from "./userStorage.js";
+
+const BASE_PATH = "/app";
+
+export const createDevice = (apiUrl) => ({
+  ...commonAdapters,
+  apiUrl: new URL(apiUrl || location.origin).origin,
+  linkPrefixes: [],
+  basePath: BASE_PATH,
+  preferences: AsyncStorage,
+  // Browsers have no keychain. The Content-Security-Policy keeps foreign scripts off this origin.
+  secureStorage: AsyncStorage,
+  signInBrowser: createSignInBrowser(BASE_PATH),
+  createUserStorage,
+  subscribeToNetwork,
+  shareDownload,
+  openVideoSource,
+  DateTimeInput,
+});

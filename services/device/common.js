@@ -1,0 +1,29 @@
+import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from "expo-crypto";
+import { getLocales } from "expo-localization";
+import { AppState } from "react-native";
+import { pickers, resizePhoto } from "./pickers.js";
+
+/** PKCE's S256 transformation. */
+const createCodeChallenge = async (verifier) => {
+  const base64 = await digestStringAsync(CryptoDigestAlgorithm.SHA256, verifier, {
+    encoding: CryptoEncoding.BASE64,
+  });
+  return base64.replace(/\+/g, "-").replace(/\//g, "_").replace(/=/g, "");
+};
+
+/** Calls `listener(isForeground)` when the app enters or leaves the foreground. */
+const subscribeToForeground = (listener) => {
+  const subscription = AppState.addEventListener("change", (state) => listener(state === "active"));
+  return () => subscription.remove();
+};
+
+/** The adapters whose libraries work on phones and in browsers alike. */
+export const commonAdapters = {
+  createId: () => randomUUID(),
+  createCodeChallenge,
+  createWebSocket: (url) => new WebSocket(url),
+  getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode),
+  subscribeToForeground,
+  pickers,
+  resizePhoto,
+};

@@ -1,0 +1,33 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as Linking from "expo-linking";
+import * as SecureStore from "expo-secure-store";
+import { commonAdapters } from "../common.js";
+import DateTimeInput from "./DateTimeInput.js";
+import { shareDownload } from "./downloads.js";
+import { subscribeToNetwork } from "./network.js";
+import { createSignInBrowser } from "./signInBrowser.js";
+import { createUserStorage } from "./userStorage.js";
+
+export const createDevice = (apiUrl) => {
+  if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the phone app is built");
+  return {
+    ...commonAdapters,
+    apiUrl: apiUrl.replace(/\/$/, ""),
+    linkPrefixes: [Linking.createURL("")],
+    basePath: "",
+    preferences: AsyncStorage,
+    secureStorage: {
+      // A keychain or keystore entry that cannot be decrypted is the same as none.
+      getItem: (key) => SecureStore.getItemAsync(key).catch(() => null),
+      setItem: (key, value) => SecureStore.setItemAsync(key, value),
+      removeItem: (key) => SecureStore.deleteItemAsync(key),
+    },
+    signInBrowser: createSignInBrowser(),
+    createUserStorage,
+    subscribeToNetwork,
+    shareDownload,
+    openVideoSource: async (source) => ({ source }),
+    openSettings: () => Linking.openSettings(),
+    DateTimeInput,
+  };
+};

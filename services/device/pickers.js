@@ -1,0 +1,72 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+import { MAX_VIDEO_SECONDS } from "../../rules/files.js";
+import { SECOND_MS } from "../../rules/time.js";
+import { AppError } from "../../utils/errors.js";
+
+const MAX_PHOTO_EDGE = 2048;
+const JPEG_QUALITY = 0.8;
+
+const convertMediaResult = (result) =>
+  (result?.assets ?? []).map((asset) => ({
+    uri: asset.uri,
+    name: asset.fileName ?? asset.uri.split("/").pop(),
+    mime: asset.mimeType ?? (asset.type === "video" ? "video/mp4" : "image/jpeg"),
+  }));
+
+const launchCamera = async (options) => {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw new AppError("camera_denied");
+  return ImagePicker.launchCameraAsync(options);
+};
+
+/** Each picker resolves to a list of `{uri, name, mime}`, which is empty if the user cancels. */
+export const pickers = {
+  takePhoto: async () => convertMediaResult(await launchCamera({ mediaTypes: ["images"] })),
+
+  async recordVideo() {
+    const result = await launchCamera({
+      mediaTypes: ["videos"],
+      videoMaxDuration: MAX_VIDEO_SECONDS,
+      videoQuality: ImagePicker.UIImagePickerControllerQualityType.Medium,
+    });
+    // Android camera apps may ignore the cap. The extra second allows for encoder rounding.
+    if (result.assets?.[0].duration > (MAX_VIDEO_SECONDS + 1) * SECOND_MS) {
+      throw new AppError("video_too_long", { values: { max: MAX_VIDEO_SECONDS } });
+    }
+    return convertMediaResult(result);
+  },
+
+  async pickFromGallery({ includeVideos, maxCount }) {
+    const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
+    if (!granted) throw new AppError("gallery_denied");
+    const result = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: includeVideos ? ["images", "videos"] : ["images"],
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+    });
+    return convertMediaResult(result);
+  },
+
+  async pickDocuments({ mimeTypes, maxCount }) {
+    const result = await getDocumentAsync({
+      type: mimeTypes,
+      multiple: maxCount > 1,
+      base64: false,
+    });
+    return (result.assets ?? []).map(({ uri, name, mimeType }) => ({ uri, name, mime: mimeType }));
+  },
+};
+
+/** Saves the photo as a JPEG of at most `MAX_PHOTO_EDGE` pixels a side, and resolves to its URI. */
+export const resizePhoto = async (uri) => {
+  let image = await ImageManipulator.manipulate(uri).renderAsync();
+  if (Math.max(image.width, image.height) > MAX_PHOTO_EDGE) {
+    const size =
+      image.width > image.height ? { width: MAX_PHOTO_EDGE } : { height: MAX_PHOTO_EDGE };
+    image = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
+  }
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return result.uri;
+};

@@ -1,0 +1,21 @@
+import { useServices } from "../../context/ServicesContext.js";
+import { useSocketEvents } from "../../context/SyncContext.js";
+import { invalidatePaths, refreshQueries } from "../QueryService.js";
+
+const createRefresher = (paths) => (queryClient) => invalidatePaths(queryClient, paths);
+
+/** What each socket event does to the cache, as `(queryClient, data)`. */
+const CACHE_UPDATERS = {
+  "access.changed": (queryClient) => refreshQueries(queryClient),
+  "case.updated": createRefresher(["/cases"]),
+  "notification.new": createRefresher(["/notifications", "/me"]),
+  "notification.read": createRefresher(["/notifications", "/me"]),
+  "phase.deleted": createRefresher(["/phases", "/projects"]),
+  "phase.updated": createRefresher(["/phases", "/projects"]),
+  "unit.updated": createRefresher(["/units"]),
+};
+
+export const useLiveUpdates = () => {
+  const { queryClient } = useServices();
+  useSocketEvents((event, data) => CACHE_UPDATERS[event]?.(queryClient, data));
+};

@@ -1,0 +1,58 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { enGB } from "date-fns/locale/en-GB";
+import { es } from "date-fns/locale/es";
+import { parseISO } from "date-fns/parseISO";
+
+const DATE_LOCALES = { en: enGB, es };
+const KILOBYTE = 1024;
+
+/**
+ * Date formatters take an instant, shown in the device's time zone, or a calendar date
+ * (YYYY-MM-DD), which never shifts.
+ */
+export const createFormatters = (language) => {
+  const formatPattern = (value, pattern) =>
+    format(parseISO(value), pattern, { locale: DATE_LOCALES[language] });
+  const formatNumber = (value) => value.toLocaleString(language, { maximumFractionDigits: 1 });
+  const formatDate = (value) => formatPattern(value, "d MMM yyyy");
+  const formatTime = (value) => formatPattern(value, "HH:mm");
+  const formatShortDate = (value) =>
+    parseISO(value).getFullYear() === new Date().getFullYear()
+      ? formatPattern(value, "d MMM")
+      : formatDate(value);
+
+  return {
+    formatPattern,
+    formatNumber,
+    formatDate,
+    formatShortDate,
+    formatTime,
+    formatDateTime: (value) => `${formatShortDate(value)}, ${formatTime(value)}`,
+    formatBytes: (bytes) =>
+      bytes < KILOBYTE ** 2
+        ? `${Math.ceil(bytes / KILOBYTE)} KB`
+        : `${formatNumber(bytes / KILOBYTE ** 2)} MB`,
+  };
+};
+
+/** The number of midnights between two instants, in the device's time zone. */
+export const countCalendarDays = (fromInstant, toInstant) =>
+  differenceInCalendarDays(parseISO(toInstant), parseISO(fromInstant));
+
+export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
+
+export const joinNames = (people) => people.map((person) => person.fullName).join(", ");
+
+export const getInitials = (name) =>
+  name
+    .split(/\s+/)
+    .slice(0, 2)
+    .map(([firstCharacter]) => firstCharacter)
+    .join("")
+    .toUpperCase();
+
+/** System roles are translated. Any other role shows the name that an administrator gave it. */
+export const formatRoleName = (t, systemKey, name) => (systemKey ? t(`roles.${systemKey}`) : name);
+
+export const formatTimeZone = (timeZone) => timeZone.replaceAll("_", " ").replaceAll("/", " / ");

@@ -1,0 +1,5 @@
+import Toast from "react-native-toast-message";
+
+export const showToast = (message) => Toast.show({ type: "success", text1: message });
+
+export const showErrorToast = (message) => Toast.show({ type: "error", text1: message });

@@ -1,0 +1,12 @@
+module.exports = {
+  name: "Lintel",
+  slug: "lintel",
+  scheme: "lintel",
+  version: "1.0.0",
+  platforms: ["ios", "android", "web"],
+  orientation: "portrait",
+  userInterfaceStyle: "light",
+  web: { output: "single", themeColor: "#1B2529" },
+  experiments: { baseUrl: "/app" },
+  plugins: ["expo-secure-store", "expo-image-picker", "expo-video", "expo-localization"],
+};

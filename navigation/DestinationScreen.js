@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import Button from "../components/common/Button.js";
+import EmptyState from "../components/common/EmptyState.js";
+import ErrorBoundary from "../components/layout/ErrorBoundary.js";
+import ScrollScreen from "../components/layout/ScrollScreen.js";
+import { useRouter } from "../context/RouterContext.js";
+import { useSession } from "../context/SessionContext.js";
+import { DESTINATIONS } from "./destinations/index.js";
+import { isDestinationPermitted } from "./menu.js";
+
+const FallbackScreen = ({ children, ...emptyProps }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  return (
+    <ScrollScreen title="Lintel">
+      <EmptyState {...emptyProps}>
+        {children}
+        <Button title={t("common.goHome")} variant="secondary" onPress={() => openLink("/")} />
+      </EmptyState>
+    </ScrollScreen>
+  );
+};
+
+/** Renders the route's screen behind its permission and an error boundary. */
+const DestinationScreen = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const { permissions } = useSession();
+  const destination = DESTINATIONS.find(({ name }) => name === route.name);
+
+  if (!isDestinationPermitted(permissions, destination)) {
+    return (
+      <FallbackScreen
+        icon="lock-closed-outline"
+        title={t("errors.not_permitted")}
+        message={t("common.notPermittedHint")}
+      />
+    );
+  }
+
+  const renderFallback = (reset) => (
+    <FallbackScreen icon="alert-circle-outline" title={t("common.screenFailed")}>
+      <Button title={t("common.retry")} onPress={reset} />
+    </FallbackScreen>
+  );
+
+  return (
+    <ErrorBoundary renderFallback={renderFallback}>
+      <destination.component params={route.params ?? {}} setParams={navigation.setParams} />
+    </ErrorBoundary>
+  );
+};
+
+export default DestinationScreen;

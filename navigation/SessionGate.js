@@ -1,0 +1,21 @@
+import { ServicesProvider } from "../context/ServicesContext.js";
+import { useSession } from "../context/SessionContext.js";
+import { SyncProvider } from "../context/SyncContext.js";
+import SignInScreen from "../screens/account/SignInScreen.js";
+import AppNavigator from "./AppNavigator.js";
+
+/** Nothing that can load data is mounted until somebody is signed in. */
+const SessionGate = ({ i18n }) => {
+  const { isRestored, token } = useSession();
+  if (!isRestored) return null;
+  if (!token) return <SignInScreen />;
+  return (
+    <ServicesProvider key={token} i18n={i18n}>
+      <SyncProvider>
+        <AppNavigator />
+      </SyncProvider>
+    </ServicesProvider>
+  );
+};
+
+export default SessionGate;

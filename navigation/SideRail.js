@@ -1,0 +1,67 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Badge from "../components/common/Badge.js";
+import Text from "../components/common/Text.js";
+import Touchable from "../components/common/Touchable.js";
+import Icon from "../components/icons/Icon.js";
+import Logo from "../components/icons/Logo.js";
+import { useRouter } from "../context/RouterContext.js";
+import { useMenuItem } from "../hooks/useMenuItem.js";
+import { colors, layout, radii, sizes, spacing } from "../styles/index.js";
+
+const RailItem = ({ item, isActive }) => {
+  const { label, badgeCount, touchableProps } = useMenuItem(item);
+  const color = isActive ? colors.onInk : colors.onInkMuted;
+  return (
+    <Touchable
+      aria-current={isActive ? "page" : undefined}
+      style={[layout.row, styles.item, isActive && styles.activeItem]}
+      {...touchableProps}
+    >
+      <Icon name={item.icon} color={color} />
+      <Text variant={isActive ? "strong" : "body"} color={color} style={layout.fill}>
+        {label}
+      </Text>
+      <Badge count={badgeCount} />
+    </Touchable>
+  );
+};
+
+/** The item with the longest path that `link` is at or below. */
+const findActiveItem = (items, link) => {
+  const [path] = link.split("?");
+  return items
+    .filter((item) => path === item.path || path.startsWith(`${item.path}/`))
+    .sort((first, second) => second.path.length - first.path.length)[0];
+};
+
+const SideRail = ({ currentLink }) => {
+  const { tabItems } = useRouter();
+  const insets = useSafeAreaInsets();
+  const activeItem = findActiveItem(tabItems, currentLink);
+  return (
+    <View
+      role="navigation"
+      style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <View style={styles.logo}>
+        <Logo />
+      </View>
+      <ScrollView contentContainerStyle={styles.items}>
+        {tabItems.map((item) => (
+          <RailItem key={item.name} item={item} isActive={item === activeItem} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  rail: { width: sizes.sideRail, backgroundColor: colors.ink },
+  logo: { paddingVertical: spacing.xl, paddingHorizontal: spacing.md + spacing.lg },
+  items: { paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
+  item: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg, borderRadius: radii.pill },
+  activeItem: { backgroundColor: colors.teal },
+});
+
+export default SideRail;

@@ -1,0 +1,25 @@
+import { createNavigationContainerRef, StackActions } from "@react-navigation/native";
+import { parseLink, TABS_ROUTE } from "./links.js";
+import { buildMenuItems, selectTabItems } from "./menu.js";
+
+export const navigationRef = createNavigationContainerRef();
+
+/** The value of RouterContext. */
+export const createRouter = (permissions, isWide) => {
+  const menuItems = buildMenuItems(permissions);
+  const tabItems = selectTabItems(menuItems, isWide);
+
+  const openLink = (path, { replace = false } = {}) => {
+    const { name, params } = parseLink(path) ?? parseLink("/");
+    if (tabItems.some((item) => item.name === name)) {
+      navigationRef.navigate(TABS_ROUTE, { screen: name, params }, { pop: true });
+    } else {
+      navigationRef.dispatch(
+        replace ? StackActions.replace(name, params) : StackActions.push(name, params),
+      );
+    }
+  };
+  const goBack = () => (navigationRef.canGoBack() ? navigationRef.goBack() : openLink("/"));
+
+  return { menuItems, tabItems, openLink, goBack };
+};

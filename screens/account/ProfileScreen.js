@@ -1,0 +1,80 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Avatar from "../../components/common/Avatar.js";
+import Button from "../../components/common/Button.js";
+import Card from "../../components/common/Card.js";
+import ChoiceField from "../../components/common/ChoiceField.js";
+import DetailRow from "../../components/common/DetailRow.js";
+import Text from "../../components/common/Text.js";
+import ScrollScreen from "../../components/layout/ScrollScreen.js";
+import ConfirmModal from "../../components/modals/ConfirmModal.js";
+import { useSession } from "../../context/SessionContext.js";
+import { useOutboxItems } from "../../context/SyncContext.js";
+import { useModal } from "../../hooks/useModal.js";
+import { LANGUAGES } from "../../rules/users.js";
+import { useChangeLanguage, useSignOut } from "../../services/queries/account.js";
+import { layout } from "../../styles/index.js";
+import { formatRoleName, joinDetails } from "../../utils/format.js";
+import { buildEnumOptions } from "../../utils/lists.js";
+
+const ProfileScreen = () => {
+  const { t, i18n } = useTranslation();
+  const { user } = useSession();
+  const changeLanguage = useChangeLanguage();
+  const signOut = useSignOut();
+  const signOutModal = useModal();
+  const unsentCount = useOutboxItems().filter((item) => item.status !== "sent").length;
+
+  return (
+    <ScrollScreen title={t("profile.title")} hasHero>
+      <Card>
+        <View style={layout.row}>
+          <Avatar name={user.fullName} size={56} />
+          <View style={layout.fill}>
+            <Text variant="cardTitle">{user.fullName}</Text>
+            <Text variant="meta">{user.email}</Text>
+          </View>
+        </View>
+        <DetailRow label={t("users.role")} value={formatRoleName(t, user.roleKey, user.roleName)} />
+        {user.repName && <DetailRow label={t("profile.representative")} value={user.repName} />}
+        {user.units.map((unit) => (
+          <DetailRow
+            key={unit.id}
+            label={t("projects.unit")}
+            value={joinDetails(unit.code, unit.projectName)}
+          />
+        ))}
+      </Card>
+      <Card>
+        <ChoiceField
+          label={t("profile.language")}
+          hint={t("profile.languageHint")}
+          options={buildEnumOptions(t, "languages", LANGUAGES)}
+          value={i18n.language}
+          onChange={changeLanguage.mutate}
+        />
+      </Card>
+      <Button
+        title={t("profile.signOut")}
+        icon="log-out-outline"
+        variant="danger"
+        onPress={signOutModal.open}
+      />
+      <ConfirmModal
+        visible={signOutModal.visible}
+        title={t("profile.signOutTitle")}
+        message={
+          unsentCount > 0
+            ? t("profile.signOutUnsent", { count: unsentCount })
+            : t("profile.signOutMessage")
+        }
+        confirmTitle={t("profile.signOut")}
+        variant="danger"
+        onConfirm={signOut}
+        onClose={signOutModal.close}
+      />
+    </ScrollScreen>
+  );
+};
+
+export default ProfileScreen;

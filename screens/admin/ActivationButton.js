@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import Button from "../../components/common/Button.js";
+import ConfirmModal from "../../components/modals/ConfirmModal.js";
+import { useModal } from "../../hooks/useModal.js";
+import { useSaveUser } from "../../services/queries/users.js";
+
+const ActivationButton = ({ user }) => {
+  const { t } = useTranslation();
+  const saveUser = useSaveUser(user.id);
+  const confirmModal = useModal();
+  return (
+    <>
+      {user.active ? (
+        <Button title={t("users.deactivate")} variant="danger" onPress={confirmModal.open} />
+      ) : (
+        <Button
+          title={t("users.reactivate")}
+          variant="secondary"
+          loading={saveUser.isPending}
+          onPress={() => saveUser.mutate({ active: true })}
+        />
+      )}
+      <ConfirmModal
+        visible={confirmModal.visible}
+        title={t("users.deactivateTitle", { name: user.fullName })}
+        message={t("users.deactivateMessage")}
+        confirmTitle={t("users.deactivate")}
+        variant="danger"
+        onConfirm={() => saveUser.mutateAsync({ active: false })}
+        onClose={confirmModal.close}
+      />
+    </>
+  );
+};
+
+export default ActivationButton;

@@ -1,0 +1,96 @@
+import { useTranslation } from "react-i18next";
+import Button from "../../components/common/Button.js";
+import ButtonRow from "../../components/common/ButtonRow.js";
+import Card from "../../components/common/Card.js";
+import DetailRow from "../../components/common/DetailRow.js";
+import EmptyState from "../../components/common/EmptyState.js";
+import RowCard from "../../components/common/RowCard.js";
+import SearchField from "../../components/common/SearchField.js";
+import SectionLabel from "../../components/common/SectionLabel.js";
+import Tag from "../../components/common/Tag.js";
+import ListScreen from "../../components/layout/ListScreen.js";
+import QueryState from "../../components/layout/QueryState.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSearch } from "../../hooks/useSearch.js";
+import { useProject, useUnits } from "../../services/queries/projects.js";
+import { formatTimeZone, joinNames } from "../../utils/format.js";
+
+const ProjectDetails = ({ project }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  return (
+    <>
+      <DetailRow label={t("adminProjects.city")} value={project.city} />
+      <DetailRow label={t("adminProjects.timeZone")} value={formatTimeZone(project.timeZone)} />
+      <DetailRow
+        label={t("adminProjects.managers")}
+        value={joinNames(project.managers) || t("common.none")}
+      />
+      <ButtonRow>
+        <Button
+          title={t("common.edit")}
+          variant="secondary"
+          onPress={() => openLink(`/admin/projects/${project.id}/edit`)}
+        />
+        <Button
+          title={t("phases.title")}
+          variant="secondary"
+          onPress={() => openLink(`/projects/${project.id}/phases`)}
+        />
+      </ButtonRow>
+    </>
+  );
+};
+
+const AdminProjectScreen = ({ params: { projectId } }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const search = useSearch();
+  const projectQuery = useProject(projectId);
+
+  const renderUnit = (unit) => (
+    <RowCard
+      icon="key-outline"
+      title={unit.code}
+      subtitle={joinNames(unit.owners) || t("adminProjects.unsold")}
+      trailing={unit.deliveredAt && <Tag label={t("adminProjects.delivered")} tone="success" />}
+      onPress={() => openLink(`/admin/units/${unit.id}`)}
+    />
+  );
+
+  return (
+    <ListScreen
+      hasHero
+      title={projectQuery.data?.name ?? t("projects.project")}
+      query={useUnits({ projectId, q: search.q })}
+      renderItem={renderUnit}
+      header={
+        <>
+          <Card>
+            <QueryState query={projectQuery}>
+              {(project) => <ProjectDetails project={project} />}
+            </QueryState>
+          </Card>
+          <SectionLabel>{t("projects.units")}</SectionLabel>
+          <SearchField label={t("adminProjects.searchUnits")} {...search.field} />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="key-outline"
+          title={t(search.q ? "common.noMatches" : "adminProjects.noUnits")}
+          message={t("adminProjects.noUnitsHint")}
+        />
+      }
+      footer={
+        <Button
+          title={t("adminProjects.newUnit")}
+          icon="add"
+          onPress={() => openLink(`/admin/projects/${projectId}/units/new`)}
+        />
+      }
+    />
+  );
+};
+
+export default AdminProjectScreen;

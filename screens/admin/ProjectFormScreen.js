@@ -1,0 +1,73 @@
+import { useTranslation } from "react-i18next";
+import TextField from "../../components/common/TextField.js";
+import SelectField from "../../components/forms/SelectField.js";
+import FormScreen from "../../components/layout/FormScreen.js";
+import RecordLoader from "../../components/layout/RecordLoader.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useForm } from "../../hooks/useForm.js";
+import { projectSchema } from "../../rules/projects.js";
+import { useProject, useSaveProject, useTimeZones } from "../../services/queries/projects.js";
+import { useStaff } from "../../services/queries/users.js";
+import { formatTimeZone } from "../../utils/format.js";
+import { buildRecordOptions } from "../../utils/lists.js";
+
+const BLANK_PROJECT = { name: "", city: "", timeZone: null, managerIds: [], managers: [] };
+
+const ProjectForm = ({ project }) => {
+  const { t } = useTranslation();
+  const { openLink, goBack } = useRouter();
+  const timeZonesQuery = useTimeZones();
+  const staffQuery = useStaff();
+  const saveProject = useSaveProject(project.id);
+  const form = useForm({
+    schema: projectSchema,
+    initialValues: project,
+    onSubmit: (input) => saveProject.mutateAsync(input),
+  });
+
+  // The current values stay selectable: a time zone alias, or a manager since deactivated.
+  const timeZones = [...new Set([project.timeZone, ...(timeZonesQuery.data ?? [])])].filter(
+    Boolean,
+  );
+  const otherStaff = (staffQuery.data ?? []).filter(({ id }) => !project.managerIds.includes(id));
+
+  const handleSaved = ({ id }) =>
+    project.id ? goBack() : openLink(`/admin/projects/${id}`, { replace: true });
+
+  return (
+    <FormScreen form={form} title={project.name || t("adminProjects.new")} onSaved={handleSaved}>
+      <TextField label={t("common.name")} autoCapitalize="words" {...form.getField("name")} />
+      <TextField
+        label={t("adminProjects.city")}
+        autoCapitalize="words"
+        {...form.getField("city")}
+      />
+      <SelectField
+        label={t("adminProjects.timeZone")}
+        hint={t("adminProjects.timeZoneHint")}
+        query={timeZonesQuery}
+        options={timeZones.map((value) => ({ value, label: formatTimeZone(value) }))}
+        {...form.getField("timeZone")}
+      />
+      <SelectField
+        multiple
+        label={t("adminProjects.managers")}
+        placeholder={t("common.none")}
+        query={staffQuery}
+        options={buildRecordOptions([...project.managers, ...otherStaff], "fullName")}
+        {...form.getField("managerIds")}
+      />
+    </FormScreen>
+  );
+};
+
+const ProjectFormScreen = ({ params }) => {
+  const { t } = useTranslation();
+  return (
+    <RecordLoader title={t("projects.project")} query={useProject(params.projectId)}>
+      {(project = BLANK_PROJECT) => <ProjectForm project={project} />}
+    </RecordLoader>
+  );
+};
+
+export default ProjectFormScreen;

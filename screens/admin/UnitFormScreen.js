@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import TextField from "../../components/common/TextField.js";
+import ClientField from "../../components/forms/ClientField.js";
+import DateTimeField from "../../components/forms/DateTimeField.js";
+import FormScreen from "../../components/layout/FormScreen.js";
+import RecordLoader from "../../components/layout/RecordLoader.js";
+import { useForm } from "../../hooks/useForm.js";
+import { unitSchema } from "../../rules/projects.js";
+import { useSaveUnit, useUnit } from "../../services/queries/projects.js";
+
+const UnitForm = ({ unit }) => {
+  const { t } = useTranslation();
+  const saveUnit = useSaveUnit(unit.id);
+  const form = useForm({
+    schema: unitSchema,
+    initialValues: unit,
+    buildInput: (values) => ({ ...values, ownerIds: values.owners.map((owner) => owner.id) }),
+    onSubmit: (input) => saveUnit.mutateAsync(input),
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={unit.code || t("adminProjects.newUnit")}
+      subtitle={unit.projectName}
+    >
+      <TextField
+        label={t("adminProjects.unitCode")}
+        hint={t("adminProjects.unitCodeHint")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.getField("code")}
+      />
+      <ClientField
+        multiple
+        label={t("adminProjects.owners")}
+        placeholder={t("adminProjects.unsold")}
+        {...form.getField("owners", "ownerIds")}
+      />
+      <DateTimeField
+        isOptional
+        label={t("adminProjects.deliveryDate")}
+        hint={t("adminProjects.deliveryDateHint")}
+        {...form.getField("deliveredAt")}
+      />
+    </FormScreen>
+  );
+};
+
+const UnitFormScreen = ({ params: { unitId, projectId } }) => {
+  const { t } = useTranslation();
+  const blankUnit = { projectId, code: "", owners: [], deliveredAt: null };
+  return (
+    <RecordLoader title={t("projects.unit")} query={useUnit(unitId)}>
+      {(unit = blankUnit) => <UnitForm unit={unit} />}
+    </RecordLoader>
+  );
+};
+
+export default UnitFormScreen;

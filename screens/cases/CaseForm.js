@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import ChoiceField from "../../components/common/ChoiceField.js";
+import Text from "../../components/common/Text.js";
+import TextField from "../../components/common/TextField.js";
+import AttachmentsField from "../../components/files/AttachmentsField.js";
+import SelectField from "../../components/forms/SelectField.js";
+import FormScreen from "../../components/layout/FormScreen.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useForm } from "../../hooks/useForm.js";
+import { CASE_CATEGORIES, CASE_LOCATIONS, CASE_TYPES, getResponseDays } from "../../rules/cases.js";
+import { caseSchema } from "../../rules/caseSchemas.js";
+import { useSubmitCase } from "../../services/queries/cases.js";
+import { buildEnumOptions } from "../../utils/lists.js";
+import CaseUnitFields from "./CaseUnitFields.js";
+
+const buildCaseInput = ({ unit, location, category, ...values }) => ({
+  ...values,
+  unitId: unit?.id,
+  ...(values.type === "technical" && { location, category }),
+});
+
+const CaseForm = ({ initialValues }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const submitCase = useSubmitCase();
+  const form = useForm({
+    schema: caseSchema,
+    initialValues,
+    buildInput: buildCaseInput,
+    onSubmit: (input, { files, unit }) => submitCase(input, files, { unit }),
+  });
+  const { type } = form.values;
+
+  return (
+    <FormScreen
+      form={form}
+      title={t("cases.new")}
+      submitTitle={t("cases.submit")}
+      onSaved={() => openLink(`/cases?type=${type}`, { replace: true })}
+    >
+      <ChoiceField
+        label={t("common.type")}
+        hint={t(`cases.typeHints.${type}`)}
+        options={buildEnumOptions(t, "caseTypes", CASE_TYPES)}
+        {...form.getField("type")}
+      />
+      <CaseUnitFields form={form} />
+      <TextField label={t("common.title")} {...form.getField("title")} />
+      <TextField label={t("cases.description")} multiline {...form.getField("description")} />
+      {type === "technical" && (
+        <>
+          <SelectField
+            label={t("cases.location")}
+            options={buildEnumOptions(t, "caseLocations", CASE_LOCATIONS)}
+            {...form.getField("location")}
+          />
+          <SelectField
+            label={t("cases.category")}
+            options={buildEnumOptions(t, "caseCategories", CASE_CATEGORIES)}
+            {...form.getField("category")}
+          />
+        </>
+      )}
+      <AttachmentsField
+        label={t("files.attachments")}
+        hint={t("cases.attachmentsHint")}
+        {...form.getField("files")}
+      />
+      <Text variant="meta">{t("cases.responseTime", { days: getResponseDays(type) })}</Text>
+    </FormScreen>
+  );
+};
+
+export default CaseForm;

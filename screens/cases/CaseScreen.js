@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import SectionLabel from "../../components/common/SectionLabel.js";
+import Composer, { EMPTY_DRAFT } from "../../components/forms/Composer.js";
+import { hasUsableData } from "../../components/layout/QueryState.js";
+import ScrollScreen from "../../components/layout/ScrollScreen.js";
+import { useSession } from "../../context/SessionContext.js";
+import { MAX_CASE_TEXT_LENGTH } from "../../rules/caseSchemas.js";
+import { MAX_ATTACHMENTS } from "../../rules/files.js";
+import { useCase, useSubmitComment } from "../../services/queries/cases.js";
+import { useMarkLinkRead } from "../../services/queries/notifications.js";
+import CaseSummary from "./CaseSummary.js";
+import CaseTimeline from "./CaseTimeline.js";
+import OwnerActions from "./OwnerActions.js";
+import StaffActions from "./StaffActions.js";
+
+const CaseScreen = ({ params: { caseId } }) => {
+  const { t } = useTranslation();
+  const { user, hasPermission } = useSession();
+  const query = useCase(caseId);
+  const submitComment = useSubmitComment(caseId);
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  useMarkLinkRead(`/cases/${caseId}`);
+
+  const composer = hasUsableData(query) && (
+    <Composer
+      label={t("cases.addComment")}
+      draft={draft}
+      onChange={setDraft}
+      onSend={({ files, ...body }) => submitComment(body, files)}
+      maxFiles={MAX_ATTACHMENTS}
+      maxLength={MAX_CASE_TEXT_LENGTH}
+    />
+  );
+
+  return (
+    <ScrollScreen
+      hasHero
+      title={query.data?.number ?? t("cases.case")}
+      query={query}
+      footer={composer}
+    >
+      {(caseRecord) => (
+        <>
+          <CaseSummary caseRecord={caseRecord} />
+          {hasPermission("case.manage") && <StaffActions caseRecord={caseRecord} />}
+          {user.unitIds.includes(caseRecord.unitId) && <OwnerActions caseRecord={caseRecord} />}
+          <SectionLabel>{t("cases.timeline")}</SectionLabel>
+          <CaseTimeline
+            caseRecord={caseRecord}
+            onEditUnsent={({ body, files }) => setDraft({ ...body, files })}
+          />
+        </>
+      )}
+    </ScrollScreen>
+  );
+};
+
+export default CaseScreen;

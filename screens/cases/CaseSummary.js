@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import CaseStatusTag from "../../components/cases/CaseStatusTag.js";
+import DueText from "../../components/cases/DueText.js";
+import Card from "../../components/common/Card.js";
+import Text from "../../components/common/Text.js";
+import AttachmentList from "../../components/files/AttachmentList.js";
+import { layout } from "../../styles/index.js";
+import { joinDetails } from "../../utils/format.js";
+
+const CaseSummary = ({ caseRecord }) => {
+  const { t } = useTranslation();
+  const { type, unitCode, location, category } = caseRecord;
+  return (
+    <Card>
+      <View style={layout.wrapRow}>
+        <CaseStatusTag status={caseRecord.status} />
+        <View style={layout.fill} />
+        <DueText caseRecord={caseRecord} />
+      </View>
+      <View>
+        <Text variant="title" selectable>
+          {caseRecord.title}
+        </Text>
+        <Text variant="meta">
+          {joinDetails(
+            t(`caseTypes.${type}`),
+            unitCode,
+            location && t(`caseLocations.${location}`),
+            category && t(`caseCategories.${category}`),
+          )}
+        </Text>
+      </View>
+      <Text selectable>{caseRecord.description}</Text>
+      <AttachmentList attachments={caseRecord.attachments} />
+    </Card>
+  );
+};
+
+export default CaseSummary;

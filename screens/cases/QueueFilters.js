@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import ChipRow from "../../components/common/ChipRow.js";
+import FilterChip from "../../components/forms/FilterChip.js";
+import { useSession } from "../../context/SessionContext.js";
+import { CASE_STATUSES, CASE_TYPES } from "../../rules/cases.js";
+import { useProjects } from "../../services/queries/projects.js";
+import { useStaff } from "../../services/queries/users.js";
+import { buildEnumOptions, buildRecordOptions } from "../../utils/lists.js";
+
+const QueueFilters = ({ filters, onChange }) => {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const projectsQuery = useProjects();
+  const staffQuery = useStaff("case.manage");
+  const colleagues = staffQuery.data?.filter((person) => person.id !== user.id);
+  const bindFilter = (name) => ({
+    value: filters[name],
+    onChange: (value) => onChange({ [name]: value }),
+  });
+
+  return (
+    <ChipRow>
+      <FilterChip
+        label={t("caseQueue.assignee")}
+        query={staffQuery}
+        options={[
+          { value: user.id, label: t("caseQueue.me") },
+          ...buildRecordOptions(colleagues, "fullName"),
+        ]}
+        {...bindFilter("assigneeId")}
+      />
+      <FilterChip
+        label={t("common.status")}
+        allLabel={t("caseQueue.allActive")}
+        options={buildEnumOptions(t, "caseStatuses", CASE_STATUSES)}
+        {...bindFilter("status")}
+      />
+      <FilterChip
+        label={t("common.type")}
+        options={buildEnumOptions(t, "caseTypes", CASE_TYPES)}
+        {...bindFilter("type")}
+      />
+      <FilterChip
+        label={t("projects.project")}
+        query={projectsQuery}
+        options={buildRecordOptions(projectsQuery.data)}
+        {...bindFilter("projectId")}
+      />
+    </ChipRow>
+  );
+};
+
+export default QueueFilters;

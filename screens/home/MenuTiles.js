@@ -1,0 +1,56 @@
+import { StyleSheet, View } from "react-native";
+import Badge from "../../components/common/Badge.js";
+import SectionLabel from "../../components/common/SectionLabel.js";
+import Text from "../../components/common/Text.js";
+import Touchable from "../../components/common/Touchable.js";
+import Icon from "../../components/icons/Icon.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useMenuItem } from "../../hooks/useMenuItem.js";
+import { colors, layout, radii, spacing } from "../../styles/index.js";
+
+const MenuTile = ({ item }) => {
+  const { label, badgeCount, touchableProps } = useMenuItem(item);
+  return (
+    <View style={styles.cell}>
+      <Touchable style={[layout.tightRow, styles.tile]} {...touchableProps}>
+        <Icon name={item.icon} color={colors.tealText} />
+        <Text variant="strong" color={colors.tealText} style={layout.fill}>
+          {label}
+        </Text>
+        <Badge count={badgeCount} style={styles.badge} />
+      </Touchable>
+    </View>
+  );
+};
+
+const MenuTiles = ({ section, title }) => {
+  const items = useRouter().menuItems.filter((item) => item.section === section);
+  if (items.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>{title}</SectionLabel>
+      <View role="group" aria-label={title} style={styles.grid}>
+        {items.map((item) => (
+          <MenuTile key={item.name} item={item} />
+        ))}
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.md / 2 },
+  cell: { width: "50%", padding: spacing.md / 2 },
+  tile: {
+    flexGrow: 1,
+    minHeight: 64,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md + 2,
+    paddingRight: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.tealTint,
+  },
+  badge: { position: "absolute", top: spacing.xs + 2, right: spacing.xs + 2 },
+});
+
+export default MenuTiles;

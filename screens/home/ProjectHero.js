@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Button from "../../components/common/Button.js";
+import ButtonRow from "../../components/common/ButtonRow.js";
+import Card from "../../components/common/Card.js";
+import ProgressBar from "../../components/common/ProgressBar.js";
+import Text from "../../components/common/Text.js";
+import RemoteImage from "../../components/files/RemoteImage.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useNow } from "../../hooks/useNow.js";
+import { useProjectPhases } from "../../services/queries/phases.js";
+import { useOwnUnits } from "../../services/queries/projects.js";
+import { colors, layout } from "../../styles/index.js";
+import { joinDetails } from "../../utils/format.js";
+
+/** A client's project: its build progress or, once their units are delivered, the delivery date. */
+const ProjectHero = ({ project }) => {
+  const { t } = useTranslation();
+  const { formatDate, formatPattern } = useFormat();
+  const { hasPermission } = useSession();
+  const { openLink } = useRouter();
+  const now = useNow();
+  const { data: phases = [] } = useProjectPhases(project.id);
+  const units = (useOwnUnits().data ?? []).filter((unit) => unit.projectId === project.id);
+
+  const isDelivered =
+    units.length > 0 && units.every((unit) => unit.deliveredAt && unit.deliveredAt <= now);
+  const currentPhase = phases.find((phase) => phase.status === "in_progress");
+  const coverPhoto = phases.findLast((phase) => phase.photos.length > 0)?.photos[0];
+  const plannedEnd =
+    project.percent < 100 &&
+    phases
+      .map((phase) => phase.plannedEnd)
+      .sort()
+      .at(-1);
+  const details = isDelivered
+    ? [t("home.deliveredOn", { date: formatDate(units[0].deliveredAt) })]
+    : [
+        currentPhase && t("home.phaseUnderWay", { phase: currentPhase.name }),
+        plannedEnd && t("home.plannedFinish", { month: formatPattern(plannedEnd, "MMM yyyy") }),
+      ];
+
+  return (
+    <Card style={layout.stack}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text variant="meta">
+            {joinDetails(project.name, units.map((unit) => unit.code).join(", "))}
+          </Text>
+          <Text variant="headline" color={colors.teal}>
+            {isDelivered
+              ? t("home.delivered")
+              : t("home.percentBuilt", { percent: project.percent })}
+          </Text>
+          <Text color={colors.muted}>{details.filter(Boolean).join("\n")}</Text>
+        </View>
+        {coverPhoto && <RemoteImage fileKey={coverPhoto.fileKey} style={styles.photo} />}
+      </View>
+      {!isDelivered && <ProgressBar percent={project.percent} label={project.name} />}
+      <ButtonRow>
+        {isDelivered && hasPermission("case.create") && (
+          <Button
+            title={t("home.reportIssue")}
+            onPress={() => openLink(`/cases/new?type=technical&unitId=${units[0].id}`)}
+          />
+        )}
+        {!isDelivered && (
+          <Button
+            title={t("home.seeProgress")}
+            onPress={() => openLink(`/projects?projectId=${project.id}`)}
+          />
+        )}
+      </ButtonRow>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ photo: { width: 96, height: 88 } });
+
+export default ProjectHero;

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import QueueSummary from "../../components/cases/QueueSummary.js";
+import RowCard from "../../components/common/RowCard.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
+import { formatRoleName } from "../../utils/format.js";
+import CasePreview from "./CasePreview.js";
+import SetupChecklist from "./SetupChecklist.js";
+
+const StaffOverview = () => {
+  const { t } = useTranslation();
+  const { user, hasPermission } = useSession();
+  const { openLink } = useRouter();
+  return (
+    <>
+      {hasPermission("admin.users") && hasPermission("admin.projects") && <SetupChecklist />}
+      {hasPermission("case.manage") ? (
+        <>
+          <QueueSummary onSelect={(view) => openLink(`/queue?view=${view}`)} />
+          <CasePreview title={t("home.dueFirst")} sort="due" />
+        </>
+      ) : (
+        <RowCard
+          icon="briefcase-outline"
+          title={formatRoleName(t, user.roleKey, user.roleName)}
+          subtitle={user.email}
+        />
+      )}
+    </>
+  );
+};
+
+export default StaffOverview;

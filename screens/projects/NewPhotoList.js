@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import TextField from "../../components/common/TextField.js";
+import LocalFileList from "../../components/files/LocalFileList.js";
+import { MAX_CAPTION_LENGTH } from "../../rules/phases.js";
+import { layout } from "../../styles/index.js";
+
+/** Local photos, each with an editable `caption`. */
+const NewPhotoList = ({ files, onChange }) => {
+  const { t } = useTranslation();
+  return files.map((file) => (
+    <View key={file.id} style={layout.tightRow}>
+      <LocalFileList
+        files={[file]}
+        onChange={() => onChange(files.filter((other) => other !== file))}
+      />
+      <TextField
+        label={t("phases.caption")}
+        maxLength={MAX_CAPTION_LENGTH}
+        value={file.caption}
+        onChange={(caption) =>
+          onChange(files.map((other) => (other === file ? { ...file, caption } : other)))
+        }
+        style={layout.fill}
+      />
+    </View>
+  ));
+};
+
+export default NewPhotoList;

@@ -133,9 +133,9 @@ describe("listing", () => {
   test("the overdue filter starts matching after dueAt", async (t) => {
     const { server, manager } = await startWithCase(t);
     server.clock.advanceBy(5 * DAY_MS);
-    assert.equal((await manager.getItems("/cases?overdue=true")).length, 0);
+    assert.equal((await manager.getItems("/cases?view=overdue")).length, 0);
     server.clock.advanceBy(1);
-    assert.equal((await manager.getItems("/cases?overdue=true")).length, 1);
+    assert.equal((await manager.getItems("/cases?view=overdue")).length, 1);
   });
 
   test("the cursor continues after the last item of the page", async (t) => {

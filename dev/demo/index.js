@@ -1,0 +1,37 @@
+import { addCalendarDays, addDuration, DAY_MS } from "../../rules/time.js";
+import { getZonedDate } from "../../server/timeZones.js";
+import { seedCases } from "./cases.js";
+import { seedProjects } from "./projects.js";
+import { seedUsers } from "./users.js";
+
+const TIME_ZONE = "America/Bogota";
+
+const SEEDERS = [seedUsers, seedProjects, seedCases];
+
+/**
+ * Fills an empty server through its own API, moving its adjustable clock so that the records are
+ * dated from today. Resolves to the users and records that were created.
+ */
+export const seedDemoData = async (context, url) => {
+  const now = context.clock.now();
+  const demo = {
+    context,
+    url,
+    timeZone: TIME_ZONE,
+    users: {},
+    projects: {},
+    units: {},
+    cases: {},
+    getDate: (dayOffset) => addCalendarDays(getZonedDate(now, TIME_ZONE), dayOffset),
+    setDay: (dayOffset) => context.clock.setInstant(addDuration(now, dayOffset * DAY_MS)),
+    markAllRead: () =>
+      Promise.all(
+        Object.values(demo.users).map((user) => user.postBody("/notifications/read-all")),
+      ),
+  };
+  for (const seed of SEEDERS) {
+    await seed(demo);
+    context.clock.setInstant(null);
+  }
+  return demo;
+};

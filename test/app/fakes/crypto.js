@@ -1,0 +1,8 @@
+import { createHash } from "node:crypto";
+
+export { randomUUID } from "node:crypto";
+export const CryptoDigestAlgorithm = { SHA256: "SHA-256" };
+export const CryptoEncoding = { BASE64: "base64" };
+
+export const digestStringAsync = async (algorithm, text, { encoding }) =>
+  createHash(algorithm).update(text).digest(encoding);

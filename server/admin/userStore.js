@@ -125,3 +125,7 @@ export const recordSignIn = (db, id, language) =>
      WHERE id = @id`,
     { id, language },
   );
+
+/** `repUserId` may be null. A trigger copies the value to the client's cases. */
+export const updateUserRepresentative = (db, id, repUserId) =>
+  db.run("UPDATE users SET repUserId = @repUserId WHERE id = @id", { id, repUserId });

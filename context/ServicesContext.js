@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { createContext, useContext, useEffect, useState } from "react";
 import { createApi } from "../services/ApiService.js";
+import { createDrafts } from "../services/DraftService.js";
 import { createOutbox } from "../services/OutboxService.js";
 import { createQueryClient, invalidatePaths } from "../services/QueryService.js";
 import { AppError, getErrorMessage } from "../utils/errors.js";
@@ -34,7 +35,8 @@ const createServices = ({ device, i18n, session }) => {
     onSent: (item) => invalidatePaths(queryClient, item.refreshPaths),
     describeError: (error) => getErrorMessage(error, i18n.t),
   });
-  return { api, storage, queryClient, outbox, closeSession, expireSession };
+  const drafts = createDrafts(storage);
+  return { api, storage, queryClient, outbox, drafts, closeSession, expireSession };
 };
 
 /** Provides the services of one session. Mount it with the token as its `key`. */

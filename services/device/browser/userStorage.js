@@ -8,6 +8,7 @@ export const createUserStorage = (userId) => {
   return {
     readDocument: (name) => get(["document", name], store),
     writeDocument: (name, value) => set(["document", name], value, store),
+    deleteDocument: (name) => del(["document", name], store),
 
     /** Resolves to the size of the copy in bytes. */
     async saveFile(id, sourceUri) {

@@ -27,6 +27,10 @@ export const createUserStorage = (userId) => {
       temporaryFile.moveSync(getDocumentFile(name), { overwrite: true });
     },
 
+    async deleteDocument(name) {
+      if (getDocumentFile(name).exists) getDocumentFile(name).delete();
+    },
+
     /** Resolves to the size of the copy in bytes. */
     async saveFile(id, sourceUri) {
       ensureDirectories();

@@ -4,6 +4,7 @@ import { findSystemRoleId } from "../admin/roleStore.js";
 import { listActiveAdministratorIds } from "../admin/userStore.js";
 import { createId } from "../db/ids.js";
 import { getTranslator } from "../i18n.js";
+import { queueMail } from "../mail/queue.js";
 import { publishToUsers } from "../realtime/publish.js";
 import { getNotificationRule } from "./ruleStore.js";
 import { insertNotification, listRecipients } from "./store.js";
@@ -30,6 +31,7 @@ const selectRecipients = (db, rule, { actorId, tiedUserIds }) => {
  * @param notice.tiedUserIds the users tied to the record, from `listTiedUserIds`
  * @param notice.link the app path that opens the record
  * @param notice.composeText `(t, language) => ({title, body})`
+ * @param notice.attachments optional `[{fileKey}]` for the e-mail
  */
 export const sendNotification = (context, notice) => {
   const { db, clock } = context;
@@ -49,5 +51,16 @@ export const sendNotification = (context, notice) => {
     };
     insertNotification(db, notification);
     publishToUsers(context, [recipient.id], "notification.new", notification);
+    if (rule.email && recipient.acceptsMail) {
+      const { title, body } = notification;
+      const { attachments } = notice;
+      queueMail(context, {
+        to: recipient.email,
+        subject: title,
+        heading: title,
+        paragraphs: [body],
+        attachments,
+      });
+    }
   }
 };

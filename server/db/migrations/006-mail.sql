@@ -1,0 +1,9 @@
+-- A row is deleted when the SMTP server accepts its mail.
+CREATE TABLE mailQueue (
+  seq INTEGER PRIMARY KEY,
+  content TEXT NOT NULL CHECK (json_valid(content)),
+  attemptCount INTEGER NOT NULL DEFAULT 0,
+  nextAttemptAt TEXT NOT NULL,
+  createdAt TEXT NOT NULL
+) STRICT;
+CREATE INDEX mailQueueByNextAttempt ON mailQueue (nextAttemptAt);

@@ -1,0 +1,81 @@
+import { addDuration, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../../rules/time.js";
+import { findFile } from "../files/store.js";
+import { composeMail } from "./composeMail.js";
+import { deleteQueuedMail, insertQueuedMail, listDueMail, postponeQueuedMail } from "./store.js";
+
+const JOB_NAME = "deliverMail";
+const BATCH_SIZE = 4;
+const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
+
+// A misconfigured relay also rejects recipients, so rejected mail is kept while that gets fixed.
+const REJECTION_RETRY_DELAY_MS = 6 * HOUR_MS;
+const REJECTION_RETENTION_MS = 3 * DAY_MS;
+
+/** Whether the SMTP server is working, and refused this mail's recipient or content. */
+const isMailRefusal = (error) => ["RCPT TO", "DATA", "API"].includes(error.command);
+
+/** Returns when to retry `queuedMail` after `error`, or null to discard it. */
+const getNextAttemptAt = (queuedMail, error, now) => {
+  const isTemporary = !isMailRefusal(error) || error.responseCode < 500;
+  if (isTemporary) {
+    const delayMs = FIRST_RETRY_DELAY_MS * 2 ** queuedMail.attemptCount;
+    return addDuration(now, Math.min(delayMs, MAX_RETRY_DELAY_MS));
+  }
+  const isRetained = now < addDuration(queuedMail.createdAt, REJECTION_RETENTION_MS);
+  return isRetained ? addDuration(now, REJECTION_RETRY_DELAY_MS) : null;
+};
+
+const recordFailure = ({ db, clock, logger }, queuedMail, error) => {
+  const { seq, content } = queuedMail;
+  const nextAttemptAt = getNextAttemptAt(queuedMail, error, clock.now());
+  const details = { to: content.to, reason: error.message, nextAttemptAt };
+  if (nextAttemptAt) {
+    logger.warn(details, "Mail delivery failed");
+    postponeQueuedMail(db, seq, nextAttemptAt);
+  } else {
+    logger.warn(details, "Rejected mail discarded");
+    deleteQueuedMail(db, seq);
+  }
+};
+
+const buildMail = ({ db, fileStore }, { attachments = [], ...content }) => ({
+  ...composeMail(content),
+  attachments: attachments.map(({ fileKey }) => {
+    const { name, mime } = findFile(db, fileKey);
+    return { filename: name, contentType: mime, path: fileStore.getPath(fileKey) };
+  }),
+});
+
+/** Resolves to whether the SMTP server is available. */
+const attemptDelivery = async (context, queuedMail) => {
+  const { db, mailer } = context;
+  try {
+    await mailer.sendMail(buildMail(context, queuedMail.content));
+  } catch (error) {
+    await db.write(() => recordFailure(context, queuedMail, error));
+    return isMailRefusal(error);
+  }
+  await db.write(() => deleteQueuedMail(db, queuedMail.seq));
+  return true;
+};
+
+const deliverDueMail = async (context, signal) => {
+  while (!signal.aborted) {
+    const batch = listDueMail(context.db, context.clock.now(), BATCH_SIZE);
+    const availabilities = await Promise.all(batch.map((mail) => attemptDelivery(context, mail)));
+    if (!availabilities.includes(true)) return;
+  }
+};
+
+export const mailJob = { name: JOB_NAME, intervalMs: FIRST_RETRY_DELAY_MS, run: deliverDueMail };
+
+/**
+ * Queues a mail for delivery after the commit. Call it inside the write that causes the mail.
+ *
+ * @param mail the content of `composeMail`, and optional `attachments: [{fileKey}]`
+ */
+export const queueMail = ({ db, clock, scheduler }, mail) => {
+  insertQueuedMail(db, mail, clock.now());
+  db.onCommit(() => scheduler.runJob(JOB_NAME));
+};

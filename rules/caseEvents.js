@@ -3,6 +3,7 @@ import { isReopening } from "./cases.js";
 /** The heading of a timeline event. */
 export const describeCaseEvent = (t, { kind, internal, fromStatus, toStatus, assigneeName }) => {
   if (kind === "comment") return t(internal ? "caseEvents.internalNote" : "caseEvents.comment");
+  if (kind === "escalate" || kind === "deescalate") return t(`caseEvents.${kind}`);
   if (kind === "assign")
     return assigneeName
       ? t("caseEvents.assigned", { name: assigneeName })

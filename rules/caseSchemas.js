@@ -3,6 +3,8 @@ import {
   CASE_LOCATIONS,
   CASE_STATUSES,
   CASE_TYPES,
+  MAX_BULK_CASES,
+  MAX_RATING,
   QUEUE_VIEWS,
 } from "./cases.js";
 import { createFileKeysField } from "./files.js";
@@ -10,6 +12,8 @@ import {
   createBooleanField,
   createEnumField,
   createIdField,
+  createIntegerField,
+  createListField,
   createMessage,
   createPageSchema,
   createSchema,
@@ -33,6 +37,10 @@ export const caseSchema = createSchema({
   description: createTextField(MAX_CASE_TEXT_LENGTH).required(REQUIRED),
   location: createTechnicalField(CASE_LOCATIONS),
   category: createTechnicalField(CASE_CATEGORIES),
+  urgent: createBooleanField().when("type", {
+    is: "technical",
+    otherwise: (field) => field.strip(),
+  }),
   fileKeys: createFileKeysField(),
 });
 
@@ -50,6 +58,20 @@ export const statusChangeSchema = createSchema({
 export const assignmentSchema = createSchema({
   assigneeId: createIdField().nullable().defined(REQUIRED),
 });
+
+const CASE_IDS_SHAPE = {
+  caseIds: createListField(createIdField(), MAX_BULK_CASES).min(1, REQUIRED).required(REQUIRED),
+};
+
+export const bulkAssignmentSchema = assignmentSchema.shape(CASE_IDS_SHAPE);
+
+export const bulkStatusChangeSchema = statusChangeSchema.omit(["fileKeys"]).shape(CASE_IDS_SHAPE);
+
+export const ratingSchema = createSchema({
+  rating: createIntegerField(1, MAX_RATING).required(REQUIRED),
+});
+
+export const urgencySchema = createSchema({ urgent: createBooleanField().required(REQUIRED) });
 
 export const commentSchema = createSchema({
   id: createIdField(),

@@ -32,6 +32,9 @@ export const CASE_CATEGORIES = [
   "other",
 ];
 
+export const MAX_RATING = 5;
+export const MAX_BULK_CASES = 100;
+
 const REOPEN_DAYS = 10;
 
 /** The statuses that staff may move a case to, by its current status. */
@@ -66,3 +69,7 @@ export const getReopenDeadline = ({ resolvedAt }) => addDuration(resolvedAt, REO
 
 export const canReopenCase = (caseRecord, now) =>
   caseRecord.status === "resolved" && now <= getReopenDeadline(caseRecord);
+
+/** An urgent issue that became a request outside warranty stays urgent until staff clear it. */
+export const canChangeUrgency = (caseRecord) =>
+  isCaseActive(caseRecord) && (caseRecord.type === "technical" || caseRecord.urgent);

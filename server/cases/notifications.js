@@ -34,7 +34,13 @@ export const notifyCaseCreated = (context, actor, caseRecord) => {
   sendCaseNotification(context, actor, caseRecord, {
     event: "case.created",
     extraUserIds: hasStaff ? [] : listActiveAdministratorIds(context.db),
-    composeText: (t) => ({ title: t("notices.caseCreated", { number, unitCode }), body: title }),
+    composeText: (t) => ({
+      title: t(caseRecord.urgent ? "notices.urgentCaseCreated" : "notices.caseCreated", {
+        number,
+        unitCode,
+      }),
+      body: title,
+    }),
   });
 };
 

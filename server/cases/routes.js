@@ -1,14 +1,20 @@
 import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
 import {
   assignmentSchema,
+  bulkAssignmentSchema,
+  bulkStatusChangeSchema,
   caseQuerySchema,
   caseSchema,
   commentSchema,
+  ratingSchema,
   statusChangeSchema,
+  urgencySchema,
 } from "../../rules/caseSchemas.js";
 import { createCase } from "./creation.js";
 import { getQueueSummary, searchCases } from "./queue.js";
+import { rateCase } from "./rating.js";
 import { buildCaseDetail, getCase } from "./timeline.js";
+import { changeCaseUrgency } from "./urgency.js";
 import { addComment, assignCase, changeCaseStatus } from "./workflow.js";
 
 export const caseRoutes = [
@@ -62,5 +68,40 @@ export const caseRoutes = [
     body: commentSchema,
     status: 201,
     write: (context, { actor, params, body }) => addComment(context, actor, params.id, body),
+  },
+  {
+    method: "post",
+    path: "/cases/:id/rating",
+    permission: CASE_READ_PERMISSIONS,
+    body: ratingSchema,
+    write: (context, { actor, params, body }) => rateCase(context, actor, params.id, body.rating),
+  },
+  {
+    method: "post",
+    path: "/cases/:id/urgency",
+    permission: "case.manage",
+    body: urgencySchema,
+    write: (context, { actor, params, body }) =>
+      changeCaseUrgency(context, actor, params.id, body.urgent),
+  },
+  {
+    method: "post",
+    path: "/cases/bulk-assign",
+    permission: "case.manage",
+    body: bulkAssignmentSchema,
+    write: (context, { actor, body: { caseIds, assigneeId } }) => ({
+      items: caseIds.map((id) => assignCase(context, actor, id, assigneeId)),
+      next: null,
+    }),
+  },
+  {
+    method: "post",
+    path: "/cases/bulk-status",
+    permission: "case.manage",
+    body: bulkStatusChangeSchema,
+    write: (context, { actor, body: { caseIds, ...change } }) => ({
+      items: caseIds.map((id) => changeCaseStatus(context, actor, id, change)),
+      next: null,
+    }),
   },
 ];

@@ -4,30 +4,38 @@ import { createHouseholdTie, createManagerTie } from "../access/ties.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildFilter, buildSearchQuery } from "../db/sql.js";
 
+export const CASE_MANAGER_TIE = createManagerTie("c.projectId");
+
 export const CASE_REACH = {
   table: "cases",
   alias: "c",
   permission: CASE_READ_PERMISSIONS,
   ties: [
     createHouseholdTie("c.unitId", "c.clientId"),
-    createManagerTie("c.projectId"),
+    CASE_MANAGER_TIE,
     { isStaffTie: true, userColumn: "c.repUserId" },
     { isStaffTie: true, userColumn: "c.assigneeId" },
   ],
 };
 
-const CASE_VIEW = {
+export const CASE_VIEW = {
   reach: CASE_REACH,
   columns: `c.id, c.number, c.type, c.status, c.projectId, c.unitId, c.clientId, c.authorId,
     c.assigneeId, c.title, c.description, c.location, c.category, c.dueAt, c.createdAt,
     c.resolvedAt, unit.code AS unitCode, project.name AS projectName,
+    c.urgent, c.reopened, c.rating,
     client.fullName AS clientName, assignee.fullName AS assigneeName,
     c.active AND assignee.active IS 0 AS needsReassigning`,
   joins: `JOIN units unit ON unit.id = c.unitId
     JOIN projects project ON project.id = c.projectId
     JOIN users client ON client.id = c.clientId
     LEFT JOIN users assignee ON assignee.id = c.assigneeId`,
-  parseRow: (row) => ({ ...row, needsReassigning: Boolean(row.needsReassigning) }),
+  parseRow: (row) => ({
+    ...row,
+    urgent: Boolean(row.urgent),
+    reopened: Boolean(row.reopened),
+    needsReassigning: Boolean(row.needsReassigning),
+  }),
 };
 
 const CASE_FILTERS = {
@@ -38,7 +46,8 @@ const CASE_FILTERS = {
   assigneeId: "c.assigneeId = @assigneeId",
   active: "c.active = @active",
   dueFrom: "c.dueAt >= @dueFrom",
-  dueBefore: "c.dueAt < @dueBefore",
+  // Listing both priorities lets the queue indexes seek on dueAt.
+  dueBefore: "c.priority IN (0, 1) AND c.dueAt < @dueBefore",
   dayEnds: `c.dueAt < json_extract(@dayEnds, '$."' || c.projectId || '"')`,
   unassigned: "c.assigneeId IS NULL OR NOT (SELECT active FROM users WHERE id = c.assigneeId)",
   q: "c.seq IN (SELECT rowid FROM caseSearch WHERE caseSearch MATCH @q)",
@@ -46,11 +55,17 @@ const CASE_FILTERS = {
 
 const CASE_ORDERS = {
   newest: { columns: ["c.seq"], direction: "DESC" },
-  due: { columns: ["c.dueAt", "c.seq"], direction: "ASC" },
+  due: { columns: ["c.priority", "c.dueAt", "c.seq"], direction: "ASC" },
+};
+
+/** A bare number matches whole tokens only, so that 42 does not also list 420 to 429. */
+const buildCaseSearchQuery = (text) => {
+  const digits = text?.match(/^#?(\d+)$/)?.[1];
+  return digits ? `"${digits}" OR "${digits.replace(/^0+/, "")}"` : buildSearchQuery(text);
 };
 
 const buildCaseFilter = (query) =>
-  buildFilter(CASE_FILTERS, { ...query, q: buildSearchQuery(query.q) });
+  buildFilter(CASE_FILTERS, { ...query, q: buildCaseSearchQuery(query.q) });
 
 export const listCases = (db, actor, query) =>
   selectPage(db, actor, {
@@ -78,10 +93,10 @@ export const incrementCaseCounter = (db, prefix, year) =>
 export const insertCase = (db, caseRecord) =>
   db.run(
     `INSERT INTO cases (id, number, type, projectId, unitId, clientId, authorId, assigneeId,
-       repUserId, title, description, location, category, dueAt, createdAt)
+       repUserId, title, description, location, category, urgent, dueAt, createdAt)
      VALUES (@id, @number, @type, @projectId, @unitId, @clientId, @authorId, @assigneeId,
-       @repUserId, @title, @description, @location, @category, @dueAt, @createdAt)`,
-    { location: null, category: null, ...caseRecord },
+       @repUserId, @title, @description, @location, @category, @urgent, @dueAt, @createdAt)`,
+    { location: null, category: null, ...caseRecord, urgent: caseRecord.urgent ? 1 : 0 },
   );
 
 export const updateCaseStatus = (db, change) =>
@@ -89,3 +104,12 @@ export const updateCaseStatus = (db, change) =>
 
 export const updateCaseAssignee = (db, id, assigneeId) =>
   db.run("UPDATE cases SET assigneeId = @assigneeId WHERE id = @id", { id, assigneeId });
+
+export const markCaseReopened = (db, id) =>
+  db.run("UPDATE cases SET reopened = 1 WHERE id = @id", { id });
+
+export const updateCaseRating = (db, id, rating) =>
+  db.run("UPDATE cases SET rating = @rating WHERE id = @id", { id, rating });
+
+export const updateCaseUrgency = (db, id, urgent) =>
+  db.run("UPDATE cases SET urgent = @urgent WHERE id = @id", { id, urgent: Number(urgent) });

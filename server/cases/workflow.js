@@ -12,14 +12,13 @@ import {
   notifyStatusChanged,
   publishCase,
 } from "./notifications.js";
-import { updateCaseAssignee, updateCaseStatus } from "./store.js";
+import { markCaseReopened, updateCaseAssignee, updateCaseStatus } from "./store.js";
 import { appendCaseEvent, getCase } from "./timeline.js";
 
 const assertTransitionAllowed = ({ db, clock }, actor, caseRecord, status) => {
-  if (
-    isReopening(caseRecord.status, status) &&
-    listOwnerIds(db, caseRecord.unitId).includes(actor.id)
-  ) {
+  const isOwner = listOwnerIds(db, caseRecord.unitId).includes(actor.id);
+  if (isOwner && caseRecord.status === "resolved" && status === "closed") return;
+  if (isOwner && isReopening(caseRecord.status, status)) {
     if (!canReopenCase(caseRecord, clock.now())) throw new ApiError(422, "reopen_expired");
     return;
   }
@@ -40,6 +39,7 @@ export const changeCaseStatus = (context, actor, id, { status, text, fileKeys })
   assertTransitionAllowed(context, actor, previous, status);
 
   updateCaseStatus(db, { id, status, resolvedAt: getResolvedAt(previous, status, clock.now()) });
+  if (isReopening(previous.status, status)) markCaseReopened(db, id);
   appendCaseEvent(context, actor, {
     caseId: id,
     kind: "status",

@@ -22,6 +22,12 @@ CREATE TABLE cases (
   dueAt TEXT NOT NULL,
   createdAt TEXT NOT NULL,
   resolvedAt TEXT,
+  resolutionDays REAL AS (julianday(resolvedAt) - julianday(createdAt)) STORED,
+  reopened INTEGER NOT NULL DEFAULT 0,
+  rating INTEGER CHECK (rating BETWEEN 1 AND 5),
+  urgent INTEGER NOT NULL DEFAULT 0,
+  -- Ascends like dueAt, because a keyset cursor compares all its columns in one direction.
+  priority INTEGER NOT NULL AS (NOT urgent) STORED,
   location TEXT,
   category TEXT,
   title TEXT NOT NULL,
@@ -32,11 +38,12 @@ CREATE INDEX casesByClient ON cases (clientId);
 CREATE INDEX casesByProject ON cases (projectId);
 CREATE INDEX casesByRepresentative ON cases (repUserId);
 CREATE INDEX casesByAssignee ON cases (assigneeId);
-CREATE INDEX caseQueue ON cases (active, dueAt);
-CREATE INDEX caseQueueByProject ON cases (projectId, active, dueAt);
-CREATE INDEX caseQueueByRepresentative ON cases (repUserId, active, dueAt);
-CREATE INDEX caseQueueByAssignee ON cases (assigneeId, active, dueAt);
-CREATE INDEX caseQueueByUnit ON cases (unitId, active, dueAt);
+CREATE INDEX casesByDueAt ON cases (active, dueAt);
+CREATE INDEX caseQueue ON cases (active, priority, dueAt);
+CREATE INDEX caseQueueByProject ON cases (projectId, active, priority, dueAt);
+CREATE INDEX caseQueueByRepresentative ON cases (repUserId, active, priority, dueAt);
+CREATE INDEX caseQueueByAssignee ON cases (assigneeId, active, priority, dueAt);
+CREATE INDEX caseQueueByUnit ON cases (unitId, active, priority, dueAt);
 
 CREATE TRIGGER copyRepresentativeToCases AFTER UPDATE OF repUserId ON users BEGIN
   UPDATE cases SET repUserId = new.repUserId WHERE clientId = new.id;
@@ -61,9 +68,11 @@ CREATE VIRTUAL TABLE caseSearch USING fts5 (
   text,
   content = '', contentless_delete = 1, tokenize = 'unicode61 remove_diacritics 2'
 );
+-- CTG-2026-0042 is also indexed as "CTG 42".
 CREATE VIEW caseSearchSource AS
   SELECT c.seq, c.unitId, c.clientId,
-    concat_ws(' ', c.number, unit.code, client.fullName, c.title, c.description) AS text
+    concat_ws(' ', c.number, substr(c.number, 1, 3), ltrim(substr(c.number, 10), '0'),
+      unit.code, client.fullName, c.title, c.description) AS text
   FROM cases c
   JOIN units unit ON unit.id = c.unitId
   JOIN users client ON client.id = c.clientId;

@@ -3,6 +3,7 @@ import {
   createDateField,
   createIdField,
   createListField,
+  createMessage,
   createPageSchema,
   createSchema,
   createTextField,
@@ -11,11 +12,15 @@ import {
 
 const MAX_MANAGERS = 50;
 const MAX_OWNERS = 20;
+const PHONE_PATTERN = /^\+?([ ().-]*\d){3,15}$/;
 
 export const projectSchema = createSchema({
   name: createTextField(120).required(REQUIRED),
   city: createTextField(120).required(REQUIRED),
   timeZone: createTextField(64).required(REQUIRED),
+  emergencyPhone: createTextField(30)
+    .matches(PHONE_PATTERN, { message: createMessage("phone") })
+    .nullable(),
   managerIds: createListField(createIdField(), MAX_MANAGERS),
 });
 

@@ -49,6 +49,12 @@ const ProjectForm = ({ project }) => {
         options={timeZones.map((value) => ({ value, label: formatTimeZone(value) }))}
         {...form.getField("timeZone")}
       />
+      <TextField
+        label={t("urgency.phone")}
+        hint={t("urgency.phoneHint")}
+        inputMode="tel"
+        {...form.getField("emergencyPhone")}
+      />
       <SelectField
         multiple
         label={t("adminProjects.managers")}

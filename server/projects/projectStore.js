@@ -14,7 +14,7 @@ export const PROJECT_REACH = {
 
 const PROJECT_VIEW = {
   reach: PROJECT_REACH,
-  columns: `p.id, p.name, p.city, p.timeZone,
+  columns: `p.id, p.name, p.city, p.timeZone, p.emergencyPhone,
     (SELECT json_group_array(percent) FROM phases WHERE projectId = p.id) AS phasePercents,
     (SELECT json_group_array(json_object('id', users.id, 'fullName', users.fullName))
      FROM projectManagers JOIN users ON users.id = projectManagers.userId
@@ -50,11 +50,12 @@ export const findProjectIdByName = (db, name) =>
 
 export const upsertProject = (db, project) =>
   db.run(
-    `INSERT INTO projects (id, name, sortKey, city, timeZone)
-     VALUES (@id, @name, @sortKey, @city, @timeZone)
+    `INSERT INTO projects (id, name, sortKey, city, timeZone, emergencyPhone)
+     VALUES (@id, @name, @sortKey, @city, @timeZone, @emergencyPhone)
      ON CONFLICT (id) DO UPDATE
-     SET name = @name, sortKey = @sortKey, city = @city, timeZone = @timeZone`,
-    { ...project, sortKey: buildSortKey(project.name) },
+     SET name = @name, sortKey = @sortKey, city = @city, timeZone = @timeZone,
+       emergencyPhone = @emergencyPhone`,
+    { emergencyPhone: null, ...project, sortKey: buildSortKey(project.name) },
   );
 
 export const replaceProjectManagers = (db, projectId, managerIds) => {

@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
-import { AppState } from "react-native";
+import { AppState, Linking } from "react-native";
 import { pickers, resizePhoto } from "./pickers.js";
 
 /** PKCE's S256 transformation. */
@@ -23,6 +23,7 @@ export const commonAdapters = {
   createCodeChallenge,
   createWebSocket: (url) => new WebSocket(url),
   getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode),
+  dialPhoneNumber: (phoneNumber) => Linking.openURL(`tel:${phoneNumber.replace(/[^+\d]/g, "")}`),
   subscribeToForeground,
   pickers,
   resizePhoto,

@@ -3,6 +3,7 @@ CREATE TABLE projects (
   name TEXT NOT NULL,
   sortKey TEXT NOT NULL UNIQUE,
   city TEXT NOT NULL,
+  emergencyPhone TEXT,
   timeZone TEXT NOT NULL
 ) STRICT;
 

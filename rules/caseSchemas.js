@@ -37,6 +37,7 @@ export const caseSchema = createSchema({
   description: createTextField(MAX_CASE_TEXT_LENGTH).required(REQUIRED),
   location: createTechnicalField(CASE_LOCATIONS),
   category: createTechnicalField(CASE_CATEGORIES),
+  warrantyItemId: createIdField().nullable(),
   urgent: createBooleanField().when("type", {
     is: "technical",
     otherwise: (field) => field.strip(),

@@ -7,6 +7,7 @@ import { attachFiles } from "../files/attachments.js";
 import { ApiError, createFieldError } from "../http/errors.js";
 import { getProjectToday } from "../projects/projects.js";
 import { getUnit } from "../projects/units.js";
+import { buildCaseWarrantyFields } from "../warranties/items.js";
 import { notifyCaseCreated, publishCase } from "./notifications.js";
 import { findCase, incrementCaseCounter, insertCase } from "./store.js";
 import { appendCaseEvent, getCase } from "./timeline.js";
@@ -63,7 +64,12 @@ export const createCase = (context, actor, input) => {
 
   const unit = getUnit(db, actor, input.unitId);
   const clientId = resolveClientId(db, actor, unit, input.clientId);
-  const caseRecord = openCase(context, actor, { ...input, clientId, projectId: unit.projectId });
+  const caseRecord = openCase(context, actor, {
+    ...input,
+    ...buildCaseWarrantyFields(context, actor, input),
+    clientId,
+    projectId: unit.projectId,
+  });
   notifyCaseCreated(context, actor, caseRecord);
   return caseRecord;
 };

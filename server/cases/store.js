@@ -22,7 +22,8 @@ export const CASE_VIEW = {
   reach: CASE_REACH,
   columns: `c.id, c.number, c.type, c.status, c.projectId, c.unitId, c.clientId, c.authorId,
     c.assigneeId, c.title, c.description, c.location, c.category, c.dueAt, c.createdAt,
-    c.resolvedAt, unit.code AS unitCode, project.name AS projectName,
+    c.resolvedAt, c.warrantyItemId, c.warrantyComponent, c.warrantyEndDate, c.warrantyStanding,
+    unit.code AS unitCode, project.name AS projectName,
     c.urgent, c.reopened, c.rating,
     client.fullName AS clientName, assignee.fullName AS assigneeName,
     c.active AND assignee.active IS 0 AS needsReassigning`,
@@ -93,10 +94,21 @@ export const incrementCaseCounter = (db, prefix, year) =>
 export const insertCase = (db, caseRecord) =>
   db.run(
     `INSERT INTO cases (id, number, type, projectId, unitId, clientId, authorId, assigneeId,
-       repUserId, title, description, location, category, urgent, dueAt, createdAt)
+       repUserId, title, description, location, category, urgent, dueAt, createdAt,
+       warrantyItemId, warrantyComponent, warrantyEndDate, warrantyStanding)
      VALUES (@id, @number, @type, @projectId, @unitId, @clientId, @authorId, @assigneeId,
-       @repUserId, @title, @description, @location, @category, @urgent, @dueAt, @createdAt)`,
-    { location: null, category: null, ...caseRecord, urgent: caseRecord.urgent ? 1 : 0 },
+       @repUserId, @title, @description, @location, @category, @urgent, @dueAt, @createdAt,
+       @warrantyItemId, @warrantyComponent, @warrantyEndDate, @warrantyStanding)`,
+    {
+      location: null,
+      category: null,
+      warrantyItemId: null,
+      warrantyComponent: null,
+      warrantyEndDate: null,
+      warrantyStanding: null,
+      ...caseRecord,
+      urgent: caseRecord.urgent ? 1 : 0,
+    },
   );
 
 export const updateCaseStatus = (db, change) =>

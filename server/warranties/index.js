@@ -1,1 +1,4 @@
-export default { routes: [] };
+import { warrantyRoutes } from "./routes.js";
+import { templateRoutes } from "./templateRoutes.js";
+
+export default { routes: [...warrantyRoutes, ...templateRoutes] };

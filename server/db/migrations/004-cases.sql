@@ -30,6 +30,11 @@ CREATE TABLE cases (
   priority INTEGER NOT NULL AS (NOT urgent) STORED,
   location TEXT,
   category TEXT,
+  warrantyItemId TEXT REFERENCES warrantyItems (id) ON DELETE SET NULL,
+  -- The warranty item as it was when the case was opened.
+  warrantyComponent TEXT,
+  warrantyEndDate TEXT,
+  warrantyStanding TEXT,
   title TEXT NOT NULL,
   description TEXT NOT NULL
 ) STRICT;

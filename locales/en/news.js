@@ -1,1 +1,25 @@
-export default {};
+export default {
+  news: {
+    title: "News",
+    new: "Write news",
+    edit: "Edit news",
+    body: "Text",
+    image: "Photo (optional)",
+    addImage: "Add a photo",
+    replaceImage: "Replace photo",
+    removeImage: "Remove photo",
+    openImage: "Open the photo",
+    publish: "Publish",
+    published: "News published",
+    deleted: "News deleted",
+    audienceHint: "Every client of this project will see it.",
+    deleteTitle: "Delete this news?",
+    deleteMessage: "Clients will no longer see it. This cannot be undone.",
+    emptyTitle: "No news yet",
+    emptyMessage: "Updates about your project will appear here.",
+    emptyManagerMessage: "Tell your clients what is happening on site.",
+  },
+  notices: {
+    newsPublished: "News from {{projectName}}",
+  },
+};

@@ -1,1 +1,25 @@
-export default {};
+export default {
+  news: {
+    title: "Noticias",
+    new: "Escribir noticia",
+    edit: "Editar noticia",
+    body: "Texto",
+    image: "Foto (opcional)",
+    addImage: "Agregar una foto",
+    replaceImage: "Cambiar foto",
+    removeImage: "Quitar foto",
+    openImage: "Abrir la foto",
+    publish: "Publicar",
+    published: "Noticia publicada",
+    deleted: "Noticia eliminada",
+    audienceHint: "Todos los clientes de este proyecto la verán.",
+    deleteTitle: "¿Eliminar esta noticia?",
+    deleteMessage: "Los clientes dejarán de verla. No se puede deshacer.",
+    emptyTitle: "Aún no hay noticias",
+    emptyMessage: "Aquí aparecerán las novedades de tu proyecto.",
+    emptyManagerMessage: "Cuéntales a tus clientes qué pasa en la obra.",
+  },
+  notices: {
+    newsPublished: "Noticias de {{projectName}}",
+  },
+};

@@ -1,1 +1,8 @@
-export default { routes: [] };
+import { canReadMessage, countChatBadges } from "./messages.js";
+import { chatRoutes } from "./routes.js";
+
+export default {
+  routes: chatRoutes,
+  fileOwners: { message: canReadMessage },
+  countBadges: countChatBadges,
+};

@@ -1,1 +1,4 @@
-export default { routes: [] };
+import { canReadNewsItem } from "./news.js";
+import { newsRoutes } from "./routes.js";
+
+export default { routes: newsRoutes, fileOwners: { news: canReadNewsItem } };

@@ -1,0 +1,20 @@
+import {
+  createIdField,
+  createPageSchema,
+  createSchema,
+  createTextField,
+  REQUIRED,
+} from "./validation.js";
+
+export const NEWS_READ_PERMISSIONS = ["news.view", "news.manage"];
+
+export const newsItemSchema = createSchema({
+  projectId: createIdField().required(REQUIRED),
+  title: createTextField(160).required(REQUIRED),
+  body: createTextField(10_000).required(REQUIRED),
+  imageKey: createIdField().nullable(),
+});
+
+export const newsChangesSchema = newsItemSchema.omit(["projectId"]).partial();
+
+export const newsQuerySchema = createPageSchema({ projectId: createIdField() });

@@ -1,0 +1,36 @@
+import { listReaderIds, listTiedUserIds } from "../access/reach.js";
+import { USER_REACH } from "../admin/userStore.js";
+import { createId } from "../db/ids.js";
+import { ApiError } from "../http/errors.js";
+import { isContact } from "./contactStore.js";
+import { findConversation, findConversationId, insertConversation } from "./conversationStore.js";
+
+/** Whether both participants are active, hold `chat.use`, and the client is in the staff's reach. */
+export const isConversationOpen = (db, { clientId, staffId }) => {
+  const includesBoth = (userIds) => userIds.includes(clientId) && userIds.includes(staffId);
+  // The second query adds the holders of `reach.all`, which few conversations need.
+  return (
+    includesBoth(listTiedUserIds(db, USER_REACH, clientId, { permission: "chat.use" })) ||
+    includesBoth(listReaderIds(db, USER_REACH, clientId, "chat.use"))
+  );
+};
+
+export const getConversation = (db, actor, id) => {
+  const conversation = findConversation(db, actor, id);
+  if (!conversation) throw new ApiError(404, "not_found");
+  return { ...conversation, closed: !isConversationOpen(db, conversation) };
+};
+
+/** Returns the pair's one conversation, and creates it on first use. */
+export const startConversation = (db, actor, withUserId) => {
+  const participants = actor.isStaff
+    ? { clientId: withUserId, staffId: actor.id }
+    : { clientId: actor.id, staffId: withUserId };
+  const existingId = findConversationId(db, participants);
+  if (existingId) return getConversation(db, actor, existingId);
+
+  if (!isContact(db, actor, withUserId)) throw new ApiError(404, "contact_not_found");
+  const id = createId();
+  insertConversation(db, { ...participants, id, creatorId: actor.id });
+  return getConversation(db, actor, id);
+};

@@ -2,8 +2,10 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useRouter } from "../../context/RouterContext.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
 import Button from "../common/Button.js";
 import ErrorBanner from "../common/ErrorBanner.js";
+import { SubmitContext } from "../common/SubmitContext.js";
 import DiscardModal from "../modals/DiscardModal.js";
 import ScrollScreen from "./ScrollScreen.js";
 
@@ -15,6 +17,8 @@ const FormScreen = ({ form, submitTitle, onSaved, children, ...screenProps }) =>
   const { t } = useTranslation();
   const { goBack } = useRouter();
   const navigation = useNavigation();
+  // On a phone, the return key dismisses the keyboard to reveal the remaining fields.
+  const submitsOnEnter = useIsWide() && !form.savedState;
   const [blockedAction, setBlockedAction] = useState(null);
   const handleSaved = useEffectEvent((result) => (onSaved ? onSaved(result) : goBack()));
 
@@ -38,7 +42,7 @@ const FormScreen = ({ form, submitTitle, onSaved, children, ...screenProps }) =>
 
   return (
     <ScrollScreen footer={footer} isRefreshable={false} {...screenProps}>
-      {children}
+      <SubmitContext value={submitsOnEnter ? form.submit : undefined}>{children}</SubmitContext>
       <DiscardModal
         visible={blockedAction !== null}
         onConfirm={() => navigation.dispatch(blockedAction)}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useModal } from "../../hooks/useModal.js";
 import Button from "../common/Button.js";
 import ErrorBanner from "../common/ErrorBanner.js";
+import { SubmitContext } from "../common/SubmitContext.js";
 import DiscardModal from "./DiscardModal.js";
 import SheetModal from "./SheetModal.js";
 
@@ -35,7 +36,7 @@ const FormModal = ({ form, title, submitTitle, variant, onClose, children }) => 
       footer={footer}
       onClose={form.isDirty ? discardModal.open : onClose}
     >
-      {children}
+      <SubmitContext value={form.submit}>{children}</SubmitContext>
       <DiscardModal
         visible={discardModal.visible}
         onConfirm={onClose}

@@ -10,5 +10,6 @@ export default {
     },
     emptyTitle: "No notifications yet",
     emptyMessage: "We will tell you here when something changes.",
+    openInApp: "Open in Lintel",
   },
 };

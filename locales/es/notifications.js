@@ -10,5 +10,6 @@ export default {
     },
     emptyTitle: "Aún no hay notificaciones",
     emptyMessage: "Aquí te avisaremos cuando algo cambie.",
+    openInApp: "Abrir en Lintel",
   },
 };

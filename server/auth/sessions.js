@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from "../../rules/time.js";
 import { recordSignIn } from "../admin/userStore.js";
+import { scheduleDeviceSync } from "../notifications/pushGateway.js";
 import { createSecret, hashSecret } from "./secrets.js";
 import {
   deleteSession,
@@ -38,12 +39,16 @@ export const authenticateToken = ({ db, clock, logger }, token) => {
   return { ...row, permissions: JSON.parse(row.permissions), isStaff: Boolean(row.isStaff) };
 };
 
-export const endSession = ({ db, sockets }, actor) => {
+export const endSession = (context, actor) => {
+  const { db, sockets } = context;
   deleteSession(db, actor.tokenHash);
+  scheduleDeviceSync(context);
   db.onCommit(() => sockets.disconnectUser(actor.id, actor.tokenHash));
 };
 
-export const endUserSessions = ({ db, sockets }, userId) => {
+export const endUserSessions = (context, userId) => {
+  const { db, sockets } = context;
   deleteUserSessions(db, userId);
+  scheduleDeviceSync(context);
   db.onCommit(() => sockets.disconnectUser(userId));
 };

@@ -1,24 +1,34 @@
 import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
-import { findSystemRoleId } from "../admin/roleStore.js";
 
-const buildDefaultRule = (db, event) => ({
+const FLAG_COLUMNS = ["enabled", "push", "inApp", "email", "includesAdministrators"];
+
+const convertFlags = (source, convertValue) =>
+  Object.fromEntries(FLAG_COLUMNS.map((column) => [column, convertValue(source[column])]));
+
+const buildDefaultRule = (event) => ({
   event,
   enabled: true,
   push: true,
   inApp: true,
   email: NOTIFICATION_EVENTS[event].emailByDefault,
-  excludedRoleIds: [findSystemRoleId(db, "administrator")],
+  includesAdministrators: false,
+  excludedRoleIds: [],
 });
 
 export const getNotificationRule = (db, event) => {
   const row = db.getRow("SELECT * FROM notificationRules WHERE event = @event", { event });
-  if (!row) return buildDefaultRule(db, event);
-  return {
-    event,
-    enabled: Boolean(row.enabled),
-    push: Boolean(row.push),
-    inApp: Boolean(row.inApp),
-    email: Boolean(row.email),
-    excludedRoleIds: JSON.parse(row.excludedRoleIds),
-  };
+  if (!row) return buildDefaultRule(event);
+  return { event, ...convertFlags(row, Boolean), excludedRoleIds: JSON.parse(row.excludedRoleIds) };
 };
+
+export const saveNotificationRule = (db, rule) =>
+  db.run(
+    `REPLACE INTO notificationRules
+       (event, enabled, push, inApp, email, includesAdministrators, excludedRoleIds)
+     VALUES (@event, @enabled, @push, @inApp, @email, @includesAdministrators, @excludedRoleIds)`,
+    {
+      event: rule.event,
+      ...convertFlags(rule, Number),
+      excludedRoleIds: JSON.stringify(rule.excludedRoleIds),
+    },
+  );

@@ -1,66 +1,46 @@
 import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
-import { hasPermission } from "../../rules/permissions.js";
-import { findSystemRoleId } from "../admin/roleStore.js";
 import { listActiveAdministratorIds } from "../admin/userStore.js";
-import { createId } from "../db/ids.js";
 import { getTranslator } from "../i18n.js";
-import { queueMail } from "../mail/queue.js";
-import { publishToUsers } from "../realtime/publish.js";
+import { BATCH_SIZE, queueBatches } from "./batches.js";
+import { deliverNotice } from "./delivery.js";
 import { getNotificationRule } from "./ruleStore.js";
-import { insertNotification, listRecipients } from "./store.js";
 
-const selectRecipients = (db, rule, { actorId, tiedUserIds }) => {
-  const { permission, isPrivate } = NOTIFICATION_EVENTS[rule.event];
-  const includesAdministrators =
-    !isPrivate && !rule.excludedRoleIds.includes(findSystemRoleId(db, "administrator"));
-  const administratorIds = includesAdministrators ? listActiveAdministratorIds(db) : [];
+// APNs and FCM limit a push to 4 KB.
+const MAX_BODY_LENGTH = 500;
 
-  return listRecipients(db, [...tiedUserIds, ...administratorIds]).filter(
-    (user) =>
-      user.id !== actorId &&
-      hasPermission(JSON.parse(user.permissions), permission) &&
-      (user.roleKey === "administrator" || !rule.excludedRoleIds.includes(user.roleId)),
-  );
+const truncateBody = (body) =>
+  body.length > MAX_BODY_LENGTH ? `${[...body].slice(0, MAX_BODY_LENGTH).join("")}…` : body;
+
+const listCandidateIds = (db, rule, { actorId, tiedUserIds }) => {
+  const addsAdministrators =
+    rule.includesAdministrators && !NOTIFICATION_EVENTS[rule.event].isPrivate;
+  const administratorIds = addsAdministrators ? listActiveAdministratorIds(db) : [];
+  return [...new Set([...tiedUserIds, ...administratorIds])].filter((id) => id !== actorId);
 };
 
 /**
  * Notifies people of an event, per its rule. Call it inside the write that caused the event.
+ * An audience above BATCH_SIZE is stored in that write and notified after it.
  *
  * @param notice.event a key of NOTIFICATION_EVENTS
- * @param notice.actorId the user who caused it, who is not notified
+ * @param notice.actorId the user who caused it, if any, who is not notified
  * @param notice.tiedUserIds the users tied to the record, from `listTiedUserIds`
  * @param notice.link the app path that opens the record
+ * @param notice.staffLink optional; replaces `link` for staff
  * @param notice.composeText `(t, language) => ({title, body})`
  * @param notice.attachments optional `[{fileKey}]` for the e-mail
  */
 export const sendNotification = (context, notice) => {
-  const { db, clock } = context;
-  const { event, link, composeText } = notice;
-  const rule = getNotificationRule(db, event);
-  if (!rule.enabled || !rule.inApp) return;
+  const { event, link, staffLink, attachments, composeText } = notice;
+  const rule = getNotificationRule(context.db, event);
+  if (!rule.enabled) return;
 
-  for (const recipient of selectRecipients(db, rule, notice)) {
-    const notification = {
-      id: createId(),
-      userId: recipient.id,
-      event,
-      ...composeText(getTranslator(recipient.language), recipient.language),
-      link,
-      readAt: null,
-      createdAt: clock.now(),
-    };
-    insertNotification(db, notification);
-    publishToUsers(context, [recipient.id], "notification.new", notification);
-    if (rule.email && recipient.acceptsMail) {
-      const { title, body } = notification;
-      const { attachments } = notice;
-      queueMail(context, {
-        to: recipient.email,
-        subject: title,
-        heading: title,
-        paragraphs: [body],
-        attachments,
-      });
-    }
-  }
+  const getText = (language) => {
+    const { title, body } = composeText(getTranslator(language), language);
+    return { title, body: truncateBody(body) };
+  };
+  const content = { event, link, staffLink, attachments, getText };
+  const userIds = listCandidateIds(context.db, rule, notice);
+  if (userIds.length > BATCH_SIZE) queueBatches(context, content, userIds);
+  else deliverNotice(context, rule, content, userIds);
 };

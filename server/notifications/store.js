@@ -16,6 +16,7 @@ const NOTIFICATION_VIEW = {
 export const listNotifications = (db, actor, query) =>
   selectPage(db, actor, {
     view: NOTIFICATION_VIEW,
+    filter: { conditions: ["n.isListed = 1"] },
     order: { columns: ["n.seq"], direction: "DESC" },
     query,
   });
@@ -24,14 +25,27 @@ export const findNotification = (db, id) => selectItem(db, NOTIFICATION_VIEW, id
 
 export const insertNotification = (db, notification) =>
   db.run(
-    `INSERT INTO notifications (id, userId, event, title, body, link, createdAt)
-     VALUES (@id, @userId, @event, @title, @body, @link, @createdAt)`,
+    `INSERT INTO notifications (id, userId, event, title, body, link, isListed, createdAt)
+     VALUES (@id, @userId, @event, @title, @body, @link, @isListed, @createdAt)`,
+    notification,
+  );
+
+/**
+ * Gives the user's unread notification of this event and link the new content, and moves it to the
+ * top of the list. Returns its id, or undefined if there is none.
+ */
+export const replaceUnreadNotification = (db, notification) =>
+  db.getValue(
+    `UPDATE notifications
+     SET seq = (SELECT max(seq) + 1 FROM notifications), title = @title, body = @body,
+       isListed = max(isListed, @isListed), createdAt = @createdAt
+     WHERE userId = @userId AND link = @link AND event = @event AND readAt IS NULL RETURNING id`,
     notification,
   );
 
 export const listRecipients = (db, userIds) =>
   db.getRows(
-    `SELECT u.id, u.language, u.roleId, role.systemKey AS roleKey, role.permissions, u.email,
+    `SELECT u.id, u.language, u.roleId, role.isStaff, role.permissions, u.email,
        (u.invitedAt IS NOT NULL OR u.authSubject IS NOT NULL) AS acceptsMail
      FROM users u JOIN roles role ON role.id = u.roleId
      WHERE u.id IN (SELECT value FROM json_each(@userIds)) AND u.active`,
@@ -40,15 +54,15 @@ export const listRecipients = (db, userIds) =>
 
 export const countUnreadByEvent = (db, userId) =>
   db.getRows(
-    `SELECT event, count(*) AS count FROM notifications
-     WHERE userId = @userId AND readAt IS NULL GROUP BY event`,
+    `SELECT event, count(*) AS count FROM notifications INDEXED BY unreadNotifications
+     WHERE userId = @userId AND readAt IS NULL AND isListed GROUP BY event`,
     { userId },
   );
 
 /** Marks the user's unread notifications: all, or those that match `id` or `link`. */
 export const updateReadAt = (db, { userId, now, id = null, link = null }) =>
   db.run(
-    `UPDATE notifications SET readAt = @now
+    `UPDATE notifications INDEXED BY unreadNotifications SET readAt = @now
      WHERE userId = @userId AND readAt IS NULL
        AND (@id IS NULL OR id = @id) AND (@link IS NULL OR link = @link)`,
     { userId, now, id, link },

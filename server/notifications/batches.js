@@ -1,0 +1,37 @@
+import { MINUTE_MS } from "../../rules/time.js";
+import { LANGUAGES } from "../../rules/users.js";
+import { dequeueBatch, hasBatches, insertBatch } from "./batchStore.js";
+import { deliverNotice } from "./delivery.js";
+import { getNotificationRule } from "./ruleStore.js";
+
+const JOB_NAME = "deliverNotificationBatches";
+
+/** The most recipients that one transaction notifies. */
+export const BATCH_SIZE = 100;
+
+const deliverOldestBatch = (context) => {
+  const { notice, userIds } = dequeueBatch(context.db);
+  const rule = getNotificationRule(context.db, notice.event);
+  const getText = (language) => notice.textByLanguage[language];
+  deliverNotice(context, rule, { ...notice, getText }, userIds);
+};
+
+// Each batch is its own write, so other requests are served between batches.
+const deliverBatches = async (context, signal) => {
+  while (!signal.aborted && hasBatches(context.db)) {
+    await context.db.write(() => deliverOldestBatch(context));
+  }
+};
+
+export const batchJob = { name: JOB_NAME, intervalMs: MINUTE_MS, run: deliverBatches };
+
+/** Stores `notice`, as `deliverNotice` takes it plus its `event`, for delivery after the commit. */
+export const queueBatches = ({ db, scheduler }, { getText, ...notice }, userIds) => {
+  const textByLanguage = Object.fromEntries(
+    LANGUAGES.map((language) => [language, getText(language)]),
+  );
+  for (let offset = 0; offset < userIds.length; offset += BATCH_SIZE) {
+    insertBatch(db, { ...notice, textByLanguage }, userIds.slice(offset, offset + BATCH_SIZE));
+  }
+  db.onCommit(() => scheduler.runJob(JOB_NAME));
+};

@@ -1,0 +1,47 @@
+import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
+import { createMessage } from "../../rules/validation.js";
+import { findSystemRoleId, listRoles } from "../admin/roleStore.js";
+import { ApiError } from "../http/errors.js";
+import { getNotificationRule, saveNotificationRule } from "./ruleStore.js";
+
+/** Converts a stored rule, which holds exclusions, to the API's `recipientRoleIds`. */
+const formatRule = ({ includesAdministrators, excludedRoleIds, ...rule }, roles) => {
+  const isRecipient = (role) =>
+    role.systemKey === "administrator"
+      ? includesAdministrators
+      : !excludedRoleIds.includes(role.id);
+  return { ...rule, recipientRoleIds: roles.filter(isRecipient).map((role) => role.id) };
+};
+
+const parseRecipientRoles = (db, recipientRoleIds) => {
+  const roleIds = listRoles(db).map((role) => role.id);
+  if (!recipientRoleIds.every((id) => roleIds.includes(id))) {
+    throw new ApiError(422, "invalid", { fields: { recipientRoleIds: createMessage("invalid") } });
+  }
+  const administratorRoleId = findSystemRoleId(db, "administrator");
+  return {
+    includesAdministrators: recipientRoleIds.includes(administratorRoleId),
+    // An administrator who is tied to the record is always a recipient.
+    excludedRoleIds: roleIds.filter(
+      (id) => id !== administratorRoleId && !recipientRoleIds.includes(id),
+    ),
+  };
+};
+
+export const listNotificationRules = (db) => {
+  const roles = listRoles(db);
+  return Object.keys(NOTIFICATION_EVENTS).map((event) =>
+    formatRule(getNotificationRule(db, event), roles),
+  );
+};
+
+export const updateNotificationRule = (db, event, { recipientRoleIds, ...flags }) => {
+  if (!Object.hasOwn(NOTIFICATION_EVENTS, event)) throw new ApiError(404, "not_found");
+  const rule = {
+    ...getNotificationRule(db, event),
+    ...flags,
+    ...(recipientRoleIds && parseRecipientRoles(db, recipientRoleIds)),
+  };
+  saveNotificationRule(db, rule);
+  return formatRule(rule, listRoles(db));
+};

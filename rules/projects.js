@@ -11,7 +11,7 @@ import {
 } from "./validation.js";
 
 const MAX_MANAGERS = 50;
-const MAX_OWNERS = 20;
+export const MAX_OWNERS = 20;
 const PHONE_PATTERN = /^\+?([ ().-]*\d){3,15}$/;
 
 export const projectSchema = createSchema({

@@ -1,1 +1,119 @@
-export default {};
+export default {
+  errors: {
+    import_unreadable: "This file cannot be read. Save it as CSV or XLSX, without a password.",
+    import_empty: "The file has no rows below its headings.",
+    import_unclosed_quote: "Row {{row}} has a quotation mark that is not closed.",
+    import_multiple_sheets:
+      "Several sheets hold owners ({{names}}). Put all the rows on one sheet.",
+    import_too_many_rows: "The file has more than {{max}} rows. Split it into several files.",
+    import_too_many_cells: "The file has too many cells. Copy the owner list to a new file.",
+    import_unpacked_too_large:
+      "The workbook unpacks to more than {{max}} MB. Save the owner list as CSV.",
+  },
+  validation: {
+    importColumn: "Choose the column that holds this.",
+    importDate: "“{{value}}” is not a date.",
+    importDateOrder: "“{{value}}” could have the day or the month first.",
+    importEmailMissing: "An owner needs an e-mail address to sign in.",
+    importProject:
+      "There is no project named “{{value}}”. Correct it, or create the project first.",
+    importRepresentative: "{{value}} is not an active member of staff.",
+    importDateConflict: "An earlier row gives this unit another delivery date.",
+    importRepresentativeConflict: "An earlier row gives this owner another representative.",
+    importNameConflict:
+      "An earlier row gives this e-mail address to {{value}}. Each person needs their own.",
+    importTooManyOwners: "A unit can have up to {{max}} owners.",
+    importOtherOwners:
+      "The unit already has other owners. Add a co-owner or record a resale on the unit's page.",
+    importDateKept: "The unit already has another delivery date, which is kept.",
+    importRepresentativeKept: "The owner already has another representative, who is kept.",
+  },
+  importFields: {
+    project: "Project",
+    unit: "Unit",
+    name: "Owner name",
+    email: "Owner e-mail",
+    deliveredAt: "Delivery date",
+    repEmail: "Representative e-mail",
+  },
+  imports: {
+    title: "Import owners",
+    menuHint: "Units and buyers from a spreadsheet",
+    formats: "CSV or XLSX, up to 25,000 rows",
+    csvDelimiter: ",",
+    template: "Download the template",
+    templateName: "owners.csv",
+    columns: "Columns",
+    columnNumber: "Column {{number}}",
+    notInFile: "Not in the file",
+    cell: "Row {{row}} · {{column}}",
+    rowCount_one: "{{count}} row",
+    rowCount_other: "{{count}} rows",
+    problemCount_one: "{{count}} problem",
+    problemCount_other: "{{count}} problems",
+    firstProblems: "Only the first {{total}} are listed.",
+    skipped: "Left out ({{total}})",
+    showMore: "Show more",
+    sample: "First rows",
+    unsold: "No owner yet",
+    otherFile: "Choose another file",
+    applying: "Importing",
+    assignNext: "Assign representatives",
+    inviteNext: "Invite clients",
+    fieldHints: {
+      project: "As named in Lintel",
+      unit: "Such as T2-804",
+      name: "Blank if unsold",
+      email: "Blank if unsold",
+      deliveredAt: "Optional",
+      repEmail: "Optional",
+    },
+    dateOrders: {
+      dmy: "Day first",
+      mdy: "Month first",
+    },
+    dateExamples: {
+      dmy: "03/04 is 3 April",
+      mdy: "03/04 is 4 March",
+    },
+    counts: {
+      newUnits: "New units",
+      newClients: "New clients",
+      newOwnerships: "Owners linked to units",
+      newDeliveries: "Delivery dates set",
+      newAssignments: "Representatives assigned",
+    },
+    steps: {
+      file: {
+        title: "Your owner list",
+        message: "One row per unit and owner. You see a preview before anything is saved.",
+        action: "Choose file",
+      },
+      columns: {
+        title: "Match the columns",
+        message: "Say which column of your file holds each detail.",
+        action: "Continue",
+      },
+      dateOrder: {
+        title: "Day or month first?",
+        message: "Warranties start on these dates, so we do not guess.",
+        action: "Continue",
+      },
+      problems: {
+        title: "Some rows need fixing",
+        message: "Nothing was imported. Correct these in your spreadsheet and choose it again.",
+        action: "Choose file",
+      },
+      preview: {
+        title: "Ready to import",
+        message: "Nothing is removed and no e-mail is sent.",
+        action: "Import",
+      },
+      done: {
+        title: "Import complete",
+        message: "Clients hear from Lintel only once you invite them.",
+        action: "Done",
+      },
+    },
+  },
+};

@@ -1,1 +1,119 @@
-export default {};
+export default {
+  errors: {
+    import_unreadable: "No se puede leer este archivo. Guárdalo como CSV o XLSX, sin contraseña.",
+    import_empty: "El archivo no tiene filas debajo de los encabezados.",
+    import_unclosed_quote: "La fila {{row}} tiene unas comillas sin cerrar.",
+    import_multiple_sheets:
+      "Varias hojas tienen propietarios ({{names}}). Pon todas las filas en una sola.",
+    import_too_many_rows: "El archivo tiene más de {{max}} filas. Divídelo en varios.",
+    import_too_many_cells:
+      "El archivo tiene demasiadas celdas. Copia la lista de propietarios a un archivo nuevo.",
+    import_unpacked_too_large:
+      "El libro ocupa más de {{max}} MB al descomprimirse. Guarda la lista como CSV.",
+  },
+  validation: {
+    importColumn: "Elige la columna que contiene este dato.",
+    importDate: "«{{value}}» no es una fecha.",
+    importDateOrder: "En «{{value}}» puede ir primero el día o el mes.",
+    importEmailMissing: "Un propietario necesita un correo para ingresar.",
+    importProject: "No hay un proyecto llamado «{{value}}». Corrígelo o crea primero el proyecto.",
+    importRepresentative: "{{value}} no es una persona activa del equipo.",
+    importDateConflict: "Una fila anterior da otra fecha de entrega a esta unidad.",
+    importRepresentativeConflict: "Una fila anterior da otro representante a este propietario.",
+    importNameConflict:
+      "Una fila anterior asigna este correo a {{value}}. Cada persona necesita el suyo.",
+    importTooManyOwners: "Una unidad puede tener hasta {{max}} propietarios.",
+    importOtherOwners:
+      "La unidad ya tiene otros propietarios. Agrega un copropietario o registra la reventa en la página de la unidad.",
+    importDateKept: "La unidad ya tiene otra fecha de entrega, que se conserva.",
+    importRepresentativeKept: "El propietario ya tiene otro representante, que se conserva.",
+  },
+  importFields: {
+    project: "Proyecto",
+    unit: "Unidad",
+    name: "Nombre del propietario",
+    email: "Correo del propietario",
+    deliveredAt: "Fecha de entrega",
+    repEmail: "Correo del representante",
+  },
+  imports: {
+    title: "Importar propietarios",
+    menuHint: "Unidades y compradores desde una hoja de cálculo",
+    formats: "CSV o XLSX, hasta 25.000 filas",
+    csvDelimiter: ";",
+    template: "Descargar la plantilla",
+    templateName: "propietarios.csv",
+    columns: "Columnas",
+    columnNumber: "Columna {{number}}",
+    notInFile: "No está en el archivo",
+    cell: "Fila {{row}} · {{column}}",
+    rowCount_one: "{{count}} fila",
+    rowCount_other: "{{count}} filas",
+    problemCount_one: "{{count}} problema",
+    problemCount_other: "{{count}} problemas",
+    firstProblems: "Solo se muestran los primeros {{total}}.",
+    skipped: "Se omite ({{total}})",
+    showMore: "Ver más",
+    sample: "Primeras filas",
+    unsold: "Sin propietario",
+    otherFile: "Elegir otro archivo",
+    applying: "Importando",
+    assignNext: "Asignar representantes",
+    inviteNext: "Invitar clientes",
+    fieldHints: {
+      project: "Como en Lintel",
+      unit: "Como T2-804",
+      name: "Vacío si no se ha vendido",
+      email: "Vacío si no se ha vendido",
+      deliveredAt: "Opcional",
+      repEmail: "Opcional",
+    },
+    dateOrders: {
+      dmy: "Primero el día",
+      mdy: "Primero el mes",
+    },
+    dateExamples: {
+      dmy: "03/04 es el 3 de abril",
+      mdy: "03/04 es el 4 de marzo",
+    },
+    counts: {
+      newUnits: "Unidades nuevas",
+      newClients: "Clientes nuevos",
+      newOwnerships: "Propietarios vinculados",
+      newDeliveries: "Fechas de entrega",
+      newAssignments: "Representantes asignados",
+    },
+    steps: {
+      file: {
+        title: "Tu lista de propietarios",
+        message: "Una fila por unidad y propietario. Verás una vista previa antes de guardar.",
+        action: "Elegir archivo",
+      },
+      columns: {
+        title: "Asociar las columnas",
+        message: "Indica qué columna de tu archivo contiene cada dato.",
+        action: "Continuar",
+      },
+      dateOrder: {
+        title: "¿Primero el día o el mes?",
+        message: "Las garantías empiezan en estas fechas, así que no adivinamos.",
+        action: "Continuar",
+      },
+      problems: {
+        title: "Hay filas por corregir",
+        message: "No se importó nada. Corrígelas en tu hoja de cálculo y elígela de nuevo.",
+        action: "Elegir archivo",
+      },
+      preview: {
+        title: "Listo para importar",
+        message: "No se elimina nada ni se envían correos.",
+        action: "Importar",
+      },
+      done: {
+        title: "Importación terminada",
+        message: "Los clientes solo sabrán de Lintel cuando los invites.",
+        action: "Listo",
+      },
+    },
+  },
+};

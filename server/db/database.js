@@ -34,9 +34,16 @@ export const openDatabase = (filename) => {
   connection.pragma("foreign_keys = ON");
   connection.pragma("temp_store = MEMORY");
   migrateDatabase(connection);
-  return { ...createQueries(connection), ...createWriteQueue(connection) };
+  return {
+    ...createQueries(connection),
+    ...createWriteQueue(connection),
+    /** What another thread opens: the filename, or a copy if the database is in memory. */
+    getSource: () => (connection.memory ? connection.serialize() : filename),
+  };
 };
 
-/** `source` is a filename or a serialized database. */
+/** `source` comes from `getSource`. Between threads a Buffer becomes a Uint8Array. */
 export const openReadOnlyDatabase = (source) =>
-  createQueries(new Database(source, { readonly: true }));
+  createQueries(
+    new Database(typeof source === "string" ? source : Buffer.from(source), { readonly: true }),
+  );

@@ -5,6 +5,7 @@
 export const createWriteQueue = (connection) => {
   let pendingJobs = [];
   let currentJob = null;
+  let suspension = null;
 
   const runInSavepoint = connection.transaction((operation) => operation());
 
@@ -24,6 +25,7 @@ export const createWriteQueue = (connection) => {
   });
 
   const commitPendingJobs = () => {
+    if (suspension || pendingJobs.length === 0) return;
     const jobs = pendingJobs;
     pendingJobs = [];
     try {
@@ -49,6 +51,20 @@ export const createWriteQueue = (connection) => {
       if (job.error) throw job.error;
       for (const callback of job.commitCallbacks) callback();
       return job.result;
+    },
+
+    /**
+     * Holds queued writes while `task` writes through another connection. Waiting on SQLite's own
+     * lock instead would block this thread, and with it every read.
+     */
+    async suspendWrites(task) {
+      while (suspension) await suspension;
+      const taskResult = task();
+      suspension = Promise.allSettled([taskResult]).then(() => {
+        suspension = null;
+        commitPendingJobs();
+      });
+      return taskResult;
     },
 
     /** Calls `callback` if the current write commits. */

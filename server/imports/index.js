@@ -1,1 +1,3 @@
-export default { routes: [] };
+import { importRoutes } from "./routes.js";
+
+export default { routes: importRoutes };

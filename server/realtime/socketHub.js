@@ -63,6 +63,10 @@ export const createSocketHub = (context) => {
       }
     },
 
+    broadcastEvent(event, data) {
+      this.sendEvent(socketsByUserId.keys(), event, data);
+    },
+
     /** Closes the user's sockets: all of them, or those of the session `tokenHash`. */
     disconnectUser(userId, tokenHash) {
       for (const socket of socketsByUserId.get(userId) ?? []) {

@@ -4,7 +4,7 @@ import { MINUTE_MS } from "../../rules/time.js";
 const MAX_THREADS = 2;
 
 /** Runs CPU-heavy read-only work (reports, PDFs) off the thread that serves requests. */
-export const createWorkerPool = ({ connection }) => {
+export const createWorkerPool = (db) => {
   const pool = new Piscina({
     filename: new URL("./worker.js", import.meta.url).href,
     minThreads: 0,
@@ -19,8 +19,7 @@ export const createWorkerPool = ({ connection }) => {
         moduleUrl: String(moduleUrl),
         exportName,
         input,
-        // An in-memory database has no file that another thread could open.
-        source: connection.memory ? connection.serialize() : connection.name,
+        source: db.getSource(),
       }),
     close: () => pool.destroy(),
   };

@@ -1,0 +1,94 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/common/Banner.js";
+import Button from "../../components/common/Button.js";
+import Card from "../../components/common/Card.js";
+import CheckRow from "../../components/common/CheckRow.js";
+import DetailRow from "../../components/common/DetailRow.js";
+import SectionLabel from "../../components/common/SectionLabel.js";
+import SelectField from "../../components/forms/SelectField.js";
+import {
+  DATE_ORDERS,
+  getColumnParam,
+  IMPORT_FIELDS,
+  REQUIRED_IMPORT_FIELDS,
+} from "../../rules/imports.js";
+import { useShareDownload } from "../../services/queries/files.js";
+
+export const FileStep = () => {
+  const { t } = useTranslation();
+  const shareDownload = useShareDownload();
+  const template = {
+    path: "/admin/imports/template.csv",
+    name: t("imports.templateName"),
+    mime: "text/csv",
+  };
+  return (
+    <>
+      <SectionLabel>{t("imports.columns")}</SectionLabel>
+      <Card>
+        {IMPORT_FIELDS.map((field) => (
+          <DetailRow
+            key={field}
+            label={t(`importFields.${field}`)}
+            value={t(`imports.fieldHints.${field}`)}
+          />
+        ))}
+      </Card>
+      <Button
+        title={t("imports.template")}
+        icon="download-outline"
+        variant="secondary"
+        loading={shareDownload.isPending}
+        onPress={() => shareDownload.mutate(template)}
+      />
+    </>
+  );
+};
+
+export const ColumnsStep = ({ result, options, onChange }) => {
+  const { t } = useTranslation();
+  const headingOptions = result.headings.map((heading, index) => ({
+    value: index,
+    label: heading || t("imports.columnNumber", { number: index + 1 }),
+  }));
+  return IMPORT_FIELDS.map((field) => {
+    const param = getColumnParam(field);
+    const isRequired = REQUIRED_IMPORT_FIELDS.includes(field);
+    return (
+      <SelectField
+        key={field}
+        label={t(`importFields.${field}`)}
+        options={
+          isRequired
+            ? headingOptions
+            : [{ value: null, label: t("imports.notInFile") }, ...headingOptions]
+        }
+        value={options[param]}
+        error={isRequired && options[param] === null && t("validation.importColumn")}
+        onChange={(index) => onChange({ [param]: index })}
+      />
+    );
+  });
+};
+
+export const DateOrderStep = ({ result, options, onChange }) => {
+  const { t } = useTranslation();
+  const [problem] = result.problems;
+  return (
+    <>
+      <Banner title={t("imports.cell", problem)} message={problem.message} />
+      <Card role="radiogroup">
+        {DATE_ORDERS.map((dateOrder) => (
+          <CheckRow
+            key={dateOrder}
+            role="radio"
+            label={t(`imports.dateOrders.${dateOrder}`)}
+            detail={t(`imports.dateExamples.${dateOrder}`)}
+            value={options.dateOrder === dateOrder}
+            onChange={() => onChange({ dateOrder })}
+          />
+        ))}
+      </Card>
+    </>
+  );
+};

@@ -1,0 +1,121 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/common/Button.js";
+import Card from "../../components/common/Card.js";
+import ErrorBanner from "../../components/common/ErrorBanner.js";
+import ProgressBar from "../../components/common/ProgressBar.js";
+import Text from "../../components/common/Text.js";
+import ScrollScreen from "../../components/layout/ScrollScreen.js";
+import StepFooter from "../../components/layout/StepFooter.js";
+import { useDevice } from "../../context/DeviceContext.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { getColumnParam, IMPORT_FIELDS } from "../../rules/imports.js";
+import { useSendImport } from "../../services/queries/imports.js";
+import { colors } from "../../styles/index.js";
+import { getErrorMessage } from "../../utils/errors.js";
+import { ColumnsStep, DateOrderStep, FileStep } from "./ImportQuestions.js";
+import { DoneStep, PreviewStep, ProblemsStep } from "./ImportResults.js";
+
+// Android reports a CSV file under several types. The server checks the content.
+const MIME_TYPES = [
+  "text/*",
+  "text/csv",
+  "application/csv",
+  "application/vnd.ms-excel",
+  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+];
+
+const STEP_COMPONENTS = {
+  file: FileStep,
+  columns: ColumnsStep,
+  dateOrder: DateOrderStep,
+  problems: ProblemsStep,
+  preview: PreviewStep,
+  done: DoneStep,
+};
+
+const getNextStep = (result) => {
+  if (result.committed) return "done";
+  return result.question ?? (result.problemCount > 0 ? "problems" : "preview");
+};
+
+const buildColumnOptions = (columns) =>
+  Object.fromEntries(IMPORT_FIELDS.map((field) => [getColumnParam(field), columns[field]]));
+
+const ImportScreen = () => {
+  const { t } = useTranslation();
+  const { pickers } = useDevice();
+  const { goBack } = useRouter();
+  const sendImport = useSendImport();
+  const [state, setState] = useState({ step: "file" });
+  const { step, asset, options, result } = state;
+  const Step = STEP_COMPONENTS[step];
+
+  const sendFile = (input) =>
+    sendImport.mutate(input, {
+      // The error is shown in the banner instead of a toast.
+      onError: undefined,
+      onSuccess: (newResult) =>
+        setState({
+          step: getNextStep(newResult),
+          asset: input.asset,
+          options: { ...input.options, ...buildColumnOptions(newResult.columns) },
+          result: newResult,
+        }),
+    });
+
+  const handlePickFile = async () => {
+    const [pickedAsset] = await pickers.pickDocuments({ mimeTypes: MIME_TYPES, maxCount: 1 });
+    if (pickedAsset) sendFile({ asset: pickedAsset, options: {} });
+  };
+
+  const handleNext = () => {
+    if (step === "done") goBack();
+    else if (step === "file" || step === "problems") handlePickFile();
+    else sendFile({ asset, options: { ...options, commit: step === "preview" } });
+  };
+
+  const footer = (
+    <StepFooter
+      title={asset?.name}
+      detail={result ? t("imports.rowCount", { count: result.rowCount }) : t("imports.formats")}
+    >
+      <Button
+        title={t(`imports.steps.${step}.action`)}
+        loading={sendImport.isPending}
+        disabled={step === "dateOrder" && !options.dateOrder}
+        onPress={handleNext}
+      />
+    </StepFooter>
+  );
+
+  return (
+    <ScrollScreen
+      hasHero
+      title={t("imports.title")}
+      footer={footer}
+      footerVariant="ink"
+      isRefreshable={false}
+    >
+      <Card>
+        <Text variant="headline" color={colors.teal}>
+          {t(`imports.steps.${step}.title`)}
+        </Text>
+        <Text color={colors.muted}>{t(`imports.steps.${step}.message`)}</Text>
+        {step === "preview" && sendImport.isPending && (
+          <ProgressBar percent={sendImport.progress * 100} label={t("imports.applying")} />
+        )}
+      </Card>
+      <ErrorBanner message={sendImport.error && getErrorMessage(sendImport.error, t)} />
+      <Step
+        result={result}
+        options={options}
+        onChange={(changes) => setState({ ...state, options: { ...options, ...changes } })}
+        onMatchColumns={() => setState({ ...state, step: "columns" })}
+        onPickFile={handlePickFile}
+      />
+    </ScrollScreen>
+  );
+};
+
+export default ImportScreen;

@@ -1,1 +1,76 @@
-export default {};
+export default {
+  errors: {
+    slot_taken: "Slot just taken; choose another.",
+    booking_limit:
+      "A client can hold {{max}} upcoming bookings in a project. Cancel or reschedule one first.",
+    slot_already_held: "There is already a booking in this name at that time.",
+    slot_has_bookings: "This slot has bookings. Cancel or move them first.",
+    slot_overlap: "Another slot already covers that time.",
+    appointment_closed: "This appointment is already cancelled or over.",
+    appointment_not_started: "This appointment has not started yet.",
+    change_too_late: "Changes close 2 hours before the start. Contact the project office.",
+    calendar_denied:
+      "The event was not added, because Lintel may not use your calendar. Your booking stands.",
+    calendar_missing:
+      "The event was not added, because this phone has no calendar to write to. Your booking stands.",
+  },
+  validation: {
+    endAfterStart: "The end must be after the start.",
+    slotTooLong: "A slot this long does not fit between the start and the end.",
+    tooManyDays: "Choose a period of at most {{max}} days.",
+    tooManySlots: "This would make {{total}} slots. The most at once is {{max}}.",
+    noWeekday: "Choose a weekday that falls within these dates.",
+    slotInPast: "Choose today or a later date.",
+    belowBooked: "Capacity cannot go below the {{min}} already booked.",
+    projectClient: "Choose an active client of this project.",
+    clientUnit: "Choose one of the client's units in this project.",
+    sameSlotKind: "Choose a slot of the same project and type.",
+  },
+  appointmentNotices: {
+    booked: "{{type}} booked for {{start}}",
+    moved: "{{type}} moved to {{start}}",
+    cancelled: "{{type}} on {{start}} cancelled",
+  },
+  appointmentTypes: {
+    visit: "Visit",
+    delivery: "Delivery",
+    inspection: "Inspection",
+  },
+  appointmentTitles: {
+    visit: "Site visit",
+    delivery: "Unit delivery",
+    inspection: "Inspection",
+  },
+  appointmentStatuses: {
+    booked: "Booked",
+    cancelled: "Cancelled",
+    done: "Done",
+    no_show: "No-show",
+  },
+  shortWeekdays: {
+    1: "Mon",
+    2: "Tue",
+    3: "Wed",
+    4: "Thu",
+    5: "Fri",
+    6: "Sat",
+    7: "Sun",
+  },
+  shortMonths: {
+    1: "Jan",
+    2: "Feb",
+    3: "Mar",
+    4: "Apr",
+    5: "May",
+    6: "Jun",
+    7: "Jul",
+    8: "Aug",
+    9: "Sep",
+    10: "Oct",
+    11: "Nov",
+    12: "Dec",
+  },
+  appointments: {
+    start: "{{weekday}} {{day}} {{month}}, {{time}}",
+  },
+};

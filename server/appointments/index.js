@@ -1,1 +1,4 @@
-export default { routes: [] };
+import { appointmentRoutes } from "./routes.js";
+import { slotRoutes } from "./slotRoutes.js";
+
+export default { routes: [...slotRoutes, ...appointmentRoutes] };

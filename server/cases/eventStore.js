@@ -2,7 +2,8 @@ import { listAttachments } from "../files/store.js";
 
 const SELECT_EVENTS = `
   SELECT e.id, e.caseId, e.authorId, e.kind, e.text, e.fromStatus, e.toStatus, e.assigneeId,
-    e.internal, e.at, author.fullName AS authorName, assignee.fullName AS assigneeName
+    e.visitStart, e.internal, e.at,
+    author.fullName AS authorName, assignee.fullName AS assigneeName
   FROM caseEvents e
   JOIN users author ON author.id = e.authorId
   LEFT JOIN users assignee ON assignee.id = e.assigneeId`;
@@ -30,13 +31,15 @@ export const listCaseEvents = (db, caseId, { includeInternal }) =>
 export const insertCaseEvent = (db, event) =>
   db.run(
     `INSERT INTO caseEvents
-       (id, caseId, authorId, kind, text, fromStatus, toStatus, assigneeId, internal, at)
+       (id, caseId, authorId, kind, text, fromStatus, toStatus, assigneeId, visitStart, internal, at)
      VALUES
-       (@id, @caseId, @authorId, @kind, @text, @fromStatus, @toStatus, @assigneeId, @internal, @at)`,
+       (@id, @caseId, @authorId, @kind, @text, @fromStatus, @toStatus, @assigneeId, @visitStart,
+        @internal, @at)`,
     {
       fromStatus: null,
       toStatus: null,
       assigneeId: null,
+      visitStart: null,
       ...event,
       text: event.text ?? "",
       internal: event.internal ? 1 : 0,

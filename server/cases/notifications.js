@@ -17,7 +17,7 @@ export const publishCase = (context, id, { isInternal = false } = {}) => {
 const listCaseUserIds = (db, id, isInternal) =>
   listTiedUserIds(db, CASE_REACH, id, { permission: getAudiencePermission(isInternal) });
 
-const sendCaseNotification = (context, actor, caseRecord, options) => {
+export const sendCaseNotification = (context, actor, caseRecord, options) => {
   const { event, composeText, isInternal = false, extraUserIds = [] } = options;
   sendNotification(context, {
     event,

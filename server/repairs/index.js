@@ -1,1 +1,3 @@
-export default { routes: [] };
+import { repairRoutes } from "./routes.js";
+
+export default { routes: repairRoutes };

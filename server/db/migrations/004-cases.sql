@@ -64,6 +64,8 @@ CREATE TABLE caseEvents (
   fromStatus TEXT,
   toStatus TEXT,
   assigneeId TEXT REFERENCES users (id),
+  -- The project-local start (YYYY-MM-DDTHH:mm) of the visit that the event is about.
+  visitStart TEXT,
   at TEXT NOT NULL,
   text TEXT NOT NULL
 ) STRICT;

@@ -1,0 +1,51 @@
+import { addDuration, DAY_MS } from "../../rules/time.js";
+import { assertInReach } from "../access/reach.js";
+import { listProjectTimeZones } from "../projects/projectStore.js";
+import { getZonedDate } from "../timeZones.js";
+import { getDayEnd, getDayStart } from "./localTimes.js";
+import { APPOINTMENT_REACH, findAppointment, listAppointments } from "./store.js";
+
+/** Evaluates `getInstant(timeZone)` per project: as JSON by project id, and as a sorted list. */
+const computeProjectInstants = (db, getInstant) => {
+  const entries = listProjectTimeZones(db).map(({ id, timeZone }) => [id, getInstant(timeZone)]);
+  return {
+    json: JSON.stringify(Object.fromEntries(entries)),
+    sorted: entries.map(([, instant]) => instant).sort(),
+  };
+};
+
+// startsFrom and startsBefore bound the index range. dayStarts and dayEnds refine it per project.
+const buildLowerBound = (db, getDate) => {
+  const { json, sorted } = computeProjectInstants(db, (zone) => getDayStart(getDate(zone), zone));
+  return { dayStarts: json, startsFrom: sorted[0] };
+};
+
+const buildUpperBound = (db, getDate) => {
+  const { json, sorted } = computeProjectInstants(db, (zone) => getDayEnd(getDate(zone), zone));
+  return { dayEnds: json, startsBefore: sorted.at(-1) };
+};
+
+const VIEW_FILTERS = {
+  // No slot lasts longer than a day.
+  upcoming: (_db, now) => ({ upcomingAt: now, startsFrom: addDuration(now, -DAY_MS) }),
+  past: (_db, now) => ({ pastAt: now }),
+  unrecorded: (_db, now) => ({ unrecordedAt: now, startsBefore: now }),
+  fromToday: (db, now) => buildLowerBound(db, (zone) => getZonedDate(now, zone)),
+  today: (db, now) => ({
+    ...buildLowerBound(db, (zone) => getZonedDate(now, zone)),
+    ...buildUpperBound(db, (zone) => getZonedDate(now, zone)),
+  }),
+};
+
+export const searchAppointments = ({ db, clock }, actor, query) =>
+  listAppointments(db, actor, {
+    ...query,
+    ...VIEW_FILTERS[query.view]?.(db, clock.now()),
+    ...(query.from && buildLowerBound(db, () => query.from)),
+    ...(query.to && buildUpperBound(db, () => query.to)),
+  });
+
+export const getAppointment = (db, actor, id) => {
+  assertInReach(db, actor, APPOINTMENT_REACH, id);
+  return findAppointment(db, id);
+};

@@ -9,6 +9,7 @@ export const ACTIVITY_ACTIONS = {
   userInvited: "users",
   projectInvited: "users",
   representativeAssigned: "users",
+  representativeRemoved: "users",
   workloadTransferred: "users",
   roleCreated: "roles",
   roleUpdated: "roles",

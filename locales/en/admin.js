@@ -2,6 +2,14 @@ export default {
   errors: {
     email_taken: "Another user already has this e-mail address.",
     last_administrator: "This is the last active administrator. Add another one first.",
+    name_taken: "This name is already in use.",
+    system_role: "Built-in roles cannot be renamed or deleted.",
+    administrator_role: "The Administrator role always has every permission.",
+    role_in_use_one: "One user still has this role. Give them another role first.",
+    role_in_use_other: "{{count}} users still have this role. Give them another role first.",
+    department_in_use: "This department still has people or positions. Move them first.",
+    position_in_use: "Someone still holds this position. Give them another one first.",
+    user_deactivated: "This user is deactivated. Reactivate them first.",
   },
   admin: {
     title: "Admin",
@@ -41,5 +49,32 @@ export default {
     delivered: "Delivered",
     deliveryDate: "Delivery date",
     deliveryDateHint: "Leave it empty until the keys are handed over.",
+  },
+  validation: {
+    departmentPosition: "Choose a position in this department.",
+    clientsOnly: "Choose clients only, other than the representative.",
+  },
+  notices: {
+    workloadTransferred: "{{colleague}} takes over from {{name}}",
+  },
+  accountMail: {
+    greeting: "Hello, {{name}}",
+    invitation: {
+      ownerSubject: "Follow your home at {{project}} on Lintel",
+      memberSubject: "Your Lintel account is ready",
+      ownerBody:
+        "{{sender}}, from the project office, has set up your account for {{units}}. Follow the build, book visits, report issues and check your warranties in one place.",
+      memberBody: "{{sender}}, from the project office, has set up your account.",
+      instructions: "Sign in with {{email}}. There is no password: we e-mail you a code.",
+      action: "Open Lintel",
+    },
+    emailChanged: {
+      subject: "Your Lintel e-mail address was changed",
+      body: "{{sender}}, from the project office, changed the address of your account. {{email}} no longer signs in, and your devices were signed out.",
+      warning: "If you did not ask for this, contact the project office.",
+    },
+  },
+  workload: {
+    summary: "Clients: {{clientCount}} · Open cases: {{openCaseCount}}",
   },
 };

@@ -2,6 +2,14 @@ export default {
   errors: {
     email_taken: "Otro usuario ya tiene este correo.",
     last_administrator: "Es el último administrador activo. Agrega otro primero.",
+    name_taken: "Este nombre ya está en uso.",
+    system_role: "Los roles predefinidos no se pueden renombrar ni eliminar.",
+    administrator_role: "El rol Administrador siempre tiene todos los permisos.",
+    role_in_use_one: "Un usuario aún tiene este rol. Asígnale otro primero.",
+    role_in_use_other: "{{count}} usuarios aún tienen este rol. Asígnales otro primero.",
+    department_in_use: "Este departamento aún tiene personas o cargos. Muévelos primero.",
+    position_in_use: "Alguien aún tiene este cargo. Asígnale otro primero.",
+    user_deactivated: "Este usuario está desactivado. Reactívalo primero.",
   },
   admin: {
     title: "Administrar",
@@ -41,5 +49,33 @@ export default {
     delivered: "Entregada",
     deliveryDate: "Fecha de entrega",
     deliveryDateHint: "Déjala vacía hasta que se entreguen las llaves.",
+  },
+  validation: {
+    departmentPosition: "Elige un cargo de este departamento.",
+    clientsOnly: "Elige solo clientes, distintos del asesor.",
+  },
+  notices: {
+    workloadTransferred: "{{colleague}} reemplaza a {{name}}",
+  },
+  accountMail: {
+    greeting: "Hola, {{name}}",
+    invitation: {
+      ownerSubject: "Sigue tu vivienda de {{project}} en Lintel",
+      memberSubject: "Tu cuenta de Lintel está lista",
+      ownerBody:
+        "{{sender}}, de la oficina del proyecto, creó tu cuenta para {{units}}. Sigue la obra, agenda visitas, reporta daños y consulta tus garantías en un solo lugar.",
+      memberBody: "{{sender}}, de la oficina del proyecto, creó tu cuenta.",
+      instructions:
+        "Ingresa con {{email}}. No necesitas contraseña: te enviamos un código por correo.",
+      action: "Abrir Lintel",
+    },
+    emailChanged: {
+      subject: "Se cambió tu correo de Lintel",
+      body: "{{sender}}, de la oficina del proyecto, cambió el correo de tu cuenta. Ya no puedes ingresar con {{email}} y se cerraron tus sesiones.",
+      warning: "Si no lo pediste, comunícate con la oficina del proyecto.",
+    },
+  },
+  workload: {
+    summary: "Clientes: {{clientCount}} · Casos abiertos: {{openCaseCount}}",
   },
 };

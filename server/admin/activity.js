@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { ACTIVITY_ACTIONS } from "../../rules/activity.js";
 import { insertActivity } from "./activityStore.js";
 
@@ -21,4 +22,13 @@ export const logActivity = ({ db, clock }, actor, entry) => {
     details,
     at: clock.now(),
   });
+};
+
+/** Logs each field whose value differs between two snapshots, or nothing if they are equal. */
+export const logChanges = (context, actor, { previous, current, ...entry }) => {
+  const changes = Object.keys(current)
+    .filter((field) => !isDeepStrictEqual(previous[field], current[field]))
+    .map((field) => ({ field, from: previous[field], to: current[field] }));
+  if (changes.length > 0)
+    logActivity(context, actor, { ...entry, details: { ...entry.details, changes } });
 };

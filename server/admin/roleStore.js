@@ -9,6 +9,12 @@ const parseRole = (row) =>
     isSystem: row.systemKey !== null,
   };
 
+const serializeRole = (role) => ({
+  ...role,
+  permissions: JSON.stringify(role.permissions),
+  isStaff: Number(hasStaffPermission(role.permissions)),
+});
+
 export const findRole = (db, id) =>
   parseRole(db.getRow("SELECT * FROM roles WHERE id = @id", { id }));
 
@@ -21,14 +27,20 @@ export const insertRole = (db, { name, permissions, systemKey = null }) =>
   db.getValue(
     `INSERT INTO roles (id, name, systemKey, permissions, isStaff)
      VALUES (@id, @name, @systemKey, @permissions, @isStaff) RETURNING id`,
-    {
-      id: createId(),
-      name,
-      systemKey,
-      permissions: JSON.stringify(permissions),
-      isStaff: Number(hasStaffPermission(permissions)),
-    },
+    serializeRole({ id: createId(), name, systemKey, permissions }),
   );
+
+export const updateRole = (db, role) =>
+  db.run(
+    "UPDATE roles SET name = @name, permissions = @permissions, isStaff = @isStaff WHERE id = @id",
+    serializeRole(role),
+  );
+
+export const deleteRole = (db, id) => db.run("DELETE FROM roles WHERE id = @id", { id });
+
+/** Includes deactivated users. */
+export const listRoleHolderIds = (db, id) =>
+  db.getValues("SELECT id FROM users WHERE roleId = @id", { id });
 
 /** Creates missing system roles, and gives Administrator any permission that a release added. */
 export const ensureSystemRoles = (db) => {

@@ -1,10 +1,12 @@
+import { invitationSchema, workloadTransferSchema } from "../../rules/admin.js";
 import { STAFF_PERMISSIONS } from "../../rules/permissions.js";
 import { userChangesSchema, userQuerySchema, userSchema } from "../../rules/users.js";
-import { createEnumField, createSchema } from "../../rules/validation.js";
-import { listRoles } from "./roleStore.js";
+import { createEnumField, createIdField, createSchema, REQUIRED } from "../../rules/validation.js";
+import { getInvitationSummary, inviteProject, inviteUser } from "./invitations.js";
 import { getSetupStatus } from "./setupStore.js";
-import { createUser, editUser, getUser } from "./users.js";
-import { listActiveStaff, listUsers } from "./userStore.js";
+import { createUser, editUser, getUser, searchUsers } from "./users.js";
+import { listActiveStaff } from "./userStore.js";
+import { getWorkload, transferWorkload } from "./workload.js";
 
 export const userRoutes = [
   {
@@ -12,7 +14,7 @@ export const userRoutes = [
     path: "/admin/users",
     permission: "admin.users",
     query: userQuerySchema,
-    read: ({ db }, { actor, query }) => listUsers(db, actor, query),
+    read: ({ db }, { actor, query }) => searchUsers(db, actor, query),
   },
   {
     method: "post",
@@ -37,9 +39,32 @@ export const userRoutes = [
   },
   {
     method: "get",
-    path: "/admin/roles",
-    permission: ["admin.roles", "admin.users", "admin.notifications"],
-    read: ({ db }) => ({ items: listRoles(db), next: null }),
+    path: "/admin/users/:id/workload",
+    permission: ["admin.users", "admin.assignments"],
+    read: ({ db }, { actor, params }) => getWorkload(db, actor, params.id),
+  },
+  {
+    method: "post",
+    path: "/admin/users/:id/transfer",
+    permission: "admin.assignments",
+    body: workloadTransferSchema,
+    write: (context, { actor, params, body }) =>
+      transferWorkload(context, actor, params.id, body.toUserId),
+  },
+  {
+    method: "get",
+    path: "/admin/invitations",
+    permission: "admin.users",
+    query: createSchema({ projectId: createIdField().required(REQUIRED) }),
+    read: ({ db }, { actor, query }) => getInvitationSummary(db, actor, query.projectId),
+  },
+  {
+    method: "post",
+    path: "/admin/invitations",
+    permission: "admin.users",
+    body: invitationSchema,
+    write: (context, { actor, body }) =>
+      body.userId ? inviteUser(context, actor, body) : inviteProject(context, actor, body),
   },
   {
     method: "get",
@@ -56,16 +81,5 @@ export const userRoutes = [
       items: listActiveStaff(db, query.permission ? [query.permission] : STAFF_PERMISSIONS),
       next: null,
     }),
-  },
-  {
-    method: "get",
-    path: "/clients",
-    permission: STAFF_PERMISSIONS,
-    query: userQuerySchema.pick(["q", "cursor", "limit"]),
-    read: ({ db }, { actor, query }) => {
-      const { items, next } = listUsers(db, actor, { ...query, active: true, isStaff: false });
-      // A client's other units can be outside the actor's reach, so only the identity is sent.
-      return { items: items.map(({ id, fullName, email }) => ({ id, fullName, email })), next };
-    },
   },
 ];

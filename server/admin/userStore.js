@@ -1,6 +1,6 @@
 import { STAFF_PERMISSIONS } from "../../rules/permissions.js";
 import { buildSortKey } from "../../rules/text.js";
-import { PERMITTED_ROLES_SQL } from "../access/reach.js";
+import { buildReachableSql, PERMITTED_ROLES_SQL } from "../access/reach.js";
 import { createId } from "../db/ids.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildFilter, buildSearchQuery } from "../db/sql.js";
@@ -34,6 +34,7 @@ const USER_VIEW = {
   columns: `u.id, u.authSubject, u.email, u.fullName, u.roleId, u.departmentId, u.positionId,
     u.active, u.repUserId, u.language, u.invitedAt, u.createdAt,
     role.name AS roleName, role.systemKey AS roleKey, role.isStaff, rep.fullName AS repName,
+    department.name AS departmentName, position.name AS positionName,
     (SELECT json_group_array(json_object(
         'id', unit.id, 'code', unit.code, 'projectId', project.id, 'projectName', project.name
       ) ORDER BY project.sortKey, unit.sortKey)
@@ -41,7 +42,10 @@ const USER_VIEW = {
      JOIN units unit ON unit.id = unitOwners.unitId
      JOIN projects project ON project.id = unit.projectId
      WHERE unitOwners.userId = u.id) AS units`,
-  joins: `JOIN roles role ON role.id = u.roleId LEFT JOIN users rep ON rep.id = u.repUserId`,
+  joins: `JOIN roles role ON role.id = u.roleId
+    LEFT JOIN users rep ON rep.id = u.repUserId
+    LEFT JOIN departments department ON department.id = u.departmentId
+    LEFT JOIN positions position ON position.id = u.positionId`,
   parseRow: (row) => {
     const units = JSON.parse(row.units);
     const unitIds = units.map((unit) => unit.id);
@@ -54,15 +58,51 @@ const USER_FILTERS = {
   roleId: "u.roleId = @roleId",
   active: "u.active = @active",
   isStaff: "u.roleId IN (SELECT id FROM roles WHERE isStaff = @isStaff)",
+  repUserId: "u.repUserId = @repUserId",
+  hasRepresentative: `@hasRepresentative = EXISTS (
+    SELECT 1 FROM users representative JOIN roles ON roles.id = representative.roleId
+    WHERE representative.id = u.repUserId AND representative.active AND roles.isStaff)`,
+  unitId: "u.id IN (SELECT userId FROM unitOwners WHERE unitId = @unitId)",
+  projectId: `u.id IN (
+    SELECT userId FROM units JOIN unitOwners ON unitId = units.id WHERE projectId = @projectId)`,
+};
+
+const buildUserFilter = (query) =>
+  buildFilter(USER_FILTERS, { ...query, q: buildSearchQuery(query.q) });
+
+/** Returns the SQL and parameters that select `columns` of every matching user in reach. */
+const buildUserSelection = (actor, query, columns) => {
+  const { conditions, params } = buildUserFilter(query);
+  return {
+    sql: buildReachableSql(USER_REACH, actor, { conditions, columns }),
+    params: { ...params, actorId: actor.id },
+  };
 };
 
 export const listUsers = (db, actor, query) =>
   selectPage(db, actor, {
     view: USER_VIEW,
-    filter: buildFilter(USER_FILTERS, { ...query, q: buildSearchQuery(query.q) }),
+    filter: buildUserFilter(query),
     order: { columns: ["u.sortKey", "u.seq"], direction: "ASC" },
     query,
   });
+
+export const listUserIds = (db, actor, query) => {
+  const { sql, params } = buildUserSelection(actor, query, ["u.id"]);
+  return db.getValues(`SELECT id FROM (${sql})`, params);
+};
+
+export const countUsers = (db, actor, query) => {
+  const { sql, params } = buildUserSelection(actor, query);
+  return db.getValue(`SELECT count(*) FROM (${sql})`, params);
+};
+
+/** Lists a project's active owners with the fields that `getAccountStatus` reads. */
+export const listProjectOwnerAccounts = (db, actor, projectId) => {
+  const columns = ["u.id", "u.active", "u.authSubject", "u.invitedAt"];
+  const { sql, params } = buildUserSelection(actor, { projectId, active: true }, columns);
+  return db.getRows(sql, params);
+};
 
 export const findUser = (db, id) => selectItem(db, USER_VIEW, id);
 
@@ -118,6 +158,13 @@ export const updateUser = (db, user) =>
 
 export const updateUserLanguage = (db, id, language) =>
   db.run("UPDATE users SET language = @language WHERE id = @id", { id, language });
+
+export const recordInvitation = (db, invitation) =>
+  db.run(
+    `UPDATE users SET invitedAt = @invitedAt, language = coalesce(language, @language)
+     WHERE id = @id`,
+    invitation,
+  );
 
 export const recordSignIn = (db, id, language) =>
   db.run(

@@ -1,16 +1,22 @@
-import { canGrantPermissions } from "../../rules/permissions.js";
+import { hasPermission } from "../../rules/permissions.js";
 import { createMessage } from "../../rules/validation.js";
-import { assertInReach } from "../access/reach.js";
+import { assertInReach, isInReach } from "../access/reach.js";
 import { endUserSessions } from "../auth/sessions.js";
 import { ApiError, createFieldConflict, createFieldError } from "../http/errors.js";
 import { setOwnedUnits } from "../projects/ownership.js";
+import { listOwnedUnitIds, UNIT_REACH } from "../projects/unitStore.js";
 import { publishAccessChange } from "../realtime/publish.js";
+import { queueEmailChangeNotice } from "./accountMail.js";
+import { resolveDepartmentId } from "./organization.js";
+import { assertGrantable } from "./roles.js";
 import { findRole } from "./roleStore.js";
+import { logUserChanges, logUserCreation } from "./userActivity.js";
 import {
   findUser,
   findUserIdByEmail,
   insertUser,
   listActiveAdministratorIds,
+  listUsers,
   updateUser,
   USER_REACH,
 } from "./userStore.js";
@@ -18,44 +24,70 @@ import {
 const assertRoleGrantable = (db, actor, roleId) => {
   const role = findRole(db, roleId);
   if (!role) throw createFieldError("roleId", createMessage("invalid"));
-  if (!canGrantPermissions(actor.permissions, role.permissions)) {
-    throw new ApiError(403, "not_permitted");
-  }
+  assertGrantable(actor, role.permissions);
 };
 
 const assertEmailAvailable = (db, email) => {
   if (findUserIdByEmail(db, email)) throw createFieldConflict("email", "email_taken");
 };
 
+/** A client in `actor`'s reach can also own units outside it. */
+const omitUnreachableUnits = (db, actor, user) => {
+  if (hasPermission(actor.permissions, "reach.all")) return user;
+  const units = user.units.filter((unit) => isInReach(db, actor, UNIT_REACH, unit.id));
+  return { ...user, units, unitIds: units.map((unit) => unit.id) };
+};
+
+export const searchUsers = (db, actor, query) => {
+  const { items, next } = listUsers(db, actor, query);
+  return { items: items.map((user) => omitUnreachableUnits(db, actor, user)), next };
+};
+
 export const getUser = (db, actor, id) => {
   assertInReach(db, actor, USER_REACH, id);
-  return findUser(db, id);
+  return omitUnreachableUnits(db, actor, findUser(db, id));
+};
+
+/** Throws 403 if the user holds a staff or admin permission that `actor` lacks. */
+export const getEditableUser = (db, actor, id) => {
+  const user = getUser(db, actor, id);
+  assertRoleGrantable(db, actor, user.roleId);
+  return user;
 };
 
 export const createUser = (context, actor, { unitIds = [], ...input }) => {
   const { db, clock } = context;
   assertRoleGrantable(db, actor, input.roleId);
   assertEmailAvailable(db, input.email);
-  const id = insertUser(db, { ...input, createdAt: clock.now() });
+  const departmentId = resolveDepartmentId(db, input);
+  const id = insertUser(db, { ...input, departmentId, createdAt: clock.now() });
+  logUserCreation(context, actor, id);
   setOwnedUnits(context, actor, id, unitIds);
   return findUser(db, id);
 };
 
 export const editUser = (context, actor, id, { unitIds, ...changes }) => {
   const { db } = context;
-  const previous = getUser(db, actor, id);
+  const previous = getEditableUser(db, actor, id);
   const user = { ...previous, ...changes };
   const isEmailChanged = user.email !== previous.email;
-  assertRoleGrantable(db, actor, previous.roleId);
   assertRoleGrantable(db, actor, user.roleId);
   if (isEmailChanged) assertEmailAvailable(db, user.email);
 
-  updateUser(db, user);
+  updateUser(db, { ...user, departmentId: resolveDepartmentId(db, user) });
   if (previous.roleKey === "administrator" && listActiveAdministratorIds(db).length === 0) {
     throw new ApiError(409, "last_administrator");
   }
-  if (unitIds) setOwnedUnits(context, actor, id, unitIds);
+  logUserChanges(context, actor, previous);
+  if (unitIds) {
+    const unreachableUnitIds = listOwnedUnitIds(db, id).filter(
+      (unitId) => !previous.unitIds.includes(unitId),
+    );
+    for (const unitId of unitIds) assertInReach(db, actor, UNIT_REACH, unitId);
+    setOwnedUnits(context, actor, id, [...unitIds, ...unreachableUnitIds]);
+  }
+  if (isEmailChanged) queueEmailChangeNotice(context, actor, previous);
   if (isEmailChanged || !user.active) endUserSessions(context, id);
   else publishAccessChange(context, [id]);
-  return findUser(db, id);
+  return omitUnreachableUnits(db, actor, findUser(db, id));
 };

@@ -35,4 +35,8 @@ export const userQuerySchema = createPageSchema({
   roleId: createIdField(),
   active: createBooleanField(),
   isStaff: createBooleanField(),
+  projectId: createIdField(),
+  unitId: createIdField(),
+  repUserId: createIdField(),
+  hasRepresentative: createBooleanField(),
 });

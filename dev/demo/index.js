@@ -1,12 +1,13 @@
 import { addCalendarDays, addDuration, DAY_MS } from "../../rules/time.js";
 import { getZonedDate } from "../../server/timeZones.js";
 import { seedCases } from "./cases.js";
+import { seedOrganization } from "./organization.js";
 import { seedProjects } from "./projects.js";
 import { seedUsers } from "./users.js";
 
 const TIME_ZONE = "America/Bogota";
 
-const SEEDERS = [seedUsers, seedProjects, seedCases];
+const SEEDERS = [seedUsers, seedOrganization, seedProjects, seedCases];
 
 /**
  * Fills an empty server through its own API, moving its adjustable clock so that the records are

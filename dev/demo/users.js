@@ -21,10 +21,8 @@ export const seedUsers = async ({ context, url, users }) => {
     });
     users[key] = await signInDirectly(context, url, user.id);
   }
-  for (const key of REPRESENTED_CLIENTS) {
-    db.run("UPDATE users SET repUserId = @repUserId WHERE id = @id", {
-      id: users[key].id,
-      repUserId: users.representative.id,
-    });
-  }
+  await users.admin.postBody("/admin/assignments", {
+    clientIds: REPRESENTED_CLIENTS.map((key) => users[key].id),
+    repUserId: users.representative.id,
+  });
 };

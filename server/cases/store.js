@@ -18,7 +18,11 @@ export const CASE_REACH = {
   ],
 };
 
-export const CASE_VIEW = {
+export /** SQL for whether the user aliased `assignee` is active and still holds `case.manage`. */
+const ASSIGNEE_IS_AVAILABLE_SQL = `assignee.active AND assignee.roleId IN (
+  SELECT roles.id FROM roles, json_each(roles.permissions) held WHERE held.value = 'case.manage')`;
+
+const CASE_VIEW = {
   reach: CASE_REACH,
   columns: `c.id, c.number, c.type, c.status, c.projectId, c.unitId, c.clientId, c.authorId,
     c.assigneeId, c.title, c.description, c.location, c.category, c.dueAt, c.createdAt,
@@ -26,7 +30,7 @@ export const CASE_VIEW = {
     unit.code AS unitCode, project.name AS projectName,
     c.urgent, c.reopened, c.rating,
     client.fullName AS clientName, assignee.fullName AS assigneeName,
-    c.active AND assignee.active IS 0 AS needsReassigning`,
+    c.active AND (${ASSIGNEE_IS_AVAILABLE_SQL}) IS 0 AS needsReassigning`,
   joins: `JOIN units unit ON unit.id = c.unitId
     JOIN projects project ON project.id = c.projectId
     JOIN users client ON client.id = c.clientId
@@ -50,7 +54,8 @@ const CASE_FILTERS = {
   // Listing both priorities lets the queue indexes seek on dueAt.
   dueBefore: "c.priority IN (0, 1) AND c.dueAt < @dueBefore",
   dayEnds: `c.dueAt < json_extract(@dayEnds, '$."' || c.projectId || '"')`,
-  unassigned: "c.assigneeId IS NULL OR NOT (SELECT active FROM users WHERE id = c.assigneeId)",
+  unassigned: `c.assigneeId IS NULL OR c.assigneeId NOT IN (
+    SELECT assignee.id FROM users assignee WHERE ${ASSIGNEE_IS_AVAILABLE_SQL})`,
   q: "c.seq IN (SELECT rowid FROM caseSearch WHERE caseSearch MATCH @q)",
 };
 

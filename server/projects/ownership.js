@@ -1,4 +1,5 @@
 import { assertInReach } from "../access/reach.js";
+import { logOwnershipChange } from "../admin/ownershipActivity.js";
 import { cancelSellerBookings } from "../appointments/status.js";
 import { publishAccessChange } from "../realtime/publish.js";
 import {
@@ -22,6 +23,7 @@ export const setUnitOwners = (context, actor, unitId, ownerIds) => {
   for (const userId of removedIds) deleteOwnership(db, { unitId, userId });
   for (const userId of addedIds) insertOwnership(db, { unitId, userId });
   for (const clientId of removedIds) cancelSellerBookings(context, actor, { unitId, clientId });
+  logOwnershipChange(context, actor, { unitId, addedIds, removedIds });
   publishAccessChange(context, [...previousOwnerIds, ...addedIds]);
 };
 

@@ -3,7 +3,7 @@ import { buildSortKey } from "../../rules/text.js";
 import { createUnitTies } from "../access/ties.js";
 import { createId } from "../db/ids.js";
 import { selectItem, selectPage } from "../db/paging.js";
-import { buildFilter } from "../db/sql.js";
+import { buildFilter, buildSearchQuery } from "../db/sql.js";
 
 export const UNIT_REACH = {
   table: "units",
@@ -31,13 +31,20 @@ const UNIT_FILTERS = {
   ownerId: "unit.id IN (SELECT unitId FROM unitOwners WHERE userId = @ownerId)",
   sold: "EXISTS (SELECT 1 FROM unitOwners WHERE unitId = unit.id) = @sold",
   delivered: "(unit.deliveredAt IS NOT NULL) = @delivered",
-  q: "instr(lower(unit.code), lower(@q))",
+  q: `instr(lower(unit.code), lower(@q ->> 'code')) OR unit.id IN (
+    SELECT unitId FROM userSearch
+    JOIN users ON users.seq = userSearch.rowid
+    JOIN unitOwners ON unitOwners.userId = users.id
+    WHERE userSearch.fullName MATCH @q ->> 'owner')`,
 };
 
 export const listUnits = (db, actor, query) =>
   selectPage(db, actor, {
     view: UNIT_VIEW,
-    filter: buildFilter(UNIT_FILTERS, query),
+    filter: buildFilter(UNIT_FILTERS, {
+      ...query,
+      q: query.q && JSON.stringify({ code: query.q, owner: buildSearchQuery(query.q) }),
+    }),
     order: { columns: ["unit.sortKey", "unit.seq"], direction: "ASC" },
     query,
   });

@@ -5,7 +5,7 @@ import { startTestServer } from "./testServer.js";
  * representative; `neighbor` owns `neighborUnit` and has none.
  */
 export const seedScenario = async (server) => {
-  const { admin, db } = server;
+  const { admin } = server;
   const manager = await server.createUser("manager", { fullName: "Marta Mejía" });
   const representative = await server.createUser("representative", { fullName: "Rafael Ruiz" });
   const project = await admin.postBody("/projects", {
@@ -21,12 +21,10 @@ export const seedScenario = async (server) => {
     fullName: "Nico Vega",
     unitIds: [neighborUnit.id],
   });
-  await db.write(() =>
-    db.run("UPDATE users SET repUserId = @repUserId WHERE id = @id", {
-      id: client.id,
-      repUserId: representative.id,
-    }),
-  );
+  await admin.postBody("/admin/assignments", {
+    clientIds: [client.id],
+    repUserId: representative.id,
+  });
   return { server, admin, manager, representative, client, neighbor, project, unit, neighborUnit };
 };
 

@@ -10,6 +10,7 @@ import Card from "../common/Card.js";
 import Text from "../common/Text.js";
 import CaseStatusTag from "./CaseStatusTag.js";
 import DueText from "./DueText.js";
+import UrgentTag from "./UrgentTag.js";
 
 export const describeAssignee = (t, { needsReassigning, assigneeName }) =>
   needsReassigning
@@ -17,7 +18,7 @@ export const describeAssignee = (t, { needsReassigning, assigneeName }) =>
     : (assigneeName ?? t("caseQueue.views.unassigned"));
 
 /** A case in a list. Without `onPress` it opens the case's own screen. */
-const CaseCard = ({ caseRecord, ...cardProps }) => {
+const CaseCard = ({ caseRecord, leading, ...cardProps }) => {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
   const { isStaff } = useSession();
@@ -30,9 +31,11 @@ const CaseCard = ({ caseRecord, ...cardProps }) => {
       {...cardProps}
     >
       <View style={layout.tightRow}>
+        {leading}
         <Text variant="meta" style={layout.fill}>
           {joinDetails(caseRecord.number, caseRecord.unitCode)}
         </Text>
+        <UrgentTag caseRecord={caseRecord} />
         <CaseStatusTag status={caseRecord.status} />
       </View>
       <Text variant="cardTitle" numberOfLines={2}>

@@ -88,7 +88,6 @@ export default {
     timeline: "Timeline",
     addComment: "Add a comment",
     optionalComment: "Comment (optional)",
-    stillAProblem: "Still a problem?",
     reopenUntil: "You can reopen this case until {{date}}.",
     reopen: "Reopen case",
     reportAgain: "Report again",

@@ -88,7 +88,6 @@ export default {
     timeline: "Historial",
     addComment: "Agrega un comentario",
     optionalComment: "Comentario (opcional)",
-    stillAProblem: "¿El problema sigue?",
     reopenUntil: "Puedes reabrir este caso hasta el {{date}}.",
     reopen: "Reabrir caso",
     reportAgain: "Reportar de nuevo",

@@ -1,20 +1,25 @@
 import { useTranslation } from "react-i18next";
 import CaseCard from "../../components/cases/CaseCard.js";
+import PendingCaseCard from "../../components/cases/PendingCaseCard.js";
 import QueueSummary from "../../components/cases/QueueSummary.js";
+import SelectableCaseCard from "../../components/cases/SelectableCaseCard.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SearchField from "../../components/common/SearchField.js";
 import HeaderButton from "../../components/layout/HeaderButton.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import SplitView from "../../components/layout/SplitView.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useUnsentItems } from "../../context/SyncContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { isCaseActive } from "../../rules/cases.js";
-import { useCases } from "../../services/queries/cases.js";
+import { NEW_CASE_QUEUE_KEY, useCases } from "../../services/queries/cases.js";
+import BulkActions from "./BulkActions.js";
 import CaseScreen from "./CaseScreen.js";
 import QueueFilters from "./QueueFilters.js";
+import { useCaseSelection } from "./useCaseSelection.js";
 
-/** Active cases are listed by due date. A search, or a finished status, lists the newest first. */
+/** Active cases list urgent first, then by due date. Any other query lists the newest first. */
 const buildQueueQuery = (filters, q) => {
   const listsActiveCases = filters.status ? isCaseActive(filters) : !q;
   return { ...filters, q, ...(listsActiveCases && { active: true, sort: "due" }) };
@@ -26,9 +31,28 @@ const CaseQueueScreen = ({ params: { caseId, ...filters }, setParams }) => {
   const isWide = useIsWide();
   const search = useSearch();
   const query = useCases(buildQueueQuery(filters, search.q));
+  const selection = useCaseSelection(query.data);
+  const unsentItems = useUnsentItems(NEW_CASE_QUEUE_KEY, query.data);
   const isFiltered = Boolean(search.q) || Object.values(filters).some(Boolean);
 
   const handleOpen = ({ id }) => (isWide ? setParams({ caseId: id }) : openLink(`/cases/${id}`));
+
+  const renderItem = (item) => {
+    if (item.queueKey) return <PendingCaseCard item={item} />;
+    return selection.isActive ? (
+      <SelectableCaseCard
+        caseRecord={item}
+        isSelected={selection.selectedCases.includes(item)}
+        onPress={() => selection.toggleCase(item)}
+      />
+    ) : (
+      <CaseCard
+        caseRecord={item}
+        isSelected={isWide && item.id === caseId}
+        onPress={() => handleOpen(item)}
+      />
+    );
+  };
 
   return (
     <SplitView
@@ -39,21 +63,25 @@ const CaseQueueScreen = ({ params: { caseId, ...filters }, setParams }) => {
         hasHero
         title={t("caseQueue.title")}
         actions={
-          <HeaderButton
-            isIconOnly
-            icon="add-circle-outline"
-            label={t("cases.new")}
-            onPress={() => openLink("/cases/new")}
-          />
+          <>
+            <HeaderButton
+              isIconOnly
+              icon={selection.isActive ? "close-circle-outline" : "checkbox-outline"}
+              label={t(selection.isActive ? "caseQueue.endSelection" : "caseQueue.select")}
+              onPress={selection.isActive ? selection.end : selection.start}
+            />
+            <HeaderButton
+              isIconOnly
+              icon="add-circle-outline"
+              label={t("cases.new")}
+              onPress={() => openLink("/cases/new")}
+            />
+          </>
         }
         query={query}
-        renderItem={(caseRecord) => (
-          <CaseCard
-            caseRecord={caseRecord}
-            isSelected={isWide && caseRecord.id === caseId}
-            onPress={() => handleOpen(caseRecord)}
-          />
-        )}
+        items={[...unsentItems, ...(query.data ?? [])]}
+        renderItem={renderItem}
+        footer={selection.isActive && <BulkActions selection={selection} />}
         header={
           <>
             <QueueSummary

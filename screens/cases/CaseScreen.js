@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import SectionLabel from "../../components/common/SectionLabel.js";
-import Composer, { EMPTY_DRAFT } from "../../components/forms/Composer.js";
+import { EMPTY_DRAFT } from "../../components/forms/Composer.js";
 import { hasUsableData } from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useSession } from "../../context/SessionContext.js";
-import { MAX_CASE_TEXT_LENGTH } from "../../rules/caseSchemas.js";
-import { MAX_ATTACHMENTS } from "../../rules/files.js";
 import { useCase, useSubmitComment } from "../../services/queries/cases.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";
+import CaseComposer from "./CaseComposer.js";
+import CaseRating from "./CaseRating.js";
 import CaseSummary from "./CaseSummary.js";
 import CaseTimeline from "./CaseTimeline.js";
 import OwnerActions from "./OwnerActions.js";
@@ -23,13 +23,10 @@ const CaseScreen = ({ params: { caseId } }) => {
   useMarkLinkRead(`/cases/${caseId}`);
 
   const composer = hasUsableData(query) && (
-    <Composer
-      label={t("cases.addComment")}
+    <CaseComposer
       draft={draft}
       onChange={setDraft}
       onSend={({ files, ...body }) => submitComment(body, files)}
-      maxFiles={MAX_ATTACHMENTS}
-      maxLength={MAX_CASE_TEXT_LENGTH}
     />
   );
 
@@ -43,6 +40,7 @@ const CaseScreen = ({ params: { caseId } }) => {
       {(caseRecord) => (
         <>
           <CaseSummary caseRecord={caseRecord} />
+          <CaseRating caseRecord={caseRecord} />
           {hasPermission("case.manage") && <StaffActions caseRecord={caseRecord} />}
           {user.unitIds.includes(caseRecord.unitId) && <OwnerActions caseRecord={caseRecord} />}
           <SectionLabel>{t("cases.timeline")}</SectionLabel>

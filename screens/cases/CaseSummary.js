@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import CaseStatusTag from "../../components/cases/CaseStatusTag.js";
 import DueText from "../../components/cases/DueText.js";
+import UrgentTag from "../../components/cases/UrgentTag.js";
 import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
 import AttachmentList from "../../components/files/AttachmentList.js";
@@ -14,6 +15,7 @@ const CaseSummary = ({ caseRecord }) => {
   return (
     <Card>
       <View style={layout.wrapRow}>
+        <UrgentTag caseRecord={caseRecord} />
         <CaseStatusTag status={caseRecord.status} />
         <View style={layout.fill} />
         <DueText caseRecord={caseRecord} />

@@ -4,6 +4,7 @@ import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
 import AttachmentList from "../../components/files/AttachmentList.js";
 import LocalFileList from "../../components/files/LocalFileList.js";
+import Icon from "../../components/icons/Icon.js";
 import OutboxStatus from "../../components/sync/OutboxStatus.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
@@ -12,17 +13,45 @@ import { describeCaseEvent } from "../../rules/caseEvents.js";
 import { colors, layout, radii, spacing } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 
-const TimelineEntry = ({ title, detail, text, dotColor = colors.teal, isLast, children }) => (
+const InternalNoteLabel = () => {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.tightRow}>
+      <Icon name="lock-closed-outline" size={14} color={colors.amberText} />
+      <Text variant="metaStrong" color={colors.amberText} style={layout.shrink}>
+        {t("caseNotes.hidden")}
+      </Text>
+    </View>
+  );
+};
+
+const TimelineEntry = ({
+  title,
+  detail,
+  text,
+  dotColor = colors.teal,
+  isInternal,
+  isLast,
+  children,
+}) => (
   <View role="listitem" style={styles.entry}>
     <View style={styles.track}>
       <View style={[styles.dot, { backgroundColor: dotColor }]} />
       {!isLast && <View style={styles.line} />}
     </View>
-    <View style={[layout.fill, layout.tightStack, !isLast && styles.entryGap]}>
+    <View
+      style={[
+        layout.fill,
+        layout.tightStack,
+        isInternal && styles.note,
+        !isLast && styles.entryGap,
+      ]}
+    >
       <View>
         <Text variant="strong">{title}</Text>
         <Text variant="meta">{detail}</Text>
       </View>
+      {isInternal && <InternalNoteLabel />}
       {Boolean(text) && <Text selectable>{text}</Text>}
       {children}
     </View>
@@ -47,6 +76,7 @@ const CaseTimeline = ({ caseRecord: { id, events }, onEditUnsent }) => {
             event.authorId === user.id ? t("common.you") : event.authorName,
           )}
           text={event.text}
+          isInternal={event.internal}
           isLast={event.id === lastId}
         >
           <AttachmentList attachments={event.attachments} />
@@ -58,6 +88,7 @@ const CaseTimeline = ({ caseRecord: { id, events }, onEditUnsent }) => {
           title={t("sync.pending")}
           detail={formatDateTime(item.createdAt)}
           text={item.body.text}
+          isInternal={item.body.internal}
           dotColor={colors.amber}
           isLast={item.id === lastId}
         >
@@ -72,7 +103,8 @@ const CaseTimeline = ({ caseRecord: { id, events }, onEditUnsent }) => {
 const styles = StyleSheet.create({
   card: { gap: 0 },
   entry: { flexDirection: "row", gap: spacing.md },
-  entryGap: { paddingBottom: spacing.lg },
+  entryGap: { marginBottom: spacing.lg },
+  note: { padding: spacing.md, borderRadius: radii.input, backgroundColor: colors.amberTint },
   track: { alignItems: "center" },
   dot: {
     width: spacing.md,

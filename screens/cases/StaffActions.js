@@ -4,18 +4,23 @@ import { describeAssignee } from "../../components/cases/CaseCard.js";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
+import CheckRow from "../../components/common/CheckRow.js";
 import DetailRow from "../../components/common/DetailRow.js";
 import SelectField from "../../components/forms/SelectField.js";
-import { isCaseActive, STAFF_TRANSITIONS } from "../../rules/cases.js";
-import { useAssignCase, useChangeCaseStatus } from "../../services/queries/cases.js";
-import { useStaff } from "../../services/queries/users.js";
+import { canChangeUrgency, isCaseActive, STAFF_TRANSITIONS } from "../../rules/cases.js";
+import {
+  useAssignCase,
+  useChangeCaseStatus,
+  useChangeCaseUrgency,
+} from "../../services/queries/cases.js";
 import { layout } from "../../styles/index.js";
-import { buildRecordOptions } from "../../utils/lists.js";
 import StatusChangeModal from "./StatusChangeModal.js";
+import { useAssigneeOptions } from "./useAssigneeOptions.js";
 
 const StaffActions = ({ caseRecord }) => {
   const { t } = useTranslation();
-  const staffQuery = useStaff("case.manage");
+  const assigneeOptions = useAssigneeOptions();
+  const changeUrgency = useChangeCaseUrgency(caseRecord.id);
   const assignCase = useAssignCase(caseRecord.id);
   const changeStatus = useChangeCaseStatus(caseRecord.id);
   const [statusToConfirm, setStatusToConfirm] = useState(null);
@@ -32,14 +37,19 @@ const StaffActions = ({ caseRecord }) => {
       <SelectField
         label={t("caseQueue.assignee")}
         placeholder={describeAssignee(t, caseRecord)}
-        query={staffQuery}
-        options={[
-          { value: null, label: t("caseQueue.views.unassigned") },
-          ...buildRecordOptions(staffQuery.data, "fullName"),
-        ]}
+        {...assigneeOptions}
         value={caseRecord.assigneeId}
         onChange={assignCase.mutate}
       />
+      {canChangeUrgency(caseRecord) && (
+        <CheckRow
+          label={t("urgency.urgent")}
+          detail={t("urgency.staffHint")}
+          value={caseRecord.urgent}
+          disabled={changeUrgency.isPending}
+          onChange={changeUrgency.mutate}
+        />
+      )}
       {nextStatuses.length > 0 && (
         <ButtonRow>
           {nextStatuses.map((status) => (
@@ -55,9 +65,11 @@ const StaffActions = ({ caseRecord }) => {
       )}
       {statusToConfirm && (
         <StatusChangeModal
-          caseRecord={caseRecord}
+          cases={[caseRecord]}
           status={statusToConfirm}
           title={t(`caseQueue.moves.${statusToConfirm}`)}
+          acceptsPhotos={statusToConfirm === "resolved"}
+          onSubmit={changeStatus.mutateAsync}
           onClose={() => setStatusToConfirm(null)}
         />
       )}

@@ -1,5 +1,6 @@
 import { useDevice } from "../../context/DeviceContext.js";
 import { useServices } from "../../context/ServicesContext.js";
+import { uploadLocalFile } from "../UploadService.js";
 import { useApiMutation, useApiQuery, usePagedQuery, useRecordQuery } from "./apiHooks.js";
 
 const CASE_PATHS = ["/cases"];
@@ -9,8 +10,27 @@ export const useCases = (filters, options) => usePagedQuery("/cases", filters, o
 export const useCase = (id) => useRecordQuery("/cases", id);
 export const useQueueSummary = () => useApiQuery("/cases/summary");
 
-export const useChangeCaseStatus = (id) =>
-  useApiMutation((api, change) => api.post(`/cases/${id}/status`, change), CASE_PATHS);
+/** Its input is `{status, text?, files?}`, where `files` are local photos. */
+export const useChangeCaseStatus = (id) => {
+  const services = useServices();
+  return useApiMutation(async (api, { files = [], ...change }) => {
+    const fileKeys = await Promise.all(files.map((file) => uploadLocalFile(services, file)));
+    await api.post(`/cases/${id}/status`, { ...change, fileKeys });
+    await Promise.all(files.map((file) => services.storage.deleteFile(file.id)));
+  }, CASE_PATHS);
+};
+
+export const useChangeCaseUrgency = (id) =>
+  useApiMutation((api, urgent) => api.post(`/cases/${id}/urgency`, { urgent }), CASE_PATHS);
+
+export const useRateCase = (id) =>
+  useApiMutation((api, rating) => api.post(`/cases/${id}/rating`, { rating }), CASE_PATHS);
+
+export const useAssignCases = () =>
+  useApiMutation((api, change) => api.post("/cases/bulk-assign", change), CASE_PATHS);
+
+export const useMoveCases = () =>
+  useApiMutation((api, change) => api.post("/cases/bulk-status", change), CASE_PATHS);
 
 export const useAssignCase = (id) =>
   useApiMutation((api, assigneeId) => api.post(`/cases/${id}/assign`, { assigneeId }), CASE_PATHS);

@@ -1,1 +1,116 @@
-export default {};
+export default {
+  errors: {
+    handover_incomplete: "La entrega está incompleta.",
+    already_handed_over: "Esta unidad ya fue entregada. Una entrega firmada no se puede cambiar.",
+  },
+  validation: {
+    handoverRoom: "{{name}}: marca cada punto como bien o como defecto.",
+    handoverDefectNote: "{{name}}: describe cada defecto.",
+    handoverMeters: "Lectura de medidores: escribe un número para cada medidor.",
+    handoverKeys: "Llaves: una vivienda aceptada necesita al menos una llave entregada.",
+    handoverOutcome: "Resultado: elige uno que corresponda a los defectos encontrados.",
+    handoverReason: "Resultado: explica por qué el comprador no recibe la vivienda.",
+    handoverClientSignature: "Firma del comprador: el comprador aún no ha firmado.",
+    handoverStaffSignature: "Firma de la constructora: aún no has firmado.",
+    handoverSignedAt:
+      "Las firmas tienen fecha de hace más de un año. Revisa la fecha de este dispositivo y firma de nuevo.",
+    meterReading: "Escribe el número del medidor, por ejemplo 1204,5.",
+    checklistRooms: "Agrega al menos un espacio.",
+    checklistItems: "Cada espacio necesita al menos un punto.",
+  },
+  notices: {
+    handoverOutcomes: {
+      accepted: "Se entregó la unidad {{unitCode}}",
+      accepted_with_defects: "Se entregó la unidad {{unitCode}} con defectos",
+      refused: "Se rechazó la entrega de la unidad {{unitCode}}",
+    },
+    handoverDefects_zero: "El acta firmada está lista.",
+    handoverDefects_one: "El acta firmada está lista. Se abrió un caso para {{count}} defecto.",
+    handoverDefects_other:
+      "El acta firmada está lista. Se abrió un caso para cada uno de los {{count}} defectos.",
+  },
+  handoverOutcomes: {
+    accepted: "Aceptada",
+    accepted_with_defects: "Aceptada con defectos",
+    refused: "Rechazada",
+  },
+  handover: {
+    title: "Entrega",
+    unitTitle: "Entrega · {{unitCode}}",
+    buyer: "Comprador",
+    builder: "Por la constructora",
+    signed: "Firmada",
+    signatures: "Firmas",
+    defects: "Defectos",
+    ok: "Bien",
+    defect: "Defecto",
+    roomSkipped: "No aplica en esta unidad",
+    steps: {
+      meters: "Lectura de medidores",
+      keys: "Llaves",
+      outcome: "Resultado",
+      clientSignature: "Firma del comprador",
+      staffSignature: "Firma de la constructora",
+    },
+    declarations: {
+      accepted:
+        "El comprador y la constructora revisaron juntos la vivienda. El comprador la recibe, con las lecturas y llaves registradas, y sus garantías empiezan el día de la firma.",
+      accepted_with_defects:
+        "El comprador y la constructora revisaron juntos la vivienda. El comprador la recibe con los defectos indicados, y por cada uno se abre un caso. Sus garantías empiezan el día de la firma.",
+      refused:
+        "El comprador y la constructora revisaron juntos la vivienda. El comprador no la recibe, por el motivo indicado. No queda entregada y sus garantías no empiezan.",
+    },
+  },
+  certificate: {
+    title: "Acta de entrega",
+    fileName: "Acta de entrega {{unitCode}}.pdf",
+    deliveryDate: "Fecha de entrega",
+    inspection: "Espacio por espacio",
+    caseDue: "Caso {{number}} · vence el {{date}}",
+  },
+  pdf: {
+    page: "Página {{page}} de {{pageCount}}",
+  },
+  standardChecklist: {
+    rooms: {
+      entrance: "Entrada",
+      livingRoom: "Sala y comedor",
+      kitchen: "Cocina",
+      laundry: "Zona de ropas",
+      mainBedroom: "Alcoba principal",
+      otherBedrooms: "Otras alcobas",
+      bathrooms: "Baños",
+    },
+    items: {
+      walls: "Muros y cielo raso",
+      floor: "Piso y guardaescobas",
+      window: "Ventana",
+      sockets: "Tomas y luces",
+      frontDoor: "Puerta principal y cerradura",
+      intercom: "Timbre y citófono",
+      breakers: "Tablero eléctrico",
+      worktop: "Mesón y gabinetes",
+      sink: "Lavaplatos, grifería y desagüe",
+      tiles: "Enchapes",
+      gasPoint: "Punto de gas",
+      washerPoint: "Lavadero y punto de lavadora",
+      waterHeater: "Calentador",
+      floorDrain: "Sifón de piso",
+      wardrobe: "Puerta y clóset",
+      toilet: "Sanitario",
+      basin: "Lavamanos y grifería",
+      shower: "Ducha y división",
+    },
+    meters: {
+      water: "Agua (m³)",
+      electricity: "Energía (kWh)",
+      gas: "Gas (m³)",
+    },
+    keys: {
+      frontDoor: "Puerta principal",
+      interior: "Puertas interiores",
+      mailbox: "Casillero",
+      accessCard: "Tarjetas de acceso",
+    },
+  },
+};

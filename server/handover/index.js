@@ -1,1 +1,9 @@
-export default { routes: [] };
+import { certificateJob } from "./certificateJob.js";
+import { canReadHandover } from "./handovers.js";
+import { handoverRoutes } from "./routes.js";
+
+export default {
+  routes: handoverRoutes,
+  fileOwners: { handover: canReadHandover },
+  jobs: [certificateJob],
+};

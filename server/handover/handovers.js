@@ -1,0 +1,38 @@
+import { assertInReach, canReadRecord } from "../access/reach.js";
+import { findCase } from "../cases/store.js";
+import { canReadCase } from "../cases/timeline.js";
+import { getUnit } from "../projects/units.js";
+import { getChecklist } from "./checklists.js";
+import {
+  findAcceptedHandoverId,
+  findHandover,
+  findHandoverContent,
+  HANDOVER_REACH,
+  listDefectCaseIds,
+} from "./store.js";
+
+export const getHandover = (db, actor, id) => {
+  assertInReach(db, actor, HANDOVER_REACH, id);
+  return findHandover(db, id);
+};
+
+/** Adds the signed content, and those of the defects' cases that `actor` may read. */
+export const getHandoverDetail = (db, actor, id) => ({
+  ...getHandover(db, actor, id),
+  ...findHandoverContent(db, id),
+  cases: listDefectCaseIds(db, id)
+    .filter((caseId) => canReadCase(db, actor, caseId))
+    .map((caseId) => findCase(db, caseId)),
+});
+
+export const canReadHandover = (db, actor, id) => canReadRecord(db, actor, HANDOVER_REACH, id);
+
+/** Everything that the app needs to start a walk, in one response that it caches for offline use. */
+export const getWalkSetup = (db, actor, unitId) => {
+  const unit = getUnit(db, actor, unitId);
+  return {
+    unit,
+    checklist: getChecklist(db, actor, unit.projectId),
+    acceptedHandoverId: findAcceptedHandoverId(db, unitId) ?? null,
+  };
+};

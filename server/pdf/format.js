@@ -1,0 +1,18 @@
+import { DEFAULT_LANGUAGE } from "../../rules/users.js";
+
+const LOCALES = { en: "en-GB", es: "es-CO" };
+
+/** Formats instants in `timeZone`, and calendar dates (YYYY-MM-DD) as they are. */
+export const createPdfFormatters = (language, timeZone) => {
+  const createFormatter = (options) => {
+    const { format } = new Intl.DateTimeFormat(LOCALES[language ?? DEFAULT_LANGUAGE], options);
+    return (value) => format(new Date(value));
+  };
+  const formatDay = createFormatter({ dateStyle: "long", timeZone });
+  const formatTime = createFormatter({ timeStyle: "short", hourCycle: "h23", timeZone });
+  return {
+    formatCalendarDate: createFormatter({ dateStyle: "long", timeZone: "UTC" }),
+    formatDay,
+    formatInstant: (instant) => `${formatDay(instant)}, ${formatTime(instant)}`,
+  };
+};

@@ -1,1 +1,28 @@
-export default [];
+import {
+  WARRANTY_READ_PERMISSIONS,
+  WARRANTY_TEMPLATE_PERMISSIONS,
+} from "../../rules/warranties.js";
+import WarrantiesScreen from "../../screens/warranties/WarrantiesScreen.js";
+import WarrantyTemplateScreen from "../../screens/warranties/WarrantyTemplateScreen.js";
+
+export default [
+  {
+    name: "Warranties",
+    path: "/warranties",
+    component: WarrantiesScreen,
+    permission: WARRANTY_READ_PERMISSIONS,
+    menu: {
+      section: "home",
+      order: 70,
+      icon: "shield-checkmark-outline",
+      labelKey: "warranties.title",
+      badge: "warranties",
+    },
+  },
+  {
+    name: "WarrantyTemplate",
+    path: "/projects/:projectId/warranty-template",
+    component: WarrantyTemplateScreen,
+    permission: WARRANTY_TEMPLATE_PERMISSIONS,
+  },
+];

@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import Card from "../../components/common/Card.js";
+import EmptyState from "../../components/common/EmptyState.js";
+import SectionLabel from "../../components/common/SectionLabel.js";
+import ScrollScreen from "../../components/layout/ScrollScreen.js";
+import NoProjects from "../../components/projects/NoProjects.js";
+import WarrantyCard from "../../components/warranties/WarrantyCard.js";
+import { useSession } from "../../context/SessionContext.js";
+import { useMarkLinkRead } from "../../services/queries/notifications.js";
+import { useWarranties } from "../../services/queries/warranties.js";
+import { joinDetails } from "../../utils/format.js";
+
+const UnitSection = ({ unit, items }) => {
+  const { t } = useTranslation();
+  useMarkLinkRead(`/warranties?unitId=${unit.id}`);
+  return (
+    <>
+      <SectionLabel>{joinDetails(unit.projectName, unit.code)}</SectionLabel>
+      {items.map((item) => (
+        <WarrantyCard key={item.id} item={item} />
+      ))}
+      {items.length === 0 && (
+        <Card variant="flat">
+          <EmptyState
+            icon="shield-checkmark-outline"
+            title={t("warranties.emptyTitle")}
+            message={t("warranties.emptyClientMessage")}
+          />
+        </Card>
+      )}
+    </>
+  );
+};
+
+/** A client's items by unit. The unit `firstUnitId` is listed first. */
+const OwnWarranties = ({ firstUnitId }) => {
+  const { t } = useTranslation();
+  const { units } = useSession().user;
+  const orderedUnits = [
+    ...units.filter((unit) => unit.id === firstUnitId),
+    ...units.filter((unit) => unit.id !== firstUnitId),
+  ];
+
+  const renderUnits = (items) =>
+    orderedUnits.map((unit) => (
+      <UnitSection
+        key={unit.id}
+        unit={unit}
+        items={items.filter((item) => item.unitId === unit.id)}
+      />
+    ));
+
+  return (
+    <ScrollScreen title={t("warranties.title")} query={useWarranties()}>
+      {(items) => (units.length > 0 ? renderUnits(items) : <NoProjects />)}
+    </ScrollScreen>
+  );
+};
+
+export default OwnWarranties;

@@ -1,0 +1,73 @@
+import { useTranslation } from "react-i18next";
+import Button from "../../components/common/Button.js";
+import EmptyState from "../../components/common/EmptyState.js";
+import RowCard from "../../components/common/RowCard.js";
+import SearchField from "../../components/common/SearchField.js";
+import ProjectSwitcher from "../../components/forms/ProjectSwitcher.js";
+import ListScreen from "../../components/layout/ListScreen.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useSearch } from "../../hooks/useSearch.js";
+import { WARRANTY_TEMPLATE_PERMISSIONS } from "../../rules/warranties.js";
+import { useUnits } from "../../services/queries/projects.js";
+import { joinDetails, joinNames } from "../../utils/format.js";
+
+/** Staff choose a unit, or open the template, of the project in `selection`. */
+const WarrantyUnitList = ({ selection, selectedUnitId }) => {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { user, hasPermission } = useSession();
+  const { openLink } = useRouter();
+  const search = useSearch();
+  const { project } = selection;
+  const canEditTemplate =
+    project &&
+    hasPermission(WARRANTY_TEMPLATE_PERMISSIONS) &&
+    (hasPermission("reach.all") || project.managerIds.includes(user.id));
+
+  const renderUnit = (unit) => (
+    <RowCard
+      icon="key-outline"
+      title={joinDetails(unit.code, joinNames(unit.owners))}
+      subtitle={
+        unit.deliveredAt
+          ? t("warranties.deliveredOn", { date: formatDate(unit.deliveredAt) })
+          : t("warranties.notDelivered")
+      }
+      isSelected={unit.id === selectedUnitId}
+      onPress={() => openLink(`/warranties?projectId=${unit.projectId}&unitId=${unit.id}`)}
+    />
+  );
+
+  return (
+    <ListScreen
+      title={t("warranties.title")}
+      query={useUnits({ projectId: project?.id, q: search.q })}
+      renderItem={renderUnit}
+      header={
+        <>
+          <ProjectSwitcher selection={selection} />
+          {canEditTemplate && (
+            <Button
+              title={t("warrantyTemplate.title")}
+              icon="list-outline"
+              variant="secondary"
+              onPress={() => openLink(`/projects/${project.id}/warranty-template`)}
+            />
+          )}
+          <SearchField label={t("adminProjects.searchUnits")} {...search.field} />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="key-outline"
+          title={t(search.q ? "common.noMatches" : "adminProjects.noUnits")}
+          message={t(search.q ? "common.noMatchesHint" : "warranties.noUnitsMessage")}
+        />
+      }
+    />
+  );
+};
+
+export default WarrantyUnitList;

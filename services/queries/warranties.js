@@ -1,0 +1,43 @@
+import { useSession } from "../../context/SessionContext.js";
+import { WARRANTY_READ_PERMISSIONS } from "../../rules/warranties.js";
+import { useApiMutation, useFullListQuery, useSaveMutation } from "./apiHooks.js";
+
+const WARRANTY_PATHS = ["/warranties"];
+
+const getTemplatePath = (projectId) =>
+  `/projects/${encodeURIComponent(projectId)}/warranty-template`;
+
+/**
+ * The items of `unitId`, or of all a client's units without one. A client's items are one cached
+ * list, so every screen that shows them works offline once any of those screens has loaded.
+ */
+export const useWarranties = (unitId) => {
+  const { isStaff, hasPermission } = useSession();
+  return useFullListQuery("/warranties", isStaff ? { unitId } : undefined, {
+    enabled: hasPermission(WARRANTY_READ_PERMISSIONS) && (!isStaff || Boolean(unitId)),
+    select: (items) => items.filter((item) => !unitId || item.unitId === unitId),
+  });
+};
+
+export const useSaveWarranty = (id) => useSaveMutation("/warranties", id);
+
+export const useDeleteWarranty = (id) =>
+  useApiMutation((api) => api.delete(`/warranties/${id}`), WARRANTY_PATHS);
+
+export const useWarrantyTemplate = (projectId) => useFullListQuery(getTemplatePath(projectId));
+
+export const useSaveTemplateItem = ({ projectId, id }) =>
+  useSaveMutation(getTemplatePath(projectId), id);
+
+export const useDeleteTemplateItem = ({ projectId, id }) => {
+  const path = getTemplatePath(projectId);
+  return useApiMutation((api) => api.delete(`${path}/${id}`), [path]);
+};
+
+export const useCreateStandardTemplate = (projectId) => {
+  const path = getTemplatePath(projectId);
+  return useApiMutation((api) => api.post(`${path}/standard`), [path]);
+};
+
+export const useApplyTemplate = (projectId) =>
+  useApiMutation((api) => api.post(`${getTemplatePath(projectId)}/apply`), WARRANTY_PATHS);

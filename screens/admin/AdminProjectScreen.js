@@ -37,6 +37,11 @@ const ProjectDetails = ({ project }) => {
           variant="secondary"
           onPress={() => openLink(`/projects/${project.id}/phases`)}
         />
+        <Button
+          title={t("warrantyTemplate.title")}
+          variant="secondary"
+          onPress={() => openLink(`/projects/${project.id}/warranty-template`)}
+        />
       </ButtonRow>
     </>
   );

@@ -12,6 +12,7 @@ import { caseSchema } from "../../rules/caseSchemas.js";
 import { useSubmitCase } from "../../services/queries/cases.js";
 import { buildEnumOptions } from "../../utils/lists.js";
 import CaseUnitFields from "./CaseUnitFields.js";
+import CaseWarrantyField, { useCaseWarranty } from "./CaseWarrantyField.js";
 
 const buildCaseInput = ({ unit, location, category, ...values }) => ({
   ...values,
@@ -27,16 +28,19 @@ const CaseForm = ({ initialValues }) => {
     schema: caseSchema,
     initialValues,
     buildInput: buildCaseInput,
-    onSubmit: (input, { files, unit }) => submitCase(input, files, { unit }),
+    onSubmit: (input, { files, unit }) =>
+      submitCase({ ...input, ...warranty.caseFields }, files, { unit }),
   });
   const { type } = form.values;
+  const warranty = useCaseWarranty(form.values);
+  const submittedType = warranty.caseFields.type;
 
   return (
     <FormScreen
       form={form}
       title={t("cases.new")}
-      submitTitle={t("cases.submit")}
-      onSaved={() => openLink(`/cases?type=${type}`, { replace: true })}
+      submitTitle={t(warranty.isOutside ? "warranties.sendAsRequest" : "cases.submit")}
+      onSaved={() => openLink(`/cases?type=${submittedType}`, { replace: true })}
     >
       <ChoiceField
         label={t("common.type")}
@@ -45,6 +49,7 @@ const CaseForm = ({ initialValues }) => {
         {...form.getField("type")}
       />
       <CaseUnitFields form={form} />
+      <CaseWarrantyField warranty={warranty} {...form.getField("warrantyItemId")} />
       <TextField label={t("common.title")} {...form.getField("title")} />
       <TextField label={t("cases.description")} multiline {...form.getField("description")} />
       {type === "technical" && (
@@ -66,7 +71,9 @@ const CaseForm = ({ initialValues }) => {
         hint={t("cases.attachmentsHint")}
         {...form.getField("files")}
       />
-      <Text variant="meta">{t("cases.responseTime", { days: getResponseDays(type) })}</Text>
+      <Text variant="meta">
+        {t("cases.responseTime", { days: getResponseDays(submittedType) })}
+      </Text>
     </FormScreen>
   );
 };

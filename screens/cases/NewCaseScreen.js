@@ -6,6 +6,7 @@ import { useSession } from "../../context/SessionContext.js";
 import { useOutboxItems } from "../../context/SyncContext.js";
 import { CASE_TYPES } from "../../rules/cases.js";
 import { useCase } from "../../services/queries/cases.js";
+import { useUnit } from "../../services/queries/projects.js";
 import CaseForm from "./CaseForm.js";
 
 const BLANK_CASE = {
@@ -14,27 +15,37 @@ const BLANK_CASE = {
   description: "",
   location: null,
   category: null,
+  warrantyItemId: null,
 };
 
-const buildInitialValues = (source, ownUnits) => {
-  const { type, title, description, location, category, unitId } = { ...BLANK_CASE, ...source };
-  const onlyUnit = ownUnits.length === 1 ? ownUnits[0] : null;
+const buildInitialValues = (source, units) => {
+  const { type, title, description, location, category, unitId, warrantyItemId } = {
+    ...BLANK_CASE,
+    ...source,
+  };
+  const onlyUnit = units.length === 1 ? units[0] : null;
   return {
     type: CASE_TYPES.includes(type) ? type : BLANK_CASE.type,
-    unit: ownUnits.find((unit) => unit.id === unitId) ?? onlyUnit,
+    unit: units.find((unit) => unit.id === unitId) ?? onlyUnit,
     title,
     description,
     location,
     category,
+    warrantyItemId,
     files: [],
   };
 };
+
+/** A request that names a warranty item began as a technical issue, and is edited as one. */
+const restoreTechnicalType = (values) =>
+  values.warrantyItemId ? { ...values, type: "technical" } : values;
 
 /** Starts from the link's params, from the case `copyOf`, or from the refused item `outboxId`. */
 const NewCaseScreen = ({ params }) => {
   const { t } = useTranslation();
   const { user, hasPermission } = useSession();
   const originalQuery = useCase(params.copyOf);
+  const unitQuery = useUnit(hasPermission("case.manage") ? params.unitId : undefined);
   const refusedItem = useOutboxItems().find((item) => item.id === params.outboxId);
 
   if (user.units.length === 0 && !hasPermission("case.manage")) {
@@ -45,14 +56,16 @@ const NewCaseScreen = ({ params }) => {
     );
   }
 
-  const getInitialValues = (originalCase) =>
-    refusedItem
-      ? { ...refusedItem.body, ...refusedItem.preview, files: refusedItem.files }
-      : buildInitialValues(originalCase ?? params, user.units);
+  const initialValues = refusedItem
+    ? { ...refusedItem.body, ...refusedItem.preview, files: refusedItem.files }
+    : buildInitialValues(
+        originalQuery.data ?? params,
+        unitQuery.data ? [unitQuery.data] : user.units,
+      );
 
   return (
-    <RecordLoader title={t("cases.new")} query={originalQuery}>
-      {(originalCase) => <CaseForm initialValues={getInitialValues(originalCase)} />}
+    <RecordLoader title={t("cases.new")} query={params.copyOf ? originalQuery : unitQuery}>
+      {() => <CaseForm initialValues={restoreTechnicalType(initialValues)} />}
     </RecordLoader>
   );
 };

@@ -66,6 +66,13 @@ const ProjectHero = ({ project }) => {
             onPress={() => openLink(`/cases/new?type=technical&unitId=${units[0].id}`)}
           />
         )}
+        {isDelivered && hasPermission("warranty.view") && (
+          <Button
+            title={t("warranties.title")}
+            variant="secondary"
+            onPress={() => openLink(`/warranties?unitId=${units[0].id}`)}
+          />
+        )}
         {!isDelivered && (
           <Button
             title={t("home.seeProgress")}

@@ -8,11 +8,16 @@ const createRefresher = (paths) => (queryClient) => invalidatePaths(queryClient,
 const CACHE_UPDATERS = {
   "access.changed": (queryClient) => refreshQueries(queryClient),
   "case.updated": createRefresher(["/cases"]),
+  "manual.deleted": createRefresher(["/manuals"]),
+  "manual.updated": createRefresher(["/manuals"]),
   "notification.new": createRefresher(["/notifications", "/me"]),
   "notification.read": createRefresher(["/notifications", "/me"]),
   "phase.deleted": createRefresher(["/phases", "/projects"]),
   "phase.updated": createRefresher(["/phases", "/projects"]),
-  "unit.updated": createRefresher(["/units"]),
+  "unit.updated": createRefresher(["/units", "/warranties"]),
+  "warranty.deleted": createRefresher(["/warranties"]),
+  "warranty.template_applied": createRefresher(["/warranties"]),
+  "warranty.updated": createRefresher(["/warranties"]),
 };
 
 export const useLiveUpdates = () => {

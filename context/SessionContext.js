@@ -6,7 +6,8 @@ import {
   clearSession,
   completeSignIn,
   loadSession,
-  saveAccount,
+  subscribeToSession,
+  updateStoredAccount,
 } from "../services/SessionService.js";
 import { useDevice } from "./DeviceContext.js";
 
@@ -19,12 +20,21 @@ export const SessionProvider = ({ i18n, children }) => {
   const [isSigningIn, setIsSigningIn] = useState(false);
   const [signInError, setSignInError] = useState(null);
   const language = session?.user.language;
+  const token = session?.token;
 
   useEffect(() => {
     loadSession(device)
       .then(setSession, setSignInError)
       .finally(() => setIsRestored(true));
   }, [device]);
+
+  useEffect(
+    () =>
+      subscribeToSession(device, (storedSession) => {
+        if (storedSession?.token !== token) setSession(storedSession);
+      }),
+    [device, token],
+  );
 
   useEffect(() => {
     if (!isRestored) return undefined;
@@ -62,9 +72,9 @@ export const SessionProvider = ({ i18n, children }) => {
   const updateAccount = useCallback(
     (account) => {
       setSession((current) => current && { ...current, ...account });
-      return saveAccount(device, account);
+      return updateStoredAccount(device, token, account);
     },
-    [device],
+    [device, token],
   );
 
   const value = useMemo(() => {

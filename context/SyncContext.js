@@ -7,6 +7,7 @@ import {
   useState,
   useSyncExternalStore,
 } from "react";
+import { refreshQueries } from "../services/QueryService.js";
 import { connectSocket } from "../services/SocketService.js";
 import { useDevice } from "./DeviceContext.js";
 import { useServices } from "./ServicesContext.js";
@@ -14,20 +15,11 @@ import { useSession } from "./SessionContext.js";
 
 const SyncContext = createContext(null);
 
-/**
- * Refetches everything after the socket opens. A response in flight is shown first, and then
- * fetched again, because it can predate a change that the socket missed.
- */
-const refetchAfterConnect = async (queryClient) => {
-  await queryClient.refetchQueries({ fetchStatus: "fetching" }, { cancelRefetch: false });
-  await queryClient.invalidateQueries();
-};
-
 /** Keeps the socket, the cache and the outbox in step with the network and the app's state. */
 export const SyncProvider = ({ children }) => {
   const device = useDevice();
   const { token } = useSession();
-  const { queryClient, outbox, expireSession } = useServices();
+  const { queryClient, cachePersister, connectivity, outbox, expireSession } = useServices();
   const [eventListeners] = useState(() => new Set());
 
   useEffect(() => {
@@ -35,10 +27,11 @@ export const SyncProvider = ({ children }) => {
     const connection = connectSocket({
       createSocket: () => device.createWebSocket(socketUrl),
       onOpen: () => {
-        refetchAfterConnect(queryClient);
+        refreshQueries(queryClient);
         outbox.drainAll();
       },
       onEvent: (event, data) => eventListeners.forEach((listener) => listener(event, data)),
+      onConnectionLost: connectivity.checkServer,
       onSessionEnded: expireSession,
     });
     const resumeSync = (shouldResume) => {
@@ -48,17 +41,27 @@ export const SyncProvider = ({ children }) => {
     };
     const unsubscribers = [
       onlineManager.subscribe(resumeSync),
-      device.subscribeToNetwork((isOnline) => onlineManager.setOnline(isOnline)),
       device.subscribeToForeground((isForeground) => {
         focusManager.setFocused(isForeground);
         resumeSync(isForeground);
+        // The system can end a backgrounded app without notice.
+        if (!isForeground) cachePersister.flushChanges();
       }),
     ];
     return () => {
       connection.disconnect();
       for (const unsubscribe of unsubscribers) unsubscribe();
     };
-  }, [device, token, queryClient, outbox, expireSession, eventListeners]);
+  }, [
+    device,
+    token,
+    queryClient,
+    cachePersister,
+    connectivity,
+    outbox,
+    expireSession,
+    eventListeners,
+  ]);
 
   return <SyncContext value={eventListeners}>{children}</SyncContext>;
 };

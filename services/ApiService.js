@@ -2,21 +2,40 @@ import { create as createAxios } from "axios";
 import { MINUTE_MS, SECOND_MS } from "../rules/time.js";
 import { AppError, ResponseError } from "../utils/errors.js";
 
-const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 // On Android the timeout spans the whole transfer.
 const UPLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** A response without Lintel's error body came from a proxy, so it counts as a network failure. */
-const convertError = (error) =>
-  typeof error.response?.data?.error === "string"
-    ? new ResponseError(error.response.status, error.response.data)
-    : new AppError("network");
+const convertError = ({ response }) => {
+  if (typeof response?.data?.error === "string") {
+    return new ResponseError(response.status, response.data);
+  }
+  return new AppError(response?.status === 413 ? "too_large" : "network");
+};
+
+/** Resolves to whether Lintel's server, rather than a proxy, responds within `timeoutMs`. */
+export const probeServer = (baseUrl, timeoutMs) =>
+  createAxios({ baseURL: baseUrl, timeout: timeoutMs })
+    .get("/health")
+    .then(
+      (response) => response.data?.status === "ok",
+      () => false,
+    );
 
 /**
  * Creates an API client bound to one `token`, so a request never goes out under another user's
- * session. Calls resolve to the response body.
+ * session. Calls resolve to the response body. `onResponse` and `onNetworkFailure` report whether
+ * each call reached the server.
  */
-export const createApi = ({ baseUrl, token, getLanguage, onUnauthorized }) => {
+export const createApi = ({
+  baseUrl,
+  token,
+  getLanguage,
+  onUnauthorized,
+  onResponse,
+  onNetworkFailure,
+}) => {
   const authHeaders = token ? { Authorization: `Bearer ${token}` } : {};
   const client = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
 
@@ -25,9 +44,14 @@ export const createApi = ({ baseUrl, token, getLanguage, onUnauthorized }) => {
     return config;
   });
   client.interceptors.response.use(
-    (response) => response.data,
+    (response) => {
+      onResponse?.();
+      return response.data;
+    },
     (axiosError) => {
       const error = convertError(axiosError);
+      if (error instanceof ResponseError) onResponse?.();
+      else onNetworkFailure?.();
       if (error.status === 401) onUnauthorized?.();
       throw error;
     },

@@ -1,12 +1,15 @@
 import { AppError, isRefusal } from "../utils/errors.js";
 import { getBackoffDelayMs } from "./backoff.js";
+import { createOutboxStore } from "./OutboxStore.js";
 import { uploadLocalFile } from "./UploadService.js";
 
-const DOCUMENT_NAME = "outbox";
-const FORMAT_VERSION = 1;
+export const MAX_OUTBOX_ITEMS = 200;
 
-/** Copies the item's body with each local file id replaced by its uploaded file key. */
-const buildRequestBody = ({ body, files }) => {
+// A local file that is gone, and a proxy's size limit. Neither comes with a Lintel error status.
+const PERMANENT_ERROR_CODES = ["file_not_found", "too_large"];
+
+/** Copies `body` with each local file id replaced by its uploaded file key. */
+const buildRequestBody = (body, files) => {
   const fileKeysById = new Map(files.map((file) => [file.id, file.fileKey]));
   return JSON.parse(JSON.stringify(body, (_key, value) => fileKeysById.get(value) ?? value));
 };
@@ -23,135 +26,144 @@ const buildRequestBody = ({ body, files }) => {
  * @param options.describeError converts an error to the text shown on a refused item
  */
 export const createOutbox = ({ api, storage, onSent, describeError }) => {
-  let items = [];
-  let isRunning = false;
-  let lastWrite = Promise.resolve();
-  const listeners = new Set();
-  const drainingQueueKeys = new Set();
+  const store = createOutboxStore(storage);
+  const activeDrains = new Map();
   const retryTimers = new Map();
+  let isRunning = false;
+  let unfollowOtherTabs;
 
-  const applyChange = (change) => {
-    items = change(items);
-    for (const listener of listeners) listener();
-  };
-
-  /** Stores the changed list, and only then publishes it. Writes run one at a time. */
-  const commitChange = (change) => {
-    const write = lastWrite.then(async () => {
-      await storage.writeDocument(DOCUMENT_NAME, { version: FORMAT_VERSION, items: change(items) });
-      applyChange(change);
-    });
-    lastWrite = write.catch(() => {});
-    return write;
-  };
-
-  const patchItem = (id, fields) => (list) =>
-    list.map((item) => (item.id === id ? { ...item, ...fields } : item));
   const findNextItem = (queueKey) =>
-    items.find((item) => item.queueKey === queueKey && item.status === "pending");
+    store.getItems().find((item) => item.queueKey === queueKey && item.status === "pending");
 
-  const removeItem = async (id) => {
-    const files = items.find((item) => item.id === id)?.files ?? [];
-    await commitChange((list) => list.filter((item) => item.id !== id));
-    await Promise.all(files.map((file) => storage.deleteFile(file.id)));
+  const assertRunning = () => {
+    if (!isRunning) throw new Error("The outbox was stopped");
   };
 
-  const uploadFiles = async (item) => {
+  /** Uploads the files that have no `fileKey` yet, then posts the item. */
+  const postItem = async (item) => {
     const files = [...item.files];
     for (const [index, file] of item.files.entries()) {
       if (file.fileKey) continue;
+      assertRunning();
       const fileKey = await uploadLocalFile({ api, storage }, file, (fraction) =>
-        applyChange(patchItem(item.id, { progress: (index + fraction) / files.length })),
+        store.setTransientFields(item.id, { progress: (index + fraction) / files.length }),
       );
       files[index] = { ...file, fileKey };
-      await commitChange(patchItem(item.id, { files: [...files] }));
+      await store.patchItem(item.id, { files: [...files] });
     }
-    return { ...item, files };
+    assertRunning();
+    return api.post(item.path, buildRequestBody(item.body, files));
   };
 
   const sendItem = async (item) => {
-    const record = await api.post(item.path, buildRequestBody(await uploadFiles(item)));
-    applyChange(patchItem(item.id, { status: "sent", progress: null }));
-    Promise.resolve(onSent(item, record))
-      .finally(() => isRunning && removeItem(item.id))
-      // If the removal cannot be stored, the next start resends the item, which has no effect.
-      .catch(() => {});
+    try {
+      return await postItem(item);
+    } catch (error) {
+      const hasEarlierUploads = item.files.some((file) => file.fileKey);
+      if (error.code !== "file_not_found" || !hasEarlierUploads) throw error;
+      // The server deletes uploads that stay unattached, and does not say which one is missing.
+      const files = item.files.map(({ fileKey, ...file }) => file);
+      await store.patchItem(item.id, { files });
+      return postItem({ ...item, files });
+    }
+  };
+
+  const completeItem = async (item, record) => {
+    try {
+      await onSent(item, record);
+    } finally {
+      assertRunning();
+      await store.removeItem(item.id);
+      await Promise.all(item.files.map((file) => storage.deleteFile(file.id)));
+    }
   };
 
   /** Resolves to whether the queue may continue with its next item. */
   const attemptItem = async (item) => {
     try {
-      await sendItem(item);
+      const record = await sendItem(item);
+      await store.patchItem(item.id, { status: "sent" });
+      // If the item is not removed, the next start resends it, which has no effect.
+      completeItem(item, record).catch(() => {});
       return true;
     } catch (error) {
-      if (isRefusal(error)) {
-        const refusalMessage = describeError(error);
-        applyChange(patchItem(item.id, { status: "refused", progress: null, refusalMessage }));
+      if (isRefusal(error) || PERMANENT_ERROR_CODES.includes(error.code)) {
+        await store.patchItem(item.id, { status: "refused", refusalMessage: describeError(error) });
         return true;
       }
-      applyChange(patchItem(item.id, { failureCount: item.failureCount + 1, progress: null }));
+      store.setTransientFields(item.id, { failureCount: item.failureCount + 1 });
       return false;
+    } finally {
+      store.setTransientFields(item.id, { progress: null });
     }
   };
 
-  const drainQueue = async (queueKey) => {
-    if (drainingQueueKeys.has(queueKey)) return;
-    drainingQueueKeys.add(queueKey);
-    clearTimeout(retryTimers.get(queueKey));
+  const sendQueuedItems = async (queueKey) => {
+    // Another tab can have sent some of them while this one waited for the lock.
+    await store.reloadItems();
     let item = findNextItem(queueKey);
     while (isRunning && item && (await attemptItem(item))) item = findNextItem(queueKey);
-    drainingQueueKeys.delete(queueKey);
+    activeDrains.delete(queueKey);
     if (isRunning && item) {
       const delayMs = getBackoffDelayMs(item.failureCount);
       retryTimers.set(queueKey, setTimeout(drainQueue, delayMs, queueKey));
     }
   };
 
+  const drainQueue = (queueKey) => {
+    if (!activeDrains.has(queueKey)) {
+      clearTimeout(retryTimers.get(queueKey));
+      const drain = storage.runWithLock(`outbox-${queueKey}`, () => sendQueuedItems(queueKey));
+      activeDrains.set(queueKey, drain);
+    }
+    return activeDrains.get(queueKey);
+  };
+
+  /** Resolves once every queue is empty or waiting for a retry. */
   const drainAll = () =>
-    Promise.all([...new Set(items.map((item) => item.queueKey))].map(drainQueue));
+    Promise.all([...new Set(store.getItems().map((item) => item.queueKey))].map(drainQueue));
 
   return {
-    getItems: () => items,
+    getItems: store.getItems,
+    subscribe: store.subscribe,
+    /** Leaves the item's files to the sweep, because a form that edits it can still hold them. */
+    removeItem: store.removeItem,
     drainAll,
-    removeItem,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
 
     /** Loads the stored items and starts sending them. */
     async start() {
       isRunning = true;
-      const stored = await storage.readDocument(DOCUMENT_NAME);
-      applyChange(() =>
-        (stored?.items ?? []).map((item) =>
-          item.status === "refused" ? item : { ...item, status: "pending", progress: null },
-        ),
-      );
+      unfollowOtherTabs = store.followOtherTabs();
+      await store.reloadItems();
+      for (const item of store.getItems()) {
+        if (item.status === "sent") await store.patchItem(item.id, { status: "pending" });
+      }
       drainAll();
     },
 
     stop() {
       isRunning = false;
+      unfollowOtherTabs?.();
       retryTimers.forEach((timer) => clearTimeout(timer));
     },
 
     /** Resolves once the item is stored. It replaces an item with the same id. */
     async addItem(input) {
-      const item = {
-        ...input,
-        status: "pending",
-        failureCount: 0,
-        progress: null,
-        createdAt: new Date().toISOString(),
-      };
+      if (store.getItems().filter(({ id }) => id !== input.id).length >= MAX_OUTBOX_ITEMS) {
+        throw new AppError("outbox_full", { values: { max: MAX_OUTBOX_ITEMS } });
+      }
       try {
-        await commitChange((list) => [...list.filter(({ id }) => id !== item.id), item]);
+        await store.putItem({
+          ...input,
+          status: "pending",
+          failureCount: 0,
+          progress: null,
+          createdAt: new Date().toISOString(),
+        });
       } catch (error) {
         throw new AppError("device_storage_full", { cause: error });
       }
-      drainQueue(item.queueKey);
+      drainQueue(input.queueKey);
     },
   };
 };

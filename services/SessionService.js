@@ -14,13 +14,22 @@ export const loadSession = async ({ secureStorage, preferences }) => {
   return token ? { ...account, token } : null;
 };
 
-export const saveAccount = ({ preferences }, { user, permissions }) =>
+const saveAccount = ({ preferences }, { user, permissions }) =>
   preferences.setItem(ACCOUNT_KEY, JSON.stringify({ user, permissions }));
 
 export const saveSession = async (device, session) => {
   await device.secureStorage.setItem(TOKEN_KEY, session.token);
   await saveAccount(device, session);
 };
+
+/** Does nothing if the session of `token` has ended, which another browser tab can have done. */
+export const updateStoredAccount = async (device, token, account) => {
+  if ((await device.secureStorage.getItem(TOKEN_KEY)) === token) await saveAccount(device, account);
+};
+
+/** Calls `listener(session)` when another browser tab changes the stored session. */
+export const subscribeToSession = (device, listener) =>
+  device.subscribeToPreference?.(ACCOUNT_KEY, () => loadSession(device).then(listener));
 
 export const clearSession = async ({ secureStorage, preferences }) => {
   await preferences.removeItem(ACCOUNT_KEY);

@@ -7,7 +7,13 @@ const PING_FRAME = JSON.stringify({ event: "ping", data: null });
  * Keeps one WebSocket open, with a heartbeat and back-off.
  * `onOpen` runs on every connection, because events sent while disconnected are not replayed.
  */
-export const connectSocket = ({ createSocket, onOpen, onEvent, onSessionEnded }) => {
+export const connectSocket = ({
+  createSocket,
+  onOpen,
+  onEvent,
+  onConnectionLost,
+  onSessionEnded,
+}) => {
   let socket = null;
   let heartbeatTimer = null;
   let reconnectTimer = null;
@@ -26,6 +32,7 @@ export const connectSocket = ({ createSocket, onOpen, onEvent, onSessionEnded })
     disconnect();
     reconnectTimer = setTimeout(reconnect, getBackoffDelayMs(failureCount));
     failureCount += 1;
+    onConnectionLost();
   };
 
   const reconnect = () => {
@@ -33,18 +40,23 @@ export const connectSocket = ({ createSocket, onOpen, onEvent, onSessionEnded })
     let hasRecentActivity = false;
     socket = createSocket();
     socket.onopen = () => {
-      failureCount = 0;
       hasRecentActivity = true;
       onOpen();
     };
     socket.onmessage = (message) => {
+      // Not reset on open, because a proxy can accept each connection and drop it at once.
+      failureCount = 0;
       hasRecentActivity = true;
       const { event, data } = JSON.parse(message.data);
       onEvent(event, data);
     };
     socket.onclose = ({ code }) => {
-      scheduleReconnect();
-      if (code === SESSION_ENDED_CLOSE_CODE) onSessionEnded();
+      if (code === SESSION_ENDED_CLOSE_CODE) {
+        disconnect();
+        onSessionEnded();
+      } else {
+        scheduleReconnect();
+      }
     };
 
     // A dead connection still reports itself as open. Only a missing pong reveals it.

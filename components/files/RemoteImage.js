@@ -1,11 +1,11 @@
-import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
 import { useFileSource } from "../../services/queries/files.js";
 import { colors, radii, sizes } from "../../styles/index.js";
+import CachedImage from "./CachedImage.js";
 
 /** A stored picture. Lists use the default `variant`, "thumbnail"; viewers use "original". */
 const RemoteImage = ({ fileKey, variant = "thumbnail", label = "", style, ...props }) => (
-  <Image
+  <CachedImage
     source={useFileSource(fileKey, variant)}
     recyclingKey={fileKey}
     accessibilityLabel={label}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useIsOnline } from "../../context/SyncContext.js";
 import { getErrorMessage, isRefusal } from "../../utils/errors.js";
 import Button from "../common/Button.js";
 import EmptyState from "../common/EmptyState.js";
@@ -10,10 +11,11 @@ export const hasUsableData = (query) => query.data !== undefined && !isRefusal(q
 /** Renders `children(data)`, or the loading, offline or error state of `query`. */
 const QueryState = ({ query, children }) => {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   if (hasUsableData(query)) return children?.(query.data);
   if (isRefusal(query.error))
     return <EmptyState icon="eye-off-outline" title={getErrorMessage(query.error, t)} />;
-  if (query.isPaused) {
+  if (query.isPaused || (query.isError && !isOnline)) {
     return (
       <EmptyState
         icon="cloud-offline-outline"

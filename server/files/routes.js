@@ -25,8 +25,6 @@ const downloadFile = (context, { actor, params, query, response }) => {
     headers: {
       "Content-Type": query.variant === "thumbnail" ? "image/webp" : file.mime,
       "Content-Disposition": contentDisposition(file.name, { type: "inline" }),
-      "Cache-Control": "private, max-age=31536000, immutable",
-      Vary: "Authorization, Origin",
     },
   });
 };

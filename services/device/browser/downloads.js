@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "../../../rules/time.js";
 import { AppError } from "../../../utils/errors.js";
 
-const fetchBlob = async ({ uri, headers }) => {
+export const fetchBlob = async ({ uri, headers }) => {
   try {
     const response = await fetch(uri, { headers });
     if (!response.ok) throw new Error(`Download returned status ${response.status}`);

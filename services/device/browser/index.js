@@ -3,6 +3,7 @@ import { commonAdapters } from "../common.js";
 import DateTimeInput from "./DateTimeInput.js";
 import { openVideoSource, shareDownload } from "./downloads.js";
 import { subscribeToNetwork } from "./network.js";
+import { subscribeToPreference } from "./preferences.js";
 import { createSignInBrowser } from "./signInBrowser.js";
 import { createUserStorage } from "./userStorage.js";
 
@@ -14,6 +15,7 @@ export const createDevice = (apiUrl) => ({
   linkPrefixes: [],
   basePath: BASE_PATH,
   preferences: AsyncStorage,
+  subscribeToPreference,
   // Browsers have no keychain. The Content-Security-Policy keeps foreign scripts off this origin.
   secureStorage: AsyncStorage,
   signInBrowser: createSignInBrowser(BASE_PATH),

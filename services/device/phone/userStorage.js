@@ -1,6 +1,12 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
+import { AppError } from "../../../utils/errors.js";
 import { clearDownloads } from "./downloads.js";
+
+const listNames = (directory) =>
+  directory.exists ? directory.list().map((entry) => entry.name) : [];
+
+const clearImages = () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
 
 /**
  * One user's JSON documents and files. They are files, because AsyncStorage holds only 6 MB on
@@ -9,47 +15,84 @@ import { clearDownloads } from "./downloads.js";
 export const createUserStorage = (userId) => {
   const rootDirectory = new Directory(Paths.document, "users", userId);
   const filesDirectory = new Directory(rootDirectory, "files");
-  const ensureDirectories = () => filesDirectory.create({ intermediates: true, idempotent: true });
   const getDocumentFile = (name) => new File(rootDirectory, `${name}.json`);
+  const getReplacementFile = (name) => new File(rootDirectory, `${name}.new`);
   const getFile = (id) => new File(filesDirectory, id);
+  let isCleared = false;
+
+  const prepareWrite = () => {
+    if (isCleared) throw new Error(`The storage of user ${userId} was cleared`);
+    filesDirectory.create({ intermediates: true, idempotent: true });
+  };
+
+  const listVersions = (name) =>
+    [getReplacementFile(name), getDocumentFile(name)].filter((file) => file.exists);
+
+  const readDocumentSync = (name) => {
+    const [newestFile] = listVersions(name);
+    return newestFile && JSON.parse(newestFile.textSync());
+  };
+
+  /**
+   * An overwriting move deletes its destination first, so it is not atomic. With two moves, a crash
+   * at any point leaves a complete `.new` or `.json` file.
+   */
+  const writeDocumentSync = (name, value) => {
+    prepareWrite();
+    const temporaryFile = new File(rootDirectory, `${name}.tmp`);
+    temporaryFile.write(JSON.stringify(value));
+    temporaryFile.moveSync(getReplacementFile(name), { overwrite: true });
+    getReplacementFile(name).moveSync(getDocumentFile(name), { overwrite: true });
+  };
 
   return {
-    async readDocument(name) {
-      const file = getDocumentFile(name);
-      return file.exists ? JSON.parse(await file.text()) : undefined;
+    readDocument: async (name) => readDocumentSync(name),
+    writeDocument: async (name, value) => writeDocumentSync(name, value),
+    deleteDocument: async (name) => listVersions(name).forEach((file) => file.delete()),
+
+    listDocumentNames: async () =>
+      listNames(rootDirectory).flatMap((name) => name.match(/^(.+)\.(?:json|new)$/)?.[1] ?? []),
+
+    /** Stores `getNewValue(storedValue)` with no other write in between, and resolves to it. */
+    async updateDocument(name, getNewValue) {
+      const newValue = getNewValue(readDocumentSync(name));
+      writeDocumentSync(name, newValue);
+      return newValue;
     },
 
-    async writeDocument(name, value) {
-      ensureDirectories();
-      // A crash during the write must not truncate the previous version.
-      const temporaryFile = new File(rootDirectory, `${name}.tmp`);
-      temporaryFile.write(JSON.stringify(value));
-      temporaryFile.moveSync(getDocumentFile(name), { overwrite: true });
-    },
-
-    async deleteDocument(name) {
-      if (getDocumentFile(name).exists) getDocumentFile(name).delete();
-    },
+    // A phone runs one instance of the app, so there is no other writer to follow or lock out.
+    subscribeToDocument: () => () => {},
+    runWithLock: (_name, task) => task(),
 
     /** Resolves to the size of the copy in bytes. */
     async saveFile(id, sourceUri) {
-      ensureDirectories();
+      prepareWrite();
       await new File(sourceUri).copy(getFile(id));
       return getFile(id).size;
     },
 
     openFile: async (id) => ({ uri: getFile(id).uri }),
 
-    getFormPart: async ({ id, name, mime }) => ({ uri: getFile(id).uri, name, type: mime }),
+    listFileIds: async () => listNames(filesDirectory),
+
+    async getFormPart({ id, name, mime }) {
+      // Uploading a missing file would look like a network failure, and be retried forever.
+      if (!getFile(id).exists) throw new AppError("file_not_found");
+      return { uri: getFile(id).uri, name, type: mime };
+    },
 
     async deleteFile(id) {
       if (getFile(id).exists) getFile(id).delete();
     },
 
+    clearImages,
+
+    /** Deletes everything. Later writes reject. */
     async clear() {
+      isCleared = true;
       if (rootDirectory.exists) rootDirectory.delete();
       clearDownloads();
-      await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+      await clearImages();
     },
   };
 };

@@ -69,8 +69,11 @@ export class File extends Entry {
     assertExists(this);
     return fileContents.get(this.uri);
   }
-  async text() {
+  textSync() {
     return this.bytesSync().toString();
+  }
+  async text() {
+    return this.textSync();
   }
   async base64() {
     return this.bytesSync().toString("base64");

@@ -48,7 +48,16 @@ const IMPORT_ZONES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(["dist", "data", ".expo", "ios", "android", "test-results", "screenshots"]),
+  globalIgnores([
+    "dist",
+    "data",
+    ".expo",
+    "ios",
+    "android",
+    "test-results",
+    "screenshots",
+    "public/pdf-viewer",
+  ]),
   expoConfig,
   {
     settings: { "import/ignore": ["node_modules"] },
@@ -62,7 +71,14 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["server/**/*.js", "dev/**/*.js", "test/**/*.js", "bench/**/*.js", "*.config.js"],
+    files: [
+      "server/**/*.js",
+      "dev/**/*.js",
+      "test/**/*.js",
+      "bench/**/*.js",
+      "*.config.js",
+      "pdfViewer/build.js",
+    ],
     languageOptions: { globals: globals.node },
   },
   {

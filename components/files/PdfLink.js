@@ -1,16 +1,16 @@
 import { StyleSheet } from "react-native";
-import { useShareDownload } from "../../services/queries/files.js";
+import { useRouter } from "../../context/RouterContext.js";
 import { sizes } from "../../styles/index.js";
+import { buildDocumentLink } from "../../utils/documentLinks.js";
 import Touchable from "../common/Touchable.js";
 import FileLabel from "./FileLabel.js";
 
 /** Opens a stored PDF, `{fileKey, name, mime, bytes}`. */
 const PdfLink = ({ file }) => {
-  const shareDownload = useShareDownload();
-  const handlePress = () =>
-    shareDownload.mutate({ path: `/files/${file.fileKey}`, name: file.name, mime: file.mime });
+  const { openLink } = useRouter();
+  const handlePress = () => openLink(buildDocumentLink(file.fileKey, file.name));
   return (
-    <Touchable disabled={shareDownload.isPending} onPress={handlePress} style={styles.link}>
+    <Touchable onPress={handlePress} style={styles.link}>
       <FileLabel file={file} />
     </Touchable>
   );

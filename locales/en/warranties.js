@@ -58,6 +58,7 @@ export default {
       covered: "Cover ends on {{date}}",
       outside: "Cover ended on {{date}}",
     },
+    caseComponent: "Warranty: {{component}}",
   },
   warrantyTemplate: {
     title: "Warranty template",

@@ -59,6 +59,7 @@ export default {
       covered: "La cobertura vence el {{date}}",
       outside: "La cobertura venció el {{date}}",
     },
+    caseComponent: "Garantía: {{component}}",
   },
   warrantyTemplate: {
     title: "Plantilla de garantías",

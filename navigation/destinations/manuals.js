@@ -1,1 +1,14 @@
-export default [];
+import { MANUAL_READ_PERMISSIONS } from "../../rules/manuals.js";
+import DocumentScreen from "../../screens/manuals/DocumentScreen.js";
+import ManualsScreen from "../../screens/manuals/ManualsScreen.js";
+
+export default [
+  {
+    name: "Manuals",
+    path: "/manuals",
+    component: ManualsScreen,
+    permission: MANUAL_READ_PERMISSIONS,
+    menu: { section: "home", order: 90, icon: "book-outline", labelKey: "manuals.title" },
+  },
+  { name: "Document", path: "/documents/:fileKey", component: DocumentScreen },
+];

@@ -13,6 +13,8 @@ export const createBrowserAppRouter = (buildDirectory) => {
       imgSrc: ["'self'", "blob:", "data:"],
       mediaSrc: ["'self'", "blob:"],
       connectSrc: ["'self'", "blob:", "data:"],
+      // pdf.js decodes JPEG 2000 and JBIG2 images with WebAssembly.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
       workerSrc: ["'self'", "blob:"],
     }),
     compression(),

@@ -1,14 +1,25 @@
+import axios from "axios";
 import { MINUTE_MS } from "../../../rules/time.js";
 import { AppError } from "../../../utils/errors.js";
 
-export const fetchBlob = async ({ uri, headers }) => {
+export const fetchBlob = async ({ uri, headers }, { signal, onProgress } = {}) => {
   try {
-    const response = await fetch(uri, { headers });
-    if (!response.ok) throw new Error(`Download returned status ${response.status}`);
-    return await response.blob();
+    const response = await axios.get(uri, {
+      headers,
+      signal,
+      responseType: "blob",
+      onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
+    });
+    return response.data;
   } catch (error) {
-    throw new AppError("download_failed", { cause: error });
+    throw new AppError(error.status === 404 ? "not_found" : "download_failed", { cause: error });
   }
+};
+
+/** Downloads `source` into memory and resolves to `{uri, release}`. `onProgress` gets 0 to 1. */
+export const downloadFile = async (source, options) => {
+  const uri = URL.createObjectURL(await fetchBlob(source, options));
+  return { uri, release: () => URL.revokeObjectURL(uri) };
 };
 
 /** Downloads `source`, `{uri, headers}`, and saves it as `name`. */
@@ -20,8 +31,11 @@ export const shareDownload = async (source, { name }) => {
   setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
 };
 
+/** Saves the local file at `uri` as `file.name`. */
+export const shareFile = (uri, file) => shareDownload({ uri }, file);
+
 /** A video element cannot send an Authorization header, so the clip plays from a blob. */
 export const openVideoSource = async (source) => {
-  const uri = URL.createObjectURL(await fetchBlob(source));
-  return { source: { uri }, release: () => URL.revokeObjectURL(uri) };
+  const { uri, release } = await downloadFile(source);
+  return { source: { uri }, release };
 };

@@ -1,9 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { commonAdapters } from "../common.js";
 import DateTimeInput from "./DateTimeInput.js";
-import { openVideoSource, shareDownload } from "./downloads.js";
+import { downloadFile, openVideoSource, shareDownload, shareFile } from "./downloads.js";
 import { subscribeToNetwork } from "./network.js";
 import { subscribeToPreference } from "./preferences.js";
+import PdfView from "./PdfView.js";
 import { createSignInBrowser } from "./signInBrowser.js";
 import { createUserStorage } from "./userStorage.js";
 
@@ -21,7 +22,10 @@ export const createDevice = (apiUrl) => ({
   signInBrowser: createSignInBrowser(BASE_PATH),
   createUserStorage,
   subscribeToNetwork,
+  downloadFile,
   shareDownload,
+  shareFile,
   openVideoSource,
   DateTimeInput,
+  PdfView,
 });

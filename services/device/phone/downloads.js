@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { AppError } from "../../../utils/errors.js";
@@ -9,15 +10,48 @@ export const clearDownloads = () => {
   if (directory.exists) directory.delete();
 };
 
-/** Downloads `source`, `{uri, headers}`, and offers it in the system share sheet. */
-export const shareDownload = async ({ uri, headers }, { name, mime }) => {
+const createDownloadTarget = (name) => {
   const directory = getDownloadsDirectory();
   directory.create({ idempotent: true });
-  const file = new File(directory, name.replace(/[/\\]/g, "_"));
+  return new File(directory, name.replace(/[/\\]/g, "_"));
+};
+
+/**
+ * Downloads `source`, `{uri, headers}`, to a temporary file and resolves to `{uri, release}`.
+ * `onProgress` gets 0 to 1.
+ */
+export const downloadFile = async ({ uri, headers }, { signal, onProgress } = {}) => {
+  const file = createDownloadTarget(randomUUID());
+  const release = () => {
+    if (file.exists) file.delete();
+  };
   try {
-    await File.downloadFileAsync(uri, file, { headers, idempotent: true });
+    await File.downloadFileAsync(uri, file, {
+      headers,
+      signal,
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+    });
   } catch (error) {
-    throw new AppError("download_failed", { cause: error });
+    // Android leaves the part that it received.
+    release();
+    // The library reports the HTTP status only in the message.
+    throw new AppError(/status:? 404/.test(error.message) ? "not_found" : "download_failed", {
+      cause: error,
+    });
   }
-  await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
+  return { uri: file.uri, release };
+};
+
+/** Offers the local file at `uri` in the system share sheet, as `name`. */
+export const shareFile = async (uri, { name, mime }) => {
+  const namedCopy = createDownloadTarget(name);
+  await new File(uri).copy(namedCopy, { overwrite: true });
+  await shareAsync(namedCopy.uri, { mimeType: mime, dialogTitle: name });
+};
+
+/** Downloads `source`, `{uri, headers}`, and offers it in the system share sheet. */
+export const shareDownload = async (source, file) => {
+  const { uri, release } = await downloadFile(source);
+  await shareFile(uri, file).finally(release);
 };

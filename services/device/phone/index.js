@@ -3,8 +3,9 @@ import * as Linking from "expo-linking";
 import * as SecureStore from "expo-secure-store";
 import { commonAdapters } from "../common.js";
 import DateTimeInput from "./DateTimeInput.js";
-import { shareDownload } from "./downloads.js";
+import { downloadFile, shareDownload, shareFile } from "./downloads.js";
 import { subscribeToNetwork } from "./network.js";
+import PdfView from "./PdfView.js";
 import { createSignInBrowser } from "./signInBrowser.js";
 import { createUserStorage } from "./userStorage.js";
 
@@ -25,9 +26,12 @@ export const createDevice = (apiUrl) => {
     signInBrowser: createSignInBrowser(),
     createUserStorage,
     subscribeToNetwork,
+    downloadFile,
     shareDownload,
+    shareFile,
     openVideoSource: async (source) => ({ source }),
     openSettings: () => Linking.openSettings(),
     DateTimeInput,
+    PdfView,
   };
 };

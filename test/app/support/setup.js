@@ -18,6 +18,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 // FlashList renders no rows without native layout measurements.
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 jest.mock("expo-constants", () => ({

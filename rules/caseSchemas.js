@@ -38,8 +38,9 @@ export const caseSchema = createSchema({
   location: createTechnicalField(CASE_LOCATIONS),
   category: createTechnicalField(CASE_CATEGORIES),
   warrantyItemId: createIdField().nullable(),
-  urgent: createBooleanField().when("type", {
-    is: "technical",
+  // A technical issue outside warranty is sent as a request, and can still be urgent.
+  urgent: createBooleanField().when(["type", "warrantyItemId"], {
+    is: (type, warrantyItemId) => type === "technical" || Boolean(warrantyItemId),
     otherwise: (field) => field.strip(),
   }),
   fileKeys: createFileKeysField(),

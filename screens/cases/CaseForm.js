@@ -6,6 +6,7 @@ import AttachmentsField from "../../components/files/AttachmentsField.js";
 import SelectField from "../../components/forms/SelectField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
 import { CASE_CATEGORIES, CASE_LOCATIONS, CASE_TYPES, getResponseDays } from "../../rules/cases.js";
 import { caseSchema } from "../../rules/caseSchemas.js";
@@ -13,6 +14,7 @@ import { useSubmitCase } from "../../services/queries/cases.js";
 import { buildEnumOptions } from "../../utils/lists.js";
 import CaseUnitFields from "./CaseUnitFields.js";
 import CaseWarrantyField, { useCaseWarranty } from "./CaseWarrantyField.js";
+import UrgencyField from "./UrgencyField.js";
 
 const buildCaseInput = ({ unit, location, category, ...values }) => ({
   ...values,
@@ -23,6 +25,7 @@ const buildCaseInput = ({ unit, location, category, ...values }) => ({
 const CaseForm = ({ initialValues }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
+  const { hasPermission } = useSession();
   const submitCase = useSubmitCase();
   const form = useForm({
     schema: caseSchema,
@@ -35,12 +38,19 @@ const CaseForm = ({ initialValues }) => {
   const warranty = useCaseWarranty(form.values);
   const submittedType = warranty.caseFields.type;
 
+  const handleSaved = () => {
+    const path = hasPermission("case.manage")
+      ? `/queue?unitId=${form.values.unit.id}`
+      : `/cases?type=${submittedType}`;
+    openLink(path, { replace: true });
+  };
+
   return (
     <FormScreen
       form={form}
       title={t("cases.new")}
       submitTitle={t(warranty.isOutside ? "warranties.sendAsRequest" : "cases.submit")}
-      onSaved={() => openLink(`/cases?type=${submittedType}`, { replace: true })}
+      onSaved={handleSaved}
     >
       <ChoiceField
         label={t("common.type")}
@@ -49,6 +59,9 @@ const CaseForm = ({ initialValues }) => {
         {...form.getField("type")}
       />
       <CaseUnitFields form={form} />
+      {type === "technical" && (
+        <UrgencyField projectId={form.values.unit?.projectId} {...form.getField("urgent")} />
+      )}
       <CaseWarrantyField warranty={warranty} {...form.getField("warrantyItemId")} />
       <TextField label={t("common.title")} {...form.getField("title")} />
       <TextField label={t("cases.description")} multiline {...form.getField("description")} />

@@ -24,9 +24,11 @@ const buildInitialValues = (source, units) => {
     ...source,
   };
   const onlyUnit = units.length === 1 ? units[0] : null;
+  const unit = units.find(({ id }) => id === unitId) ?? onlyUnit;
   return {
     type: CASE_TYPES.includes(type) ? type : BLANK_CASE.type,
-    unit: units.find((unit) => unit.id === unitId) ?? onlyUnit,
+    unit,
+    clientId: unit?.ownerIds?.[0],
     title,
     description,
     location,

@@ -3,7 +3,7 @@ import ChipRow from "../../components/common/ChipRow.js";
 import FilterChip from "../../components/forms/FilterChip.js";
 import { useSession } from "../../context/SessionContext.js";
 import { CASE_STATUSES, CASE_TYPES } from "../../rules/cases.js";
-import { useProjects } from "../../services/queries/projects.js";
+import { useProjects, useUnit } from "../../services/queries/projects.js";
 import { useStaff } from "../../services/queries/users.js";
 import { buildEnumOptions, buildRecordOptions } from "../../utils/lists.js";
 
@@ -11,6 +11,7 @@ const QueueFilters = ({ filters, onChange }) => {
   const { t } = useTranslation();
   const { user } = useSession();
   const projectsQuery = useProjects();
+  const { data: unit } = useUnit(filters.unitId);
   const staffQuery = useStaff("case.manage");
   const colleagues = staffQuery.data?.filter((person) => person.id !== user.id);
   const bindFilter = (name) => ({
@@ -20,6 +21,13 @@ const QueueFilters = ({ filters, onChange }) => {
 
   return (
     <ChipRow>
+      {filters.unitId && (
+        <FilterChip
+          label={t("projects.unit")}
+          options={buildRecordOptions(unit && [unit], "code")}
+          {...bindFilter("unitId")}
+        />
+      )}
       <FilterChip
         label={t("caseQueue.assignee")}
         query={staffQuery}

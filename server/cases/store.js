@@ -4,25 +4,23 @@ import { createHouseholdTie, createManagerTie } from "../access/ties.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildFilter, buildSearchQuery } from "../db/sql.js";
 
-export const CASE_MANAGER_TIE = createManagerTie("c.projectId");
-
 export const CASE_REACH = {
   table: "cases",
   alias: "c",
   permission: CASE_READ_PERMISSIONS,
   ties: [
     createHouseholdTie("c.unitId", "c.clientId"),
-    CASE_MANAGER_TIE,
+    createManagerTie("c.projectId"),
     { isStaffTie: true, userColumn: "c.repUserId" },
     { isStaffTie: true, userColumn: "c.assigneeId" },
   ],
 };
 
-export /** SQL for whether the user aliased `assignee` is active and still holds `case.manage`. */
+/** SQL for whether the user aliased `assignee` is active and still holds `case.manage`. */
 const ASSIGNEE_IS_AVAILABLE_SQL = `assignee.active AND assignee.roleId IN (
   SELECT roles.id FROM roles, json_each(roles.permissions) held WHERE held.value = 'case.manage')`;
 
-const CASE_VIEW = {
+export const CASE_VIEW = {
   reach: CASE_REACH,
   columns: `c.id, c.number, c.type, c.status, c.projectId, c.unitId, c.clientId, c.authorId,
     c.assigneeId, c.title, c.description, c.location, c.category, c.dueAt, c.createdAt,

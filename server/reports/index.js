@@ -1,1 +1,3 @@
-export default { routes: [] };
+import { reportRoutes } from "./routes.js";
+
+export default { routes: reportRoutes };

@@ -1,0 +1,24 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/common/Button.js";
+
+/** Renders `children(visibleRows)`, with a button that reveals the rows past `collapsedCount`. */
+const ExpandableRows = ({ rows, collapsedCount, children }) => {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      {children(isExpanded ? rows : rows.slice(0, collapsedCount))}
+      {rows.length > collapsedCount && (
+        <Button
+          variant="plain"
+          aria-expanded={isExpanded}
+          title={isExpanded ? t("reports.showFewer") : t("reports.showAll", { total: rows.length })}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ExpandableRows;

@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import CaseCard from "../../components/cases/CaseCard.js";
+import EmptyState from "../../components/common/EmptyState.js";
+import ListScreen from "../../components/layout/ListScreen.js";
+import { useReportCases } from "../../services/queries/reports.js";
+import { joinDetails } from "../../utils/format.js";
+import ExportButton from "./ExportButton.js";
+import { useDateRangeLabel } from "./useDateRangeLabel.js";
+
+/** The locale section that labels the values of each filter. */
+const FILTER_SECTIONS = {
+  subset: "reports.subsets",
+  status: "caseStatuses",
+  type: "cases.tabs",
+  category: "caseCategories",
+  location: "caseLocations",
+};
+
+/** Lists the cases behind one figure. `params` are the filters of GET /reports/cases. */
+const ReportCasesScreen = ({ params }) => {
+  const { t } = useTranslation();
+  const query = useReportCases(params);
+  const rangeLabel = useDateRangeLabel(params);
+  const firstCase = query.data?.[0];
+  const filterLabels = Object.entries(FILTER_SECTIONS).map(
+    ([name, section]) => params[name] && t(`${section}.${params[name]}`, { defaultValue: "" }),
+  );
+
+  return (
+    <ListScreen
+      title={
+        joinDetails(...filterLabels, params.assigneeId && firstCase?.assigneeName) ||
+        t("reports.casesOpened")
+      }
+      subtitle={joinDetails(rangeLabel, params.projectId && firstCase?.projectName)}
+      actions={<ExportButton filters={params} />}
+      query={query}
+      renderItem={(caseRecord) => <CaseCard caseRecord={caseRecord} />}
+      empty={
+        <EmptyState
+          icon="search-outline"
+          title={t("common.noMatches")}
+          message={t("reports.noData")}
+        />
+      }
+    />
+  );
+};
+
+export default ReportCasesScreen;

@@ -1,0 +1,91 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import QueryState from "../../components/layout/QueryState.js";
+import ScrollScreen from "../../components/layout/ScrollScreen.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
+import { useNow } from "../../hooks/useNow.js";
+import { PERIOD_PRESETS } from "../../rules/reports.js";
+import { useReport } from "../../services/queries/reports.js";
+import { appendQuery } from "../../utils/queryString.js";
+import BarCard from "./BarCard.js";
+import { buildBarRows } from "./barRows.js";
+import ExportButton from "./ExportButton.js";
+import HeadlineFigures from "./HeadlineFigures.js";
+import MonthlyCard from "./MonthlyCard.js";
+import OverdueCard from "./OverdueCard.js";
+import RepeatingDefectsCard from "./RepeatingDefectsCard.js";
+import { CardRow } from "./ReportCard.js";
+import ReportFilters from "./ReportFilters.js";
+
+const DEFAULT_PERIOD = "sixMonths";
+
+/** The preset that the link names, or undefined if it has dates of its own. */
+const getPeriod = ({ period, from, to }) => {
+  if (from || to) return undefined;
+  return Object.keys(PERIOD_PRESETS).includes(period) ? period : DEFAULT_PERIOD;
+};
+
+const Dashboard = ({ report, onOpenCases }) => {
+  const { t } = useTranslation();
+  const rows = buildBarRows(t, report, onOpenCases);
+  return (
+    <>
+      <HeadlineFigures report={report} onOpenCases={onOpenCases} />
+      <CardRow>
+        <MonthlyCard months={report.months} onOpenCases={onOpenCases} />
+        <BarCard title={t("reports.byStatus")} rows={rows.statuses} />
+        <BarCard title={t("reports.byCategory")} rows={rows.categories} />
+      </CardRow>
+      <CardRow>
+        <OverdueCard report={report} onOpenCases={onOpenCases} />
+      </CardRow>
+      <CardRow>
+        <BarCard title={t("reports.workload")} rows={rows.workload} />
+        <RepeatingDefectsCard defects={report.repeatingDefects} onOpenCases={onOpenCases} />
+      </CardRow>
+      <CardRow>
+        <BarCard title={t("reports.byType")} rows={rows.types} />
+        <BarCard title={t("reports.byProject")} rows={rows.projects} />
+        <BarCard title={t("reports.appointments")} rows={rows.appointments} />
+      </CardRow>
+    </>
+  );
+};
+
+const ReportsScreen = ({ params, setParams }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const isWide = useIsWide();
+  const today = useFormat().formatPattern(useNow(), "yyyy-MM-dd");
+  const period = getPeriod(params);
+  const { from, to } = period ? PERIOD_PRESETS[period](today) : params;
+  const filters = { from, to, projectId: params.projectId };
+  const query = useReport(filters, { subscribed: useIsFocused() });
+  const filterChips = <ReportFilters filters={filters} period={period} onChange={setParams} />;
+
+  const handleOpenCases = (figureFilters) =>
+    openLink(appendQuery("/admin/reports/cases", { ...filters, ...figureFilters }));
+
+  return (
+    <ScrollScreen
+      isFullWidth
+      title={t("reports.title")}
+      isBusy={query.isRefetching}
+      actions={
+        <>
+          {isWide && filterChips}
+          <ExportButton filters={filters} />
+        </>
+      }
+    >
+      {!isWide && filterChips}
+      <QueryState query={query}>
+        {(report) => <Dashboard report={report} onOpenCases={handleOpenCases} />}
+      </QueryState>
+    </ScrollScreen>
+  );
+};
+
+export default ReportsScreen;

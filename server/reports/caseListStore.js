@@ -1,0 +1,71 @@
+import { CASE_VIEW } from "../cases/store.js";
+import { selectPage } from "../db/paging.js";
+import { buildFilter } from "../db/sql.js";
+import { listProjectTimeZones } from "../projects/projectStore.js";
+import { getInstantRange } from "./dateRanges.js";
+
+const REPORT_CASE_VIEW = {
+  ...CASE_VIEW,
+  columns: `${CASE_VIEW.columns}, c.resolutionDays, project.timeZone`,
+};
+
+const FIELD_FILTERS = {
+  projectId: "c.projectId = @projectId",
+  status: "c.status = @status",
+  type: "c.type = @type",
+  category: "c.category = @category",
+  location: "c.location = @location",
+  assigneeId: "c.assigneeId = @assigneeId",
+};
+
+const SUBSET_CONDITIONS = {
+  resolved: "c.resolvedAt IS NOT NULL",
+  resolvedInRange: "c.resolvedAt IS NOT NULL",
+  overdue: "c.active = 1 AND c.dueAt < @now",
+  active: "c.active = 1",
+  unassigned: "c.active = 1 AND c.assigneeId IS NULL",
+  rated: "c.rating IS NOT NULL",
+  reopened: "c.reopened",
+};
+
+/** Restricts `column` to the query's dates in each case's own project time zone. */
+const buildDateFilter = (db, column, query) => {
+  const ranges = listProjectTimeZones(db).map(({ id, timeZone }) => [
+    id,
+    getInstantRange(query, timeZone),
+  ]);
+  const bounds = ranges.flatMap(([, { start, end }]) => [start, end]).sort();
+  const selectBound = (name) => `json_extract(@ranges, '$."' || c.projectId || '".${name}')`;
+  return {
+    conditions: [
+      // The overall bounds reject most rows before the slower lookup by project.
+      `${column} >= @minStart AND ${column} < @maxEnd`,
+      `${column} >= ${selectBound("start")} AND ${column} < ${selectBound("end")}`,
+    ],
+    params: {
+      ranges: JSON.stringify(Object.fromEntries(ranges)),
+      minStart: bounds.at(0),
+      maxEnd: bounds.at(-1),
+    },
+  };
+};
+
+/** Returns one page of the cases behind a figure, newest first. */
+export const listReportCases = (db, { actor, query, now }) => {
+  const fieldFilter = buildFilter(FIELD_FILTERS, query);
+  const dateColumn = query.subset === "resolvedInRange" ? "c.resolvedAt" : "c.createdAt";
+  const dateFilter = buildDateFilter(db, dateColumn, query);
+  return selectPage(db, actor, {
+    view: REPORT_CASE_VIEW,
+    filter: {
+      conditions: [
+        ...fieldFilter.conditions,
+        SUBSET_CONDITIONS[query.subset] ?? "TRUE",
+        ...dateFilter.conditions,
+      ],
+      params: { ...fieldFilter.params, ...dateFilter.params, now },
+    },
+    order: { columns: ["c.seq"], direction: "DESC" },
+    query,
+  });
+};

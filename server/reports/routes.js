@@ -1,0 +1,50 @@
+import { pipeline } from "node:stream/promises";
+import {
+  reportCasesQuerySchema,
+  reportExportQuerySchema,
+  reportQuerySchema,
+} from "../../rules/reports.js";
+import { LANGUAGES } from "../../rules/users.js";
+import { createEnumField } from "../../rules/validation.js";
+import { getRequestLanguage } from "../i18n.js";
+import { listReportCases } from "./caseListStore.js";
+import { generateCsv } from "./csvExport.js";
+
+const FIGURES_MODULE_URL = new URL("./figures.js", import.meta.url);
+
+const sendCsv = async ({ workers, clock }, { actor, query, request, response }) => {
+  const language = query.language ?? getRequestLanguage(request);
+  response.attachment("cases.csv");
+  try {
+    await pipeline(generateCsv(workers, { actor, query, language, now: clock.now() }), response);
+  } catch (error) {
+    // A client that cancels its download is not a server failure.
+    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+  }
+};
+
+export const reportRoutes = [
+  {
+    method: "get",
+    path: "/reports",
+    permission: "report.view",
+    query: reportQuerySchema,
+    read: ({ workers, clock }, { actor, query }) =>
+      workers.runTask(FIGURES_MODULE_URL, "buildReport", { actor, query, now: clock.now() }),
+  },
+  {
+    method: "get",
+    path: "/reports/cases",
+    permission: "report.view",
+    query: reportCasesQuerySchema,
+    read: ({ db, clock }, { actor, query }) =>
+      listReportCases(db, { actor, query, now: clock.now() }),
+  },
+  {
+    method: "get",
+    path: "/reports/cases.csv",
+    permission: "report.view",
+    query: reportExportQuerySchema.shape({ language: createEnumField(LANGUAGES) }),
+    respond: sendCsv,
+  },
+];

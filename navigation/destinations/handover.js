@@ -1,1 +1,25 @@
-export default [];
+import { CHECKLIST_PERMISSIONS, HANDOVER_READ_PERMISSIONS } from "../../rules/handover.js";
+import ChecklistScreen from "../../screens/handover/ChecklistScreen.js";
+import HandoverScreen from "../../screens/handover/HandoverScreen.js";
+import WalkScreen from "../../screens/handover/WalkScreen.js";
+
+export default [
+  {
+    name: "HandoverWalk",
+    path: "/units/:unitId/handover",
+    component: WalkScreen,
+    permission: "handover.manage",
+  },
+  {
+    name: "Handover",
+    path: "/handovers/:handoverId",
+    component: HandoverScreen,
+    permission: HANDOVER_READ_PERMISSIONS,
+  },
+  {
+    name: "HandoverChecklist",
+    path: "/projects/:projectId/checklist",
+    component: ChecklistScreen,
+    permission: CHECKLIST_PERMISSIONS,
+  },
+];

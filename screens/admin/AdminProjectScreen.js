@@ -8,6 +8,7 @@ import RowCard from "../../components/common/RowCard.js";
 import SearchField from "../../components/common/SearchField.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import Tag from "../../components/common/Tag.js";
+import ChecklistButton from "../../components/handover/ChecklistButton.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import QueryState from "../../components/layout/QueryState.js";
 import { useRouter } from "../../context/RouterContext.js";
@@ -42,6 +43,7 @@ const ProjectDetails = ({ project }) => {
           variant="secondary"
           onPress={() => openLink(`/projects/${project.id}/warranty-template`)}
         />
+        <ChecklistButton projectId={project.id} />
       </ButtonRow>
     </>
   );

@@ -12,6 +12,7 @@ import CaseRating from "./CaseRating.js";
 import CaseSummary from "./CaseSummary.js";
 import CaseTimeline from "./CaseTimeline.js";
 import OwnerActions from "./OwnerActions.js";
+import ShareRecordButton from "./ShareRecordButton.js";
 import StaffActions from "./StaffActions.js";
 
 const CaseScreen = ({ params: { caseId } }) => {
@@ -34,6 +35,7 @@ const CaseScreen = ({ params: { caseId } }) => {
     <ScrollScreen
       hasHero
       title={query.data?.number ?? t("cases.case")}
+      actions={hasUsableData(query) && <ShareRecordButton caseRecord={query.data} />}
       query={query}
       footer={composer}
     >

@@ -7,6 +7,8 @@ import ProgressBar from "../../components/common/ProgressBar.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import Text from "../../components/common/Text.js";
 import ProjectSwitcher, { useProjectSelection } from "../../components/forms/ProjectSwitcher.js";
+import ChecklistButton from "../../components/handover/ChecklistButton.js";
+import OwnHandovers from "../../components/handover/OwnHandovers.js";
 import QueryState from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import NoProjects from "../../components/projects/NoProjects.js";
@@ -64,6 +66,7 @@ const MyProjectScreen = (screenProps) => {
     <>
       <ProjectSummary project={project} />
       <ProjectSwitcher selection={selection} />
+      <OwnHandovers projectId={project.id} />
       <SectionLabel>{t("phases.title")}</SectionLabel>
       <QueryState query={phasesQuery}>{renderPhases}</QueryState>
       {hasPermission(PHASE_EDIT_PERMISSIONS) && (
@@ -74,6 +77,7 @@ const MyProjectScreen = (screenProps) => {
           onPress={() => openLink(`/projects/${project.id}/phases`)}
         />
       )}
+      <ChecklistButton projectId={project.id} icon="list-outline" />
     </>
   );
 

@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
-import IconButton from "../../components/common/IconButton.js";
+import RowActions from "../../components/common/RowActions.js";
 import RowCard from "../../components/common/RowCard.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useProjectPhases, useReorderPhases } from "../../services/queries/phases.js";
 import { useProject } from "../../services/queries/projects.js";
+import { swapItems } from "../../utils/lists.js";
 import { PhaseModal, StandardPhasesModal } from "./PhasePlanModals.js";
 
 const PhasePlanScreen = ({ params: { projectId } }) => {
@@ -23,8 +23,7 @@ const PhasePlanScreen = ({ params: { projectId } }) => {
 
   const movePhase = (fromIndex, toIndex) => {
     const ids = query.data.map((phase) => phase.id);
-    [ids[fromIndex], ids[toIndex]] = [ids[toIndex], ids[fromIndex]];
-    reorderPhases.mutate(ids);
+    reorderPhases.mutate(swapItems(ids, fromIndex, toIndex));
   };
 
   const renderPhase = (phase, index, phases) => (
@@ -33,27 +32,14 @@ const PhasePlanScreen = ({ params: { projectId } }) => {
       title={phase.name}
       subtitle={`${formatDate(phase.plannedStart)} – ${formatDate(phase.plannedEnd)}`}
       trailing={
-        <View style={styles.actions}>
-          <IconButton
-            icon="arrow-up"
-            size={20}
-            label={t("common.moveUp", { name: phase.name })}
-            disabled={index === 0 || reorderPhases.isPending}
-            onPress={() => movePhase(index, index - 1)}
-          />
-          <IconButton
-            icon="arrow-down"
-            size={20}
-            label={t("common.moveDown", { name: phase.name })}
-            disabled={index === phases.length - 1 || reorderPhases.isPending}
-            onPress={() => movePhase(index, index + 1)}
-          />
-          <IconButton
-            icon="create-outline"
-            label={t("common.editItem", { name: phase.name })}
-            onPress={() => setEditedPhase(phase)}
-          />
-        </View>
+        <RowActions
+          name={phase.name}
+          index={index}
+          rowCount={phases.length}
+          isMoving={reorderPhases.isPending}
+          onMove={(toIndex) => movePhase(index, toIndex)}
+          onEdit={() => setEditedPhase(phase)}
+        />
       }
     />
   );
@@ -91,7 +77,5 @@ const PhasePlanScreen = ({ params: { projectId } }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({ actions: { flexDirection: "row" } });
 
 export default PhasePlanScreen;

@@ -1,7 +1,8 @@
+import { recordRoutes } from "./recordRoutes.js";
 import { caseRoutes } from "./routes.js";
 import { canReadCase, canReadCaseEvent } from "./timeline.js";
 
 export default {
-  routes: caseRoutes,
+  routes: [...caseRoutes, ...recordRoutes],
   fileOwners: { case: canReadCase, event: canReadCaseEvent },
 };

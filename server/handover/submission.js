@@ -6,13 +6,12 @@ import { USER_REACH } from "../admin/userStore.js";
 import { openCase } from "../cases/creation.js";
 import { createId } from "../db/ids.js";
 import { ApiError, createFieldError } from "../http/errors.js";
-import { setUnitDeliveryDate } from "../projects/delivery.js";
 import { findProjectTimeZone } from "../projects/projectStore.js";
 import { getUnit } from "../projects/units.js";
-import { findUnit, UNIT_REACH } from "../projects/unitStore.js";
 import { publishRecord } from "../realtime/publish.js";
 import { getZonedDate } from "../timeZones.js";
 import { certificateJob } from "./certificateJob.js";
+import { assertDeliveryAppointment, deliverUnit } from "./delivery.js";
 import { getHandover } from "./handovers.js";
 import {
   findAcceptedHandoverId,
@@ -101,11 +100,6 @@ const openDefectCases = (context, actor, { id, projectId, unitId, clientId }, de
   }
 };
 
-const deliverUnit = (context, { unitId, signedDate }) => {
-  setUnitDeliveryDate(context.db, unitId, signedDate);
-  publishRecord(context, UNIT_REACH, "unit.updated", findUnit(context.db, unitId));
-};
-
 /**
  * Stores a signed walk with all its effects, except the certificate and its notification, which
  * the certificate job adds. A repeated `input.id` from the same author returns the first handover.
@@ -120,12 +114,13 @@ export const submitHandover = (context, actor, input) => {
 
   const unit = getUnit(db, actor, input.unitId);
   if (findAcceptedHandoverId(db, unit.id)) throw new ApiError(409, "already_handed_over");
+  if (input.appointmentId) assertDeliveryAppointment(db, actor, input);
   assertWalkComplete(input);
 
   const handover = buildHandover(context, actor, unit, input);
   insertHandover(db, handover);
   openDefectCases(context, actor, handover, listDefects(input));
-  if (handover.outcome !== "refused") deliverUnit(context, handover);
+  if (handover.outcome !== "refused") deliverUnit(context, actor, handover);
 
   const record = findHandover(db, handover.id);
   publishRecord(context, HANDOVER_REACH, "handover.updated", record);

@@ -82,11 +82,11 @@ const drawPhotos = (document, photos) =>
 export const measureEntryStart = ({ photos = [] }) =>
   HEADING_RESERVE + (photos.length > 0 ? PHOTO_HEIGHT : 0);
 
-/** Draws a titled entry of a list. `text` and `photos`, from `loadEntryPhotos`, are optional. */
+/** Draws an entry of a list. Every part is optional; `photos` come from `loadEntryPhotos`. */
 export const drawEntry = (document, entry) => {
   const { title, detail, text, photos = [] } = entry;
   reserveSpace(document, measureEntryStart(entry));
-  drawText(document, "strong", title);
+  if (title) drawText(document, "strong", title);
   if (detail) drawText(document, "meta", detail);
   if (text) drawText(document, "body", text);
   document.y += photos.length > 0 ? GAP / 2 : GAP;

@@ -7,7 +7,8 @@ const createRefresher = (paths) => (queryClient) => invalidatePaths(queryClient,
 /** What each socket event does to the cache, as `(queryClient, data)`. */
 const CACHE_UPDATERS = {
   "access.changed": (queryClient) => refreshQueries(queryClient),
-  "case.updated": createRefresher(["/cases"]),
+  "case.updated": createRefresher(["/cases", "/handovers"]),
+  "handover.updated": createRefresher(["/handovers"]),
   "manual.deleted": createRefresher(["/manuals"]),
   "manual.updated": createRefresher(["/manuals"]),
   "notification.new": createRefresher(["/notifications", "/me"]),

@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
+import { CHECKLIST_PERMISSIONS } from "../../rules/handover.js";
+import Button from "../common/Button.js";
+
+/** Opens the project's checklist editor. It renders nothing for a user who may not edit it. */
+const ChecklistButton = ({ projectId, ...buttonProps }) => {
+  const { t } = useTranslation();
+  const { hasPermission } = useSession();
+  const { openLink } = useRouter();
+  if (!hasPermission(CHECKLIST_PERMISSIONS)) return null;
+  return (
+    <Button
+      title={t("checklist.title")}
+      variant="secondary"
+      onPress={() => openLink(`/projects/${projectId}/checklist`)}
+      {...buttonProps}
+    />
+  );
+};
+
+export default ChecklistButton;

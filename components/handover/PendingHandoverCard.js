@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useWalkDraft } from "../../hooks/useWalkDraft.js";
+import { listDefects } from "../../rules/handover.js";
+import { layout } from "../../styles/index.js";
+import { joinDetails } from "../../utils/format.js";
+import Card from "../common/Card.js";
+import Tag from "../common/Tag.js";
+import Text from "../common/Text.js";
+import OutboxStatus from "../sync/OutboxStatus.js";
+
+/** A signed walk in the outbox. Editing a refused one restores its draft, then calls `onEdit`. */
+const PendingHandoverCard = ({ item, onEdit }) => {
+  const { t } = useTranslation();
+  const walk = item.preview;
+  const { saveDraft } = useWalkDraft(walk.unit.id);
+
+  const handleEdit = () => {
+    saveDraft((draft) => draft ?? walk);
+    onEdit?.();
+  };
+
+  return (
+    <Card style={layout.tightStack}>
+      <View style={layout.tightRow}>
+        <Text variant="cardTitle" style={layout.fill}>
+          {t("handover.signedTitle", { unitCode: walk.unit.code })}
+        </Text>
+        <Tag label={t("sync.pending")} tone="warning" />
+      </View>
+      <Text>
+        {joinDetails(
+          t(`handoverOutcomes.${walk.outcome}`),
+          t("handover.defectCount", { count: listDefects(walk).length }),
+        )}
+      </Text>
+      <OutboxStatus item={item} onEdit={handleEdit} />
+    </Card>
+  );
+};
+
+export default PendingHandoverCard;

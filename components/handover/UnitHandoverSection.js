@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
+import { useWalkDraft } from "../../hooks/useWalkDraft.js";
+import {
+  useUnitHandovers,
+  useUnsentHandovers,
+  useWalkSetup,
+} from "../../services/queries/handover.js";
+import { colors } from "../../styles/index.js";
+import Button from "../common/Button.js";
+import Card from "../common/Card.js";
+import SectionLabel from "../common/SectionLabel.js";
+import Text from "../common/Text.js";
+import QueryState from "../layout/QueryState.js";
+import HandoverList from "./HandoverList.js";
+import PendingHandoverList from "./PendingHandoverList.js";
+
+const getStartState = (unit, draft) => {
+  if (draft) return "inProgress";
+  if (unit.owners.length === 0) return "unsold";
+  return unit.deliveredAt ? "unrecorded" : "ready";
+};
+
+const StartCard = ({ unit }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const { draft } = useWalkDraft(unit.id);
+  // Caches the checklist, so that the walk can start offline.
+  useWalkSetup(unit.id);
+  const state = getStartState(unit, draft);
+  return (
+    <Card>
+      <Text color={colors.muted}>{t(`handover.startHints.${state}`)}</Text>
+      {state !== "unsold" && (
+        <Button
+          title={t(draft ? "handover.resume" : "handover.start")}
+          icon="key-outline"
+          variant={state === "unrecorded" ? "secondary" : "primary"}
+          onPress={() => openLink(`/units/${unit.id}/handover`)}
+        />
+      )}
+    </Card>
+  );
+};
+
+const UnitHandovers = ({ unit }) => {
+  const { t } = useTranslation();
+  const query = useUnitHandovers(unit.id);
+  const unsentItems = useUnsentHandovers().filter((item) => item.body.unitId === unit.id);
+  const isAccepted = query.data?.some((handover) => handover.outcome !== "refused");
+  return (
+    <>
+      <SectionLabel>{t("handover.title")}</SectionLabel>
+      <PendingHandoverList items={unsentItems} />
+      {!query.isLoading && !isAccepted && unsentItems.length === 0 && <StartCard unit={unit} />}
+      <QueryState query={query}>{(handovers) => <HandoverList handovers={handovers} />}</QueryState>
+    </>
+  );
+};
+
+/** The handovers of a unit for staff, and the way to start or resume one. */
+const UnitHandoverSection = ({ unit }) =>
+  useSession().hasPermission("handover.manage") && <UnitHandovers unit={unit} />;
+
+export default UnitHandoverSection;

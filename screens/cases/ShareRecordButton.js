@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import HeaderButton from "../../components/layout/HeaderButton.js";
+import { useShareDownload } from "../../services/queries/files.js";
+
+const ShareRecordButton = ({ caseRecord: { id, number } }) => {
+  const { t } = useTranslation();
+  const shareDownload = useShareDownload();
+  const file = { path: `/cases/${id}/record`, name: `${number}.pdf`, mime: "application/pdf" };
+  return (
+    <HeaderButton
+      isIconOnly
+      icon="share-outline"
+      label={t("caseRecord.share")}
+      disabled={shareDownload.isPending}
+      onPress={() => shareDownload.mutate(file)}
+    />
+  );
+};
+
+export default ShareRecordButton;

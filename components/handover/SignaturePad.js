@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -14,28 +14,35 @@ const BASELINE = { x1: 40, x2: WIDTH - 40, y1: HEIGHT - 70, y2: HEIGHT - 70 };
 
 const clampCoordinate = (value, max) => Math.min(max, Math.max(0, Math.round(value)));
 
-/** `value` is an SVG path in SIGNATURE_SIZE coordinates. `onChange` is called after each stroke. */
+/**
+ * Draws an SVG path in SIGNATURE_SIZE coordinates, starting from `value`. The path is local state
+ * during a stroke, and `onChange` gets it when the stroke ends. Remount the pad to reset it.
+ */
 const SignaturePad = ({ signerName, value, onChange }) => {
   const { t } = useTranslation();
   const [scale, setScale] = useState(1);
-  const [visibleStroke, setVisibleStroke] = useState("");
-  // Touch events can arrive faster than renders, so the complete stroke is kept in a ref.
-  const strokeRef = useRef("");
+  const [path, setPath] = useState(value);
+  const [isDrawing, setIsDrawing] = useState(false);
+  const commitPath = useEffectEvent((newPath) => {
+    if (newPath !== value) onChange(newPath);
+  });
 
-  const updateStroke = (stroke) => {
-    strokeRef.current = stroke;
-    setVisibleStroke(stroke);
-  };
+  useEffect(() => {
+    if (!isDrawing) commitPath(path);
+  }, [isDrawing, path]);
 
-  const appendPoint = ({ x, y }) => {
-    const point = `${clampCoordinate(x * scale, WIDTH)} ${clampCoordinate(y * scale, HEIGHT)}`;
-    const stroke = `${strokeRef.current || `M${point}`}L${point}`;
-    if (value.length + stroke.length <= MAX_SIGNATURE_LENGTH) updateStroke(stroke);
-  };
+  const formatPoint = ({ x, y }) =>
+    `${clampCoordinate(x * scale, WIDTH)} ${clampCoordinate(y * scale, HEIGHT)}`;
 
-  const commitStroke = () => {
-    onChange(value + strokeRef.current);
-    updateStroke("");
+  const appendCommands = (commands) =>
+    setPath((current) =>
+      current.length + commands.length <= MAX_SIGNATURE_LENGTH ? current + commands : current,
+    );
+
+  const handleBegin = (event) => {
+    setIsDrawing(true);
+    // The zero-length segment draws a tap as a dot.
+    appendCommands(`M${formatPoint(event)}L${formatPoint(event)}`);
   };
 
   // With no minimum distance the gesture activates before the enclosing ScrollView can.
@@ -43,9 +50,9 @@ const SignaturePad = ({ signerName, value, onChange }) => {
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(appendPoint)
-    .onUpdate(appendPoint)
-    .onFinalize(commitStroke);
+    .onBegin(handleBegin)
+    .onUpdate((event) => appendCommands(`L${formatPoint(event)}`))
+    .onFinalize(() => setIsDrawing(false));
 
   return (
     <View style={styles.container}>
@@ -61,7 +68,7 @@ const SignaturePad = ({ signerName, value, onChange }) => {
           <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} pointerEvents="none">
             <Line {...BASELINE} stroke={colors.line} strokeWidth={3} />
             <Path
-              d={value + visibleStroke}
+              d={path}
               fill="none"
               stroke={colors.ink}
               strokeWidth={4}
@@ -78,8 +85,8 @@ const SignaturePad = ({ signerName, value, onChange }) => {
         <Button
           title={t("handover.clearSignature")}
           variant="plain"
-          disabled={!value}
-          onPress={() => onChange("")}
+          disabled={!path}
+          onPress={() => setPath("")}
         />
       </View>
     </View>

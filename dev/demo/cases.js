@@ -1,5 +1,6 @@
 import { HOUR_MS } from "../../rules/time.js";
 import { drawDefectPicture } from "./pictures.js";
+import { findWarrantyItemId } from "./warranties.js";
 
 const STATUS_SEQUENCE = ["in_review", "in_progress", "resolved", "closed"];
 const UNREAD_FROM_DAY = -3;
@@ -141,7 +142,13 @@ export const seedCases = async (demo) => {
         client.uploadFile(await drawDefectPicture(defect), `${defect}.jpg`),
       ),
     );
-    const caseRecord = await client.postBody("/cases", { ...fields, unitId, fileKeys });
+    const warrantyItemId = await findWarrantyItemId(client, unitId, fields.category);
+    const caseRecord = await client.postBody("/cases", {
+      ...fields,
+      unitId,
+      warrantyItemId,
+      fileKeys,
+    });
     demo.cases[key] = caseRecord;
 
     for (const nextStatus of STATUS_SEQUENCE.slice(0, STATUS_SEQUENCE.indexOf(status) + 1)) {

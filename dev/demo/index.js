@@ -2,13 +2,23 @@ import { addCalendarDays, addDuration, DAY_MS } from "../../rules/time.js";
 import { getZonedDate } from "../../server/timeZones.js";
 import { seedCases } from "./cases.js";
 import { seedHandover } from "./handover.js";
+import { seedManuals } from "./manuals.js";
 import { seedOrganization } from "./organization.js";
 import { seedProjects } from "./projects.js";
 import { seedUsers } from "./users.js";
+import { seedWarranties } from "./warranties.js";
 
 const TIME_ZONE = "America/Bogota";
 
-const SEEDERS = [seedUsers, seedOrganization, seedProjects, seedHandover, seedCases];
+const SEEDERS = [
+  seedUsers,
+  seedOrganization,
+  seedProjects,
+  seedWarranties,
+  seedManuals,
+  seedHandover,
+  seedCases,
+];
 
 /**
  * Fills an empty server through its own API, moving its adjustable clock so that the records are

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { useModal } from "../../hooks/useModal.js";
@@ -14,25 +14,42 @@ export const EMPTY_DRAFT = { text: "", files: [] };
 
 /**
  * A text input with attachments, for comments and messages. `draft` is `{text, files}`, and is
- * cleared only after `onSend(draft)` resolves.
+ * cleared only after `onSend(draft)` resolves. With `sendsOnEnter`, Shift+Enter adds a line.
  */
-const Composer = ({ label, draft, onChange, onSend, maxFiles, maxLength }) => {
+const Composer = ({ label, draft, onChange, onSend, maxFiles, maxLength, sendsOnEnter }) => {
   const { t } = useTranslation();
   const attachModal = useModal();
   const [isSending, setIsSending] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
+  const latestText = useRef(draft.text);
   const isEmpty = draft.text.trim() === "" && draft.files.length === 0;
 
   const handleSend = async () => {
+    if (isEmpty || isSending) return;
+    latestText.current = draft.text;
     setIsSending(true);
     setErrorMessage(null);
     try {
       await onSend(draft);
-      onChange(EMPTY_DRAFT);
+      // Text typed while `onSend` was pending starts the next draft.
+      onChange({ ...EMPTY_DRAFT, text: latestText.current.replace(draft.text, "") });
     } catch (error) {
       setErrorMessage(getErrorMessage(error, t));
     }
     setIsSending(false);
+  };
+
+  const handleChangeText = (text) => {
+    latestText.current = text;
+    onChange({ ...draft, text });
+  };
+
+  // react-native-web ignores submitBehavior.
+  const handleBrowserKeyPress = (event) => {
+    const { key, shiftKey, isComposing } = event.nativeEvent;
+    if (key !== "Enter" || shiftKey || isComposing) return;
+    event.preventDefault();
+    handleSend();
   };
 
   return (
@@ -53,7 +70,10 @@ const Composer = ({ label, draft, onChange, onSend, maxFiles, maxLength }) => {
           placeholderTextColor={colors.muted}
           maxLength={maxLength}
           value={draft.text}
-          onChangeText={(text) => onChange({ ...draft, text })}
+          onChangeText={handleChangeText}
+          submitBehavior={sendsOnEnter ? "submit" : "newline"}
+          onSubmitEditing={sendsOnEnter ? handleSend : undefined}
+          onKeyPress={sendsOnEnter && Platform.OS === "web" ? handleBrowserKeyPress : undefined}
           style={[inputStyles.text, styles.input]}
         />
         <IconButton

@@ -22,7 +22,7 @@ const OutboxStatus = ({ item, onEdit }) => {
     return (
       <Banner tone="danger" title={t("sync.refused")} message={item.refusalMessage}>
         <ButtonRow>
-          <Button title={t("common.edit")} variant="secondary" onPress={onEdit} />
+          {onEdit && <Button title={t("common.edit")} variant="secondary" onPress={onEdit} />}
           <Button title={t("common.discard")} variant="danger" onPress={discardModal.open} />
         </ButtonRow>
         <DiscardModal

@@ -3,7 +3,6 @@ export default {
     title: "Chat",
     new: "New chat",
     search: "Search by name",
-    team: "Start a chat",
     writeMessage: "Write a message",
     writeTo: "Write to {{name}}",
     chooseConversation: "Choose a conversation",
@@ -17,7 +16,6 @@ export default {
     read: "Read",
     today: "Today",
     yesterday: "Yesterday",
-    openPhoto: "Open photo {{name}}",
     jumpToLatest: "Go to the latest message",
     attachmentKinds: {
       image: "Photo",
@@ -30,6 +28,7 @@ export default {
       "Their account is deactivated. Write to the unit's current owner, or ask an administrator.",
     closedFormerClient:
       "They are no longer among your clients. An administrator can tell you who looks after them now.",
+    start: "Start a chat",
   },
   notices: {
     messageNew: "Message from {{name}}",
@@ -37,5 +36,8 @@ export default {
   errors: {
     conversation_closed: "This person can no longer receive your messages.",
     contact_not_found: "You cannot start a chat with this person.",
+  },
+  files: {
+    openPhoto: "Open photo: {{name}}",
   },
 };

@@ -8,7 +8,6 @@ export default {
     addImage: "Add a photo",
     replaceImage: "Replace photo",
     removeImage: "Remove photo",
-    openImage: "Open the photo",
     publish: "Publish",
     published: "News published",
     deleted: "News deleted",
@@ -18,6 +17,7 @@ export default {
     emptyTitle: "No news yet",
     emptyMessage: "Updates about your project will appear here.",
     emptyManagerMessage: "Tell your clients what is happening on site.",
+    writeFirst: "Write the first update",
   },
   notices: {
     newsPublished: "News from {{projectName}}",

@@ -3,7 +3,6 @@ export default {
     title: "Chat",
     new: "Nuevo chat",
     search: "Buscar por nombre",
-    team: "Inicia un chat",
     writeMessage: "Escribe un mensaje",
     writeTo: "Escribir a {{name}}",
     chooseConversation: "Elige una conversación",
@@ -17,7 +16,6 @@ export default {
     read: "Leído",
     today: "Hoy",
     yesterday: "Ayer",
-    openPhoto: "Abrir la foto {{name}}",
     jumpToLatest: "Ir al último mensaje",
     attachmentKinds: {
       image: "Foto",
@@ -30,6 +28,7 @@ export default {
       "Su cuenta está desactivada. Escribe al propietario actual de la unidad o consulta a un administrador.",
     closedFormerClient:
       "Ya no está entre tus clientes. Un administrador puede decirte quién le atiende ahora.",
+    start: "Iniciar un chat",
   },
   notices: {
     messageNew: "Mensaje de {{name}}",
@@ -37,5 +36,8 @@ export default {
   errors: {
     conversation_closed: "Esta persona ya no puede recibir tus mensajes.",
     contact_not_found: "No puedes iniciar un chat con esta persona.",
+  },
+  files: {
+    openPhoto: "Abrir foto: {{name}}",
   },
 };

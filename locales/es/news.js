@@ -8,7 +8,6 @@ export default {
     addImage: "Agregar una foto",
     replaceImage: "Cambiar foto",
     removeImage: "Quitar foto",
-    openImage: "Abrir la foto",
     publish: "Publicar",
     published: "Noticia publicada",
     deleted: "Noticia eliminada",
@@ -18,6 +17,7 @@ export default {
     emptyTitle: "Aún no hay noticias",
     emptyMessage: "Aquí aparecerán las novedades de tu proyecto.",
     emptyManagerMessage: "Cuéntales a tus clientes qué pasa en la obra.",
+    writeFirst: "Escribir la primera noticia",
   },
   notices: {
     newsPublished: "Noticias de {{projectName}}",

@@ -1,1 +1,24 @@
-export default [];
+import ChatScreen, { ConversationLinkScreen } from "../../screens/chat/ChatScreen.js";
+
+export default [
+  {
+    name: "Chat",
+    path: "/chat",
+    component: ChatScreen,
+    permission: "chat.use",
+    menu: {
+      section: "home",
+      order: 100,
+      icon: "chatbubbles-outline",
+      labelKey: "chat.title",
+      badge: "chat",
+      tabFor: ["client", "staff"],
+    },
+  },
+  {
+    name: "Conversation",
+    path: "/chat/:conversationId",
+    component: ConversationLinkScreen,
+    permission: "chat.use",
+  },
+];

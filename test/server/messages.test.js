@@ -66,7 +66,7 @@ describe("sending a message", () => {
       {},
       { text: " " },
       { text: oversizedText },
-      { text: 5 },
+      { text: [5] },
       { fileKey: [] },
     ]) {
       assert.equal((await client.post(messagesPath, input)).status, 422);

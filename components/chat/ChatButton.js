@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { useSession } from "../../context/SessionContext.js";
+import { useOpenChat } from "../../hooks/useOpenChat.js";
+import Button from "../common/Button.js";
+
+/** Opens the conversation with the user `userId`. It renders nothing without `chat.use`. */
+const ChatButton = ({ userId, name, variant = "secondary" }) => {
+  const { t } = useTranslation();
+  const { user, hasPermission } = useSession();
+  const { openContact, isOpening } = useOpenChat();
+  if (!hasPermission("chat.use") || userId === user.id) return null;
+  return (
+    <Button
+      title={t("chat.writeTo", { name })}
+      icon="chatbubble-outline"
+      variant={variant}
+      loading={isOpening}
+      onPress={() => openContact(userId)}
+    />
+  );
+};
+
+export default ChatButton;

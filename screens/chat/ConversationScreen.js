@@ -1,0 +1,104 @@
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import Avatar from "../../components/common/Avatar.js";
+import EmptyState from "../../components/common/EmptyState.js";
+import Composer, { EMPTY_DRAFT } from "../../components/forms/Composer.js";
+import QueryState, { hasUsableData } from "../../components/layout/QueryState.js";
+import ScreenFrame from "../../components/layout/ScreenFrame.js";
+import { useUnsentItems } from "../../context/SyncContext.js";
+import { useDraft } from "../../hooks/useDraft.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
+import { MAX_MESSAGE_LENGTH } from "../../rules/chat.js";
+import { MAX_ATTACHMENTS } from "../../rules/files.js";
+import {
+  useConversation,
+  useMarkConversationRead,
+  useMessages,
+  useSendDraft,
+} from "../../services/queries/chat.js";
+import { colors } from "../../styles/index.js";
+import ClosedNotice from "./ClosedNotice.js";
+import { describeContact } from "./describeContact.js";
+import MessageList from "./MessageList.js";
+
+const MessageComposer = ({ conversationId, onSent }) => {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const sendDraft = useSendDraft(conversationId);
+  const { isLoaded, draft, saveDraft } = useDraft(`message-${conversationId}`, {
+    version: 1,
+    initialValue: EMPTY_DRAFT,
+  });
+  return (
+    isLoaded && (
+      <Composer
+        label={t("chat.writeMessage")}
+        draft={draft}
+        onChange={saveDraft}
+        onSend={(value) => sendDraft(value).then(onSent)}
+        maxFiles={MAX_ATTACHMENTS}
+        maxLength={MAX_MESSAGE_LENGTH}
+        sendsOnEnter={isWide}
+      />
+    )
+  );
+};
+
+const ConversationScreen = ({ conversationId }) => {
+  const { t } = useTranslation();
+  const listRef = useRef(null);
+  const conversationQuery = useConversation(conversationId);
+  const messagesQuery = useMessages(conversationId);
+  const messages = hasUsableData(messagesQuery) ? messagesQuery.data : undefined;
+  const unsentItems = useUnsentItems(conversationId, messages);
+  const { contact, closed } = hasUsableData(conversationQuery) ? conversationQuery.data : {};
+  useMarkConversationRead(conversationId, messages);
+
+  // A refusal usually means that the conversation closed while it was on screen.
+  const { refetch } = conversationQuery;
+  const refusedCount = unsentItems.filter((item) => item.status === "refused").length;
+  useEffect(() => {
+    if (refusedCount > 0) refetch();
+  }, [refusedCount, refetch]);
+
+  const renderFooter = () =>
+    closed ? (
+      <ClosedNotice contact={contact} />
+    ) : (
+      <MessageComposer
+        conversationId={conversationId}
+        onSent={() => listRef.current?.scrollToEnd({ animated: false })}
+      />
+    );
+
+  const renderEmpty = () => (
+    <EmptyState
+      icon="chatbubble-outline"
+      title={t("chat.noMessages")}
+      message={contact && !closed && t("chat.noMessagesHint", { name: contact.fullName })}
+    />
+  );
+
+  return (
+    <ScreenFrame
+      title={contact?.fullName ?? t("chat.title")}
+      subtitle={contact && describeContact(t, contact)}
+      leading={contact && <Avatar name={contact.fullName} color={colors.teal} />}
+      isBusy={messagesQuery.isRefetching || messagesQuery.isFetchingNextPage}
+      footer={contact && renderFooter()}
+    >
+      {messages?.length > 0 || unsentItems.length > 0 ? (
+        <MessageList
+          listRef={listRef}
+          query={messagesQuery}
+          messages={messages}
+          unsentItems={unsentItems}
+        />
+      ) : (
+        <QueryState query={messagesQuery}>{renderEmpty}</QueryState>
+      )}
+    </ScreenFrame>
+  );
+};
+
+export default ConversationScreen;

@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import FileLabel from "../../components/files/FileLabel.js";
+import LocalImage from "../../components/files/LocalImage.js";
+import OutboxStatus from "../../components/sync/OutboxStatus.js";
+import { useIsOnline } from "../../context/SyncContext.js";
+import { getFileKind } from "../../rules/files.js";
+import { spacing } from "../../styles/index.js";
+import Bubble, { bubbleStyles } from "./Bubble.js";
+
+const LocalAttachment = ({ file }) =>
+  getFileKind(file.mime) === "image" ? (
+    <LocalImage file={file} style={bubbleStyles.photo} />
+  ) : (
+    <FileLabel file={file} />
+  );
+
+/** A message that is still in the outbox. */
+const UnsentBubble = ({ item }) => {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [file] = item.files;
+  const isRefused = item.status === "refused";
+  // The first attempt at a text is brief, and a status line for it would only flicker.
+  const showsStatus = Boolean(file) || isRefused || !isOnline || item.failureCount > 0;
+
+  return (
+    <>
+      <Bubble
+        isOwn
+        text={item.body.text}
+        caption={t(isRefused ? "sync.refused" : "sync.pending")}
+        icon={isRefused ? "alert-circle-outline" : "time-outline"}
+      >
+        {file && <LocalAttachment file={file} />}
+      </Bubble>
+      {showsStatus && (
+        <View style={styles.status}>
+          <OutboxStatus item={item} />
+        </View>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  status: { alignSelf: "flex-end", maxWidth: "85%", gap: spacing.xs, paddingTop: spacing.xs },
+});
+
+export default UnsentBubble;

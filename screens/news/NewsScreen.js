@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import Button from "../../components/common/Button.js";
+import ChipRow from "../../components/common/ChipRow.js";
+import EmptyState from "../../components/common/EmptyState.js";
+import FilterChip from "../../components/forms/FilterChip.js";
+import HeaderButton from "../../components/layout/HeaderButton.js";
+import ListScreen from "../../components/layout/ListScreen.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
+import { useNewsFeed } from "../../services/queries/news.js";
+import { useProjects } from "../../services/queries/projects.js";
+import { buildRecordOptions } from "../../utils/lists.js";
+import NewsCard from "./NewsCard.js";
+
+const NewsScreen = ({ params: { projectId }, setParams }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const canManage = useSession().hasPermission("news.manage");
+  const query = useNewsFeed(projectId);
+  const projectOptions = buildRecordOptions(useProjects().data);
+  const handleCreate = () => openLink(projectId ? `/news/new?projectId=${projectId}` : "/news/new");
+
+  const projectFilter = projectOptions.length > 1 && (
+    <ChipRow>
+      <FilterChip
+        label={t("projects.project")}
+        options={projectOptions}
+        value={projectId}
+        onChange={(value) => setParams({ projectId: value })}
+      />
+    </ChipRow>
+  );
+
+  return (
+    <ListScreen
+      title={t("news.title")}
+      actions={
+        canManage && (
+          <HeaderButton icon="add-circle-outline" label={t("news.new")} onPress={handleCreate} />
+        )
+      }
+      query={query}
+      header={projectFilter}
+      renderItem={(newsItem) => (
+        <NewsCard newsItem={newsItem} onPress={() => openLink(`/news/${newsItem.id}`)} />
+      )}
+      empty={
+        <EmptyState
+          icon="newspaper-outline"
+          title={t("news.emptyTitle")}
+          message={t(canManage ? "news.emptyManagerMessage" : "news.emptyMessage")}
+        >
+          {canManage && <Button title={t("news.writeFirst")} onPress={handleCreate} />}
+        </EmptyState>
+      }
+    />
+  );
+};
+
+export default NewsScreen;

@@ -1,6 +1,8 @@
 import { addCalendarDays, addDuration, DAY_MS } from "../../rules/time.js";
 import { getZonedDate } from "../../server/timeZones.js";
 import { seedCases } from "./cases.js";
+import { seedCasework } from "./casework.js";
+import { seedHistory } from "./history.js";
 import { seedHandover } from "./handover.js";
 import { seedManuals } from "./manuals.js";
 import { seedOrganization } from "./organization.js";
@@ -17,7 +19,9 @@ const SEEDERS = [
   seedWarranties,
   seedManuals,
   seedHandover,
+  seedHistory,
   seedCases,
+  seedCasework,
 ];
 
 /**

@@ -62,10 +62,12 @@ const CASE_ORDERS = {
   due: { columns: ["c.priority", "c.dueAt", "c.seq"], direction: "ASC" },
 };
 
-/** A bare number matches whole tokens only, so that 42 does not also list 420 to 429. */
+/** "42" and "CTG-42" match whole tokens only, so that they do not also list 420 to 429. */
 const buildCaseSearchQuery = (text) => {
-  const digits = text?.match(/^#?(\d+)$/)?.[1];
-  return digits ? `"${digits}" OR "${digits.replace(/^0+/, "")}"` : buildSearchQuery(text);
+  const match = text?.match(/^(?:#|(CTG|PQR)[ -]?)?(\d+)$/i);
+  if (!match) return buildSearchQuery(text);
+  const [, prefix = "", digits] = match;
+  return `"${prefix} ${digits}" OR "${prefix} ${digits.replace(/^0+/, "")}"`;
 };
 
 const buildCaseFilter = (query) =>

@@ -9,8 +9,11 @@ import { BYTES_PER_MEGABYTE } from "../../rules/files.js";
 import { MAX_UNPACKED_BYTES } from "../../rules/imports.js";
 import { ApiError } from "../http/errors.js";
 
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+
 const readCsv = (bytes) => {
-  const text = iconv.decode(bytes, chardet.detect(bytes));
+  // Papa Parse assumes one kind of line ending, and would merge the rows that use another.
+  const text = iconv.decode(bytes, chardet.detect(bytes)).replace(/\r\n?/g, "\n");
   // Empty lines mislead the choice of delimiter, but must be kept for the row numbers.
   const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: "greedy" }).meta;
   const { data, errors } = Papa.parse(text, { delimiter });
@@ -39,7 +42,7 @@ const convertCellToText = (cell) =>
     ? cell.toISOString().slice(0, 10)
     : String(cell ?? "")
         .normalize()
-        .replace(/\p{Cf}/gu, "")
+        .replace(INVISIBLE_CHARACTERS, "")
         .replace(/\s+/g, " ")
         .trim();
 

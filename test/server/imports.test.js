@@ -50,6 +50,7 @@ describe("file formats", () => {
   const files = {
     "a clean CSV": buildCsv(ROWS),
     "a Spanish Windows-1252 CSV with a title": iconv.encode(SPANISH_CSV, "windows-1252"),
+    "a CSV with mixed line endings": buildCsv(ROWS).replaceAll("\n", "\r\n").replace("07\r", "07"),
     "UTF-16 text with tabs": iconv.encode(buildCsv(ROWS, HEADINGS, "\t"), "utf-16"),
     "a CSV with a bare title and semicolons": `Owners, by unit\n\n${buildCsv(ROWS, HEADINGS, ";")}`,
     "a workbook with a cover sheet": createWorkbook(

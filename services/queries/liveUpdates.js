@@ -1,5 +1,6 @@
 import { useServices } from "../../context/ServicesContext.js";
 import { useSocketEvents } from "../../context/SyncContext.js";
+import { cacheNewMessage, cacheReadReceipt } from "../ChatCacheService.js";
 import { invalidatePaths, refreshQueries } from "../QueryService.js";
 
 const createRefresher = (paths) => (queryClient) => invalidatePaths(queryClient, paths);
@@ -11,6 +12,10 @@ const CACHE_UPDATERS = {
   "handover.updated": createRefresher(["/handovers"]),
   "manual.deleted": createRefresher(["/manuals"]),
   "manual.updated": createRefresher(["/manuals"]),
+  "message.new": cacheNewMessage,
+  "message.read": cacheReadReceipt,
+  "news.deleted": createRefresher(["/news"]),
+  "news.updated": createRefresher(["/news"]),
   "notification.new": createRefresher(["/notifications", "/me"]),
   "notification.read": createRefresher(["/notifications", "/me"]),
   "phase.deleted": createRefresher(["/phases", "/projects"]),

@@ -24,6 +24,11 @@ export const bookingSchema = createSchema({
   caseIds: createListField(createIdField(), MAX_VISIT_CASES),
 });
 
+/** The app's forms always name the unit. */
+export const unitBookingSchema = bookingSchema.shape({
+  unitId: createIdField().required(REQUIRED),
+});
+
 export const rescheduleSchema = createSchema({ slotId: createIdField().required(REQUIRED) });
 
 export const cancellationSchema = createSchema({ reason: createNoteField() });

@@ -1,1 +1,76 @@
-export default [];
+import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
+import AgendaScreen from "../../screens/appointments/AgendaScreen.js";
+import AppointmentScreen from "../../screens/appointments/AppointmentScreen.js";
+import AppointmentsScreen from "../../screens/appointments/AppointmentsScreen.js";
+import AvailabilityScreen from "../../screens/appointments/AvailabilityScreen.js";
+import BookingScreen from "../../screens/appointments/BookingScreen.js";
+import RescheduleScreen from "../../screens/appointments/RescheduleScreen.js";
+import SlotRangeScreen from "../../screens/appointments/SlotRangeScreen.js";
+import RepairVisitScreen from "../../screens/repairs/RepairVisitScreen.js";
+
+export default [
+  {
+    name: "Agenda",
+    path: "/agenda",
+    component: AgendaScreen,
+    permission: "appointment.manage",
+    menu: {
+      section: "work",
+      order: 20,
+      icon: "today-outline",
+      labelKey: "agenda.title",
+      badge: "appointments",
+      tabFor: ["staff"],
+    },
+  },
+  {
+    name: "Availability",
+    path: "/availability",
+    component: AvailabilityScreen,
+    permission: "slot.manage",
+    menu: { section: "work", order: 30, icon: "time-outline", labelKey: "availability.title" },
+  },
+  {
+    name: "NewSlots",
+    path: "/availability/new",
+    component: SlotRangeScreen,
+    permission: "slot.manage",
+  },
+  {
+    name: "Appointments",
+    path: "/appointments",
+    component: AppointmentsScreen,
+    permission: "appointment.book",
+    menu: {
+      section: "home",
+      order: 50,
+      icon: "calendar-outline",
+      labelKey: "appointments.title",
+      badge: "appointments",
+    },
+  },
+  {
+    name: "Booking",
+    path: "/appointments/book",
+    component: BookingScreen,
+    permission: APPOINTMENT_PERMISSIONS,
+  },
+  {
+    name: "Appointment",
+    path: "/appointments/:appointmentId",
+    component: AppointmentScreen,
+    permission: APPOINTMENT_PERMISSIONS,
+  },
+  {
+    name: "Reschedule",
+    path: "/appointments/:appointmentId/reschedule",
+    component: RescheduleScreen,
+    permission: APPOINTMENT_PERMISSIONS,
+  },
+  {
+    name: "RepairVisit",
+    path: "/cases/:caseId/visit",
+    component: RepairVisitScreen,
+    permission: APPOINTMENT_PERMISSIONS,
+  },
+];

@@ -1,0 +1,103 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { getAppointmentTitle } from "../../components/appointments/AppointmentRow.js";
+import AppointmentStatusTag from "../../components/appointments/AppointmentStatusTag.js";
+import Banner from "../../components/common/Banner.js";
+import Card from "../../components/common/Card.js";
+import DetailRow from "../../components/common/DetailRow.js";
+import RowCard from "../../components/common/RowCard.js";
+import SectionLabel from "../../components/common/SectionLabel.js";
+import Text from "../../components/common/Text.js";
+import ScrollScreen from "../../components/layout/ScrollScreen.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useNow } from "../../hooks/useNow.js";
+import { isUpcoming } from "../../rules/appointments.js";
+import { useAppointment } from "../../services/queries/appointments.js";
+import { useMarkLinkRead } from "../../services/queries/notifications.js";
+import { colors, layout } from "../../styles/index.js";
+import { joinDetails } from "../../utils/format.js";
+import CalendarButton from "./CalendarButton.js";
+import ChangeActions from "./ChangeActions.js";
+import OutcomeActions from "./OutcomeActions.js";
+
+const AppointmentSummary = ({ appointment }) => {
+  const { t } = useTranslation();
+  const { formatPattern } = useFormat();
+  const now = useNow();
+  return (
+    <Card style={layout.stack}>
+      <View style={layout.tightRow}>
+        <Text variant="cardTitle" style={layout.fill}>
+          {getAppointmentTitle(t, appointment)}
+        </Text>
+        <AppointmentStatusTag status={appointment.status} />
+      </View>
+      <View>
+        <Text variant="headline" color={colors.teal}>
+          {formatPattern(appointment.date, "EEE d MMM yyyy")}
+        </Text>
+        <Text variant="large">
+          {joinDetails(
+            `${appointment.startTime} – ${appointment.endTime}`,
+            t("appointments.cityTime", { city: appointment.projectCity }),
+          )}
+        </Text>
+      </View>
+      <DetailRow label={t("projects.project")} value={appointment.projectName} />
+      <DetailRow label={t("projects.unit")} value={appointment.unitCode} />
+      <DetailRow label={t("cases.client")} value={appointment.clientName} />
+      {Boolean(appointment.note) && (
+        <View>
+          <Text color={colors.muted}>{t("appointments.note")}</Text>
+          <Text selectable>{appointment.note}</Text>
+        </View>
+      )}
+      {isUpcoming(appointment, now) && <CalendarButton appointment={appointment} />}
+    </Card>
+  );
+};
+
+const AppointmentScreen = ({ params: { appointmentId, confirmed } }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const canManage = useSession().hasPermission("appointment.manage");
+  const query = useAppointment(appointmentId);
+  const isBooked = query.data?.status === "booked";
+  useMarkLinkRead(`/appointments/${appointmentId}`);
+
+  return (
+    <ScrollScreen
+      hasHero
+      title={t(confirmed && isBooked ? "appointments.confirmed" : "appointments.appointment")}
+      query={query}
+    >
+      {(appointment) => (
+        <>
+          <AppointmentSummary appointment={appointment} />
+          {Boolean(appointment.cancelReason) && (
+            <Banner title={t("appointments.cancelReason")} message={appointment.cancelReason} />
+          )}
+          {canManage && isBooked && appointment.isSlotBlocked && (
+            <Banner message={t("agenda.slotBlockedHint")} />
+          )}
+          {canManage && <OutcomeActions appointment={appointment} />}
+          <ChangeActions appointment={appointment} />
+          {appointment.cases.length > 0 && <SectionLabel>{t("repairs.coveredCases")}</SectionLabel>}
+          {appointment.cases.map(({ id, number, title }) => (
+            <RowCard
+              key={id}
+              icon="construct-outline"
+              title={title}
+              subtitle={number}
+              onPress={() => openLink(`/cases/${id}`)}
+            />
+          ))}
+        </>
+      )}
+    </ScrollScreen>
+  );
+};
+
+export default AppointmentScreen;

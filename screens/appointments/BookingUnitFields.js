@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import ChoiceField from "../../components/common/ChoiceField.js";
+import UnitField from "../../components/forms/UnitField.js";
+import { useSession } from "../../context/SessionContext.js";
+import { buildRecordOptions } from "../../utils/lists.js";
+
+/** Staff pick a unit and one of its owners. A client picks only among several `ownUnits`. */
+const BookingUnitFields = ({ form, projectId, ownUnits }) => {
+  const { t } = useTranslation();
+  const { hasPermission } = useSession();
+  const { unit } = form.values;
+
+  if (hasPermission("appointment.manage")) {
+    return (
+      <>
+        <UnitField
+          {...form.getField("unit", "unitId")}
+          label={t("projects.unit")}
+          filters={{ projectId, sold: true }}
+          onChange={(nextUnit) =>
+            form.setValues({ ...form.values, unit: nextUnit, clientId: nextUnit.ownerIds[0] })
+          }
+        />
+        {unit && (
+          <ChoiceField
+            label={t("cases.client")}
+            options={buildRecordOptions(unit.owners, "fullName")}
+            {...form.getField("clientId")}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    ownUnits.length !== 1 && (
+      <ChoiceField
+        {...form.getField("unit", "unitId")}
+        label={t("projects.unit")}
+        options={buildRecordOptions(ownUnits, "code")}
+        value={unit?.id}
+        onChange={(unitId) =>
+          form.setValue(
+            "unit",
+            ownUnits.find(({ id }) => id === unitId),
+          )
+        }
+      />
+    )
+  );
+};
+
+export default BookingUnitFields;

@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/common/Banner.js";
+import Button from "../../components/common/Button.js";
+import ButtonRow from "../../components/common/ButtonRow.js";
+import SectionLabel from "../../components/common/SectionLabel.js";
+import ConfirmModal from "../../components/modals/ConfirmModal.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useModal } from "../../hooks/useModal.js";
+import { useBlockDay, useClearDay } from "../../services/queries/slots.js";
+import { joinDetails } from "../../utils/format.js";
+
+/** The heading and bulk actions of one day's `slots`. `onAction` runs before each change. */
+const DayActions = ({ project, type, date, slots, onAction }) => {
+  const { t } = useTranslation();
+  const { formatPattern } = useFormat();
+  const { hasPermission } = useSession();
+  const { openLink } = useRouter();
+  const day = { projectId: project.id, type, date };
+  const blockDay = useBlockDay(day);
+  const clearDay = useClearDay(day);
+  const clearModal = useModal();
+  const isBlocked = slots.every((slot) => slot.blocked);
+  const blockedBookingCount = slots
+    .filter((slot) => slot.blocked)
+    .reduce((total, slot) => total + slot.booked, 0);
+
+  const handleToggleBlocked = () => {
+    onAction();
+    blockDay.mutate(!isBlocked);
+  };
+
+  const handleClear = () => {
+    onAction();
+    return clearDay.mutateAsync();
+  };
+
+  return (
+    <>
+      <SectionLabel>
+        {joinDetails(
+          formatPattern(date, "EEEE d"),
+          t("appointments.cityTime", { city: project.city }),
+        )}
+      </SectionLabel>
+      <ButtonRow>
+        <Button
+          title={t(isBlocked ? "availability.unblockDay" : "availability.blockDay")}
+          variant="secondary"
+          loading={blockDay.isPending}
+          onPress={handleToggleBlocked}
+        />
+        {slots.some((slot) => slot.booked === 0) && (
+          <Button title={t("availability.clearDay")} variant="danger" onPress={clearModal.open} />
+        )}
+      </ButtonRow>
+      {blockedBookingCount > 0 && (
+        <Banner message={t("availability.bookingsKept", { count: blockedBookingCount })}>
+          {hasPermission("appointment.manage") && (
+            <Button
+              title={t("availability.seeBookings")}
+              variant="secondary"
+              onPress={() => openLink(`/agenda?projectId=${project.id}&date=${date}`)}
+            />
+          )}
+        </Banner>
+      )}
+      <ConfirmModal
+        visible={clearModal.visible}
+        title={t("availability.clearDay")}
+        message={t("availability.clearDayMessage")}
+        confirmTitle={t("common.delete")}
+        variant="danger"
+        onConfirm={handleClear}
+        onClose={clearModal.close}
+      />
+    </>
+  );
+};
+
+export default DayActions;

@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import Button from "../../components/common/Button.js";
+import ButtonRow from "../../components/common/ButtonRow.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
+import { useNow } from "../../hooks/useNow.js";
+import { APPOINTMENT_OUTCOMES, canRecordOutcome } from "../../rules/appointments.js";
+import { useRecordOutcome } from "../../services/queries/appointments.js";
+
+/** What staff do when the client arrives, or fails to. */
+const OutcomeActions = ({ appointment }) => {
+  const { t } = useTranslation();
+  const { hasPermission } = useSession();
+  const { openLink } = useRouter();
+  const now = useNow();
+  const { id, unitId, type, status } = appointment;
+  const recordOutcome = useRecordOutcome(id);
+  const canStartHandover =
+    type === "delivery" && status === "booked" && hasPermission("handover.manage");
+  const outcomes = canRecordOutcome(appointment, now)
+    ? APPOINTMENT_OUTCOMES.filter((outcome) => outcome !== status)
+    : [];
+
+  if (!canStartHandover && outcomes.length === 0) return null;
+  return (
+    <ButtonRow>
+      {canStartHandover && (
+        <Button
+          title={t("agenda.startHandover")}
+          icon="key-outline"
+          onPress={() => openLink(`/units/${unitId}/handover?appointmentId=${id}`)}
+        />
+      )}
+      {outcomes.map((outcome) => (
+        <Button
+          key={outcome}
+          title={t(`agenda.outcomes.${outcome}`)}
+          variant="secondary"
+          disabled={recordOutcome.isPending}
+          onPress={() => recordOutcome.mutate({ status: outcome })}
+        />
+      ))}
+    </ButtonRow>
+  );
+};
+
+export default OutcomeActions;

@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import MonthCalendar from "../../components/appointments/MonthCalendar.js";
+import Button from "../../components/common/Button.js";
+import EmptyState from "../../components/common/EmptyState.js";
+import SectionLabel from "../../components/common/SectionLabel.js";
+import QueryState from "../../components/layout/QueryState.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
+import { layout, spacing } from "../../styles/index.js";
+import { joinDetails } from "../../utils/format.js";
+
+const TimeOptions = ({ selection: { date, daySlots, slotId, selectSlot }, city }) => {
+  const { t } = useTranslation();
+  const { formatPattern } = useFormat();
+  if (daySlots.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        title={t(date ? "appointments.dayFull" : "appointments.monthFull")}
+        message={t(date ? "appointments.dayFullHint" : "appointments.monthFullHint")}
+      />
+    );
+  }
+  const heading = joinDetails(formatPattern(date, "EEEE d"), t("appointments.cityTime", { city }));
+  return (
+    <>
+      <SectionLabel>{heading}</SectionLabel>
+      <View role="radiogroup" aria-label={heading} style={layout.wrapRow}>
+        {daySlots.map(({ id, startTime, capacity, booked }) => (
+          <Button
+            key={id}
+            role="radio"
+            aria-checked={id === slotId}
+            variant={id === slotId ? "primary" : "secondary"}
+            title={joinDetails(
+              startTime,
+              booked > 0 && t("appointments.placesLeft", { count: capacity - booked }),
+            )}
+            onPress={() => selectSlot(id)}
+          />
+        ))}
+      </View>
+    </>
+  );
+};
+
+/** The month and one day's times. `selection` comes from `useOpenSlots`. */
+const SlotPicker = ({ selection, city }) => {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const marks = Object.fromEntries(
+    Object.entries(selection.slotsByDate).map(([date, slots]) => [
+      date,
+      { tone: "success", label: t("appointments.openCount", { count: slots.length }) },
+    ]),
+  );
+  return (
+    <View style={isWide ? styles.columns : layout.stack}>
+      <View style={isWide && layout.fill}>
+        <MonthCalendar {...selection.calendarProps} minMonth={selection.minMonth} marks={marks} />
+      </View>
+      <View style={[layout.stack, isWide && layout.fill]}>
+        <QueryState query={selection.query}>
+          {() => <TimeOptions selection={selection} city={city} />}
+        </QueryState>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ columns: { flexDirection: "row", gap: spacing.xl } });
+
+export default SlotPicker;

@@ -1,0 +1,111 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/common/Banner.js";
+import CheckRow from "../../components/common/CheckRow.js";
+import Field from "../../components/common/Field.js";
+import TextField from "../../components/common/TextField.js";
+import RecordLoader from "../../components/layout/RecordLoader.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
+import { useForm } from "../../hooks/useForm.js";
+import { MAX_FUTURE_BOOKINGS } from "../../rules/appointments.js";
+import { unitBookingSchema } from "../../rules/appointmentSchemas.js";
+import {
+  useBookAppointment,
+  useClientBookings,
+  useUnitBookings,
+} from "../../services/queries/appointments.js";
+import { useCase } from "../../services/queries/cases.js";
+import { useActiveUnitCases } from "../../services/queries/repairs.js";
+import { useProject } from "../../services/queries/projects.js";
+import { joinDetails } from "../../utils/format.js";
+import { toggleItem } from "../../utils/lists.js";
+import SlotFormScreen from "../appointments/SlotFormScreen.js";
+import SlotPicker from "../appointments/SlotPicker.js";
+import { useBookingLimit } from "../appointments/useBookingLimit.js";
+import { useOpenSlots } from "../appointments/useSlotMonth.js";
+import BookedVisitOffers from "./BookedVisitOffers.js";
+
+const OtherCasesField = ({ caseRecord, value, onChange }) => {
+  const { t } = useTranslation();
+  const { data: cases = [] } = useActiveUnitCases(caseRecord.unitId);
+  const otherCases = cases.filter(({ id }) => id !== caseRecord.id);
+  if (otherCases.length === 0) return null;
+  return (
+    <Field label={t("repairs.otherCases")}>
+      {otherCases.map(({ id, title, number }) => (
+        <CheckRow
+          key={id}
+          label={title}
+          detail={number}
+          value={value.includes(id)}
+          onChange={() => onChange(toggleItem(value, id))}
+        />
+      ))}
+    </Field>
+  );
+};
+
+const RepairVisitForm = ({ caseRecord, project }) => {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const { openLink } = useRouter();
+  const { unitId } = caseRecord;
+  const clientId = user.unitIds.includes(unitId) ? user.id : caseRecord.clientId;
+  const bookAppointment = useBookAppointment();
+  const bookings = useClientBookings(project.id, clientId);
+  const unitBookings = useUnitBookings(unitId);
+  const selection = useOpenSlots({ projectId: project.id, type: "inspection", bookings });
+  const form = useForm({
+    schema: unitBookingSchema,
+    initialValues: { caseIds: [caseRecord.id], note: "" },
+    buildInput: (values) => ({ ...values, unitId, clientId, slotId: selection.slotId }),
+    onSubmit: (input) => bookAppointment.mutateAsync(input),
+  });
+  const isAtLimit = useBookingLimit(form, bookings);
+  const offeredVisits = unitBookings.filter(({ type }) => isAtLimit || type === "inspection");
+
+  return (
+    <SlotFormScreen
+      title={t("repairs.visit")}
+      subtitle={joinDetails(caseRecord.number, caseRecord.title)}
+      form={form}
+      selection={selection}
+      summary={joinDetails(caseRecord.unitCode, project.name)}
+      isDisabled={isAtLimit}
+      onSaved={({ id }) => openLink(`/appointments/${id}?confirmed=1`, { replace: true })}
+    >
+      {isAtLimit && (
+        <Banner
+          message={t(offeredVisits.length > 0 ? "repairs.atLimit" : "errors.booking_limit", {
+            max: MAX_FUTURE_BOOKINGS,
+          })}
+        />
+      )}
+      <BookedVisitOffers caseId={caseRecord.id} visits={offeredVisits} />
+      {!isAtLimit && (
+        <>
+          <SlotPicker selection={selection} city={project.city} />
+          <OtherCasesField caseRecord={caseRecord} {...form.getField("caseIds")} />
+          <TextField label={t("appointments.noteLabel")} {...form.getField("note")} />
+        </>
+      )}
+    </SlotFormScreen>
+  );
+};
+
+const RepairVisitScreen = ({ params }) => {
+  const { t } = useTranslation();
+  const caseQuery = useCase(params.caseId);
+  const projectQuery = useProject(caseQuery.data?.projectId);
+  return (
+    <RecordLoader query={caseQuery} title={t("repairs.visit")}>
+      {(caseRecord) => (
+        <RecordLoader query={projectQuery} title={t("repairs.visit")}>
+          {(project) => <RepairVisitForm caseRecord={caseRecord} project={project} />}
+        </RecordLoader>
+      )}
+    </RecordLoader>
+  );
+};
+
+export default RepairVisitScreen;

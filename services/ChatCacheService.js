@@ -15,23 +15,35 @@ const mapPages = (data, mapItems) => ({
 });
 
 /**
- * Replaces the data of each query under `queryKey` with `update(data)`. A query is refetched only
- * if `update` returns undefined, or if its data or its response in flight can miss other changes.
+ * Replaces the data of `query` with `update(data)`. It refetches only if `update` returns undefined,
+ * or if the query was invalidated or fetching, because its data can then miss other changes.
  */
-const updateQueries = (queryClient, queryKey, update) => {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    const { data, dataUpdatedAt, fetchStatus, isInvalidated } = query.state;
-    const updatedData = data && update(data);
-    queryClient.setQueryData(query.queryKey, updatedData, { updatedAt: dataUpdatedAt });
-    if (!updatedData || isInvalidated || fetchStatus === "fetching") {
-      refreshQueries(queryClient, { queryKey: query.queryKey, exact: true });
-    }
+const updateQuery = async (queryClient, query, update) => {
+  const wasFetching = query.state.fetchStatus === "fetching";
+  // The response in flight would overwrite the update.
+  if (wasFetching) await Promise.allSettled([query.promise]);
+
+  const { data, dataUpdatedAt, isInvalidated } = query.state;
+  const updatedData = data && update(data);
+  queryClient.setQueryData(query.queryKey, updatedData, { updatedAt: dataUpdatedAt });
+  if (!updatedData || isInvalidated || wasFetching) {
+    await refreshQueries(queryClient, { queryKey: query.queryKey, exact: true });
   }
+};
+
+const updateQueries = (queryClient, queryKey, update) => {
+  const queries = queryClient.getQueryCache().findAll({ queryKey });
+  return Promise.all(queries.map((query) => updateQuery(queryClient, query, update)));
 };
 
 const adjustChatBadge = (queryClient, userId, delta) => {
   const account = queryClient.getQueryData(ACCOUNT_KEY);
   if (account && account.user.id !== userId) return;
+  // A response in flight can already include the change, and a delta is not idempotent.
+  if (queryClient.isFetching({ queryKey: ACCOUNT_KEY })) {
+    refreshQueries(queryClient, { queryKey: ACCOUNT_KEY });
+    return;
+  }
   updateQueries(queryClient, ACCOUNT_KEY, (data) => ({
     ...data,
     badges: { ...data.badges, chat: Math.max(0, data.badges.chat + delta) },
@@ -86,9 +98,11 @@ const applyReceiptToConversation = (conversation, receipt) =>
 /** Applies `message.new`. The user's own message also arrives here as the response to its send. */
 export const cacheNewMessage = (queryClient, message) => {
   const messagesKey = buildMessagesKey(message.conversationId);
-  updateQueries(queryClient, messagesKey, (data) => addToMessages(data, message));
-  updateQueries(queryClient, CONVERSATIONS_KEY, (data) => addToConversations(data, message));
   adjustChatBadge(queryClient, message.recipientId, 1);
+  return Promise.all([
+    updateQueries(queryClient, messagesKey, (data) => addToMessages(data, message)),
+    updateQueries(queryClient, CONVERSATIONS_KEY, (data) => addToConversations(data, message)),
+  ]);
 };
 
 /** Applies `message.read`, for the reader and for the sender. */

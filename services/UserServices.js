@@ -2,6 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { AppError, getErrorMessage } from "../utils/errors.js";
 import { createApi, probeServer } from "./ApiService.js";
 import { CACHE_DOCUMENT_NAME, createCachePersister } from "./CacheService.js";
+import { cacheNewMessage } from "./ChatCacheService.js";
 import { createConnectivity } from "./ConnectivityService.js";
 import { createDrafts } from "./DraftService.js";
 import { sweepLocalFiles } from "./FileSweepService.js";
@@ -31,8 +32,9 @@ export const createUserServices = ({ device, i18n, session }) => {
   const outbox = createOutbox({
     api,
     storage,
-    onSent: async (item) => {
-      await refreshUntilCurrent(queryClient, item.refreshPaths);
+    onSent: async (item, record) => {
+      if (item.kind === "message") await cacheNewMessage(queryClient, record);
+      else await refreshUntilCurrent(queryClient, item.refreshPaths);
       await cachePersister.flushChanges();
     },
     describeError: (error) => getErrorMessage(error, i18n.t),

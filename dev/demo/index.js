@@ -1,11 +1,13 @@
 import { addCalendarDays, addDuration, DAY_MS } from "../../rules/time.js";
 import { getZonedDate } from "../../server/timeZones.js";
 import { seedCases } from "./cases.js";
+import { seedChat } from "./chat.js";
 import { seedCasework } from "./casework.js";
 import { seedHistory } from "./history.js";
 import { seedHandover } from "./handover.js";
 import { seedManuals } from "./manuals.js";
 import { seedOrganization } from "./organization.js";
+import { seedNews } from "./news.js";
 import { seedProjects } from "./projects.js";
 import { seedUsers } from "./users.js";
 import { seedWarranties } from "./warranties.js";
@@ -22,6 +24,8 @@ const SEEDERS = [
   seedHistory,
   seedCases,
   seedCasework,
+  seedNews,
+  seedChat,
 ];
 
 /**

@@ -50,7 +50,6 @@ export const useSendDraft = (conversationId) => {
       path: `${buildPath(conversationId)}/messages`,
       body: { id, text, fileKey: file?.id },
       files: file ? [file] : [],
-      refreshPaths: [],
     });
   };
 

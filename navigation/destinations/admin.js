@@ -1,10 +1,21 @@
-import { PERMISSION_GROUPS } from "../../rules/permissions.js";
+import { PERMISSION_GROUPS, STAFF_PERMISSIONS } from "../../rules/permissions.js";
+import ActivityScreen from "../../screens/admin/ActivityScreen.js";
 import AdminProjectScreen from "../../screens/admin/AdminProjectScreen.js";
 import AdminProjectsScreen from "../../screens/admin/AdminProjectsScreen.js";
 import AdminScreen from "../../screens/admin/AdminScreen.js";
+import AssignmentsScreen from "../../screens/admin/AssignmentsScreen.js";
+import DepartmentsScreen from "../../screens/admin/DepartmentsScreen.js";
+import InvitationsScreen from "../../screens/admin/InvitationsScreen.js";
+import PositionsScreen from "../../screens/admin/PositionsScreen.js";
 import ProjectFormScreen from "../../screens/admin/ProjectFormScreen.js";
+import RoleFormScreen from "../../screens/admin/RoleFormScreen.js";
+import RolesScreen from "../../screens/admin/RolesScreen.js";
+import TransferScreen from "../../screens/admin/TransferScreen.js";
 import UnitFormScreen from "../../screens/admin/UnitFormScreen.js";
+import UnitScreen from "../../screens/admin/UnitScreen.js";
+import UnitsScreen from "../../screens/admin/UnitsScreen.js";
 import UserFormScreen from "../../screens/admin/UserFormScreen.js";
+import UserScreen from "../../screens/admin/UserScreen.js";
 import UsersScreen from "../../screens/admin/UsersScreen.js";
 
 export default [
@@ -37,8 +48,20 @@ export default [
   {
     name: "User",
     path: "/admin/users/:userId",
+    component: UserScreen,
+    permission: "admin.users",
+  },
+  {
+    name: "UserEdit",
+    path: "/admin/users/:userId/edit",
     component: UserFormScreen,
     permission: "admin.users",
+  },
+  {
+    name: "WorkloadTransfer",
+    path: "/admin/users/:userId/transfer",
+    component: TransferScreen,
+    permission: "admin.assignments",
   },
   {
     name: "AdminProjects",
@@ -82,5 +105,108 @@ export default [
     path: "/admin/units/:unitId",
     component: UnitFormScreen,
     permission: "admin.projects",
+  },
+  {
+    name: "Assignments",
+    path: "/admin/assignments",
+    component: AssignmentsScreen,
+    permission: "admin.assignments",
+    menu: {
+      section: "admin",
+      order: 220,
+      icon: "person-add-outline",
+      labelKey: "assignments.title",
+      hintKey: "assignments.menuHint",
+    },
+  },
+  {
+    name: "Invitations",
+    path: "/admin/invitations",
+    component: InvitationsScreen,
+    permission: "admin.users",
+    menu: {
+      section: "admin",
+      order: 230,
+      icon: "mail-outline",
+      labelKey: "invitations.title",
+      hintKey: "invitations.menuHint",
+    },
+  },
+  {
+    name: "Roles",
+    path: "/admin/roles",
+    component: RolesScreen,
+    permission: "admin.roles",
+    menu: {
+      section: "admin",
+      order: 300,
+      icon: "lock-closed-outline",
+      labelKey: "adminRoles.title",
+      hintKey: "adminRoles.menuHint",
+    },
+  },
+  {
+    name: "NewRole",
+    path: "/admin/roles/new",
+    component: RoleFormScreen,
+    permission: "admin.roles",
+  },
+  {
+    name: "Role",
+    path: "/admin/roles/:roleId",
+    component: RoleFormScreen,
+    permission: "admin.roles",
+  },
+  {
+    name: "Departments",
+    path: "/admin/departments",
+    component: DepartmentsScreen,
+    permission: "admin.organization",
+    menu: {
+      section: "admin",
+      order: 310,
+      icon: "git-network-outline",
+      labelKey: "organization.departments",
+      hintKey: "organization.departmentsHint",
+    },
+  },
+  {
+    name: "Positions",
+    path: "/admin/positions",
+    component: PositionsScreen,
+    permission: "admin.organization",
+    menu: {
+      section: "admin",
+      order: 320,
+      icon: "id-card-outline",
+      labelKey: "organization.positions",
+      hintKey: "organization.positionsHint",
+    },
+  },
+  {
+    name: "Activity",
+    path: "/admin/activity",
+    component: ActivityScreen,
+    permission: "admin.activity",
+    menu: {
+      section: "admin",
+      order: 700,
+      icon: "reader-outline",
+      labelKey: "activity.title",
+      hintKey: "activity.menuHint",
+    },
+  },
+  {
+    name: "Units",
+    path: "/units",
+    component: UnitsScreen,
+    permission: STAFF_PERMISSIONS,
+    menu: { section: "work", order: 35, icon: "key-outline", labelKey: "projects.units" },
+  },
+  {
+    name: "Unit",
+    path: "/units/:unitId",
+    component: UnitScreen,
+    permission: STAFF_PERMISSIONS,
   },
 ];

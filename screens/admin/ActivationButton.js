@@ -1,13 +1,23 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ConfirmModal from "../../components/modals/ConfirmModal.js";
+import { useRouter } from "../../context/RouterContext.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useSaveUser } from "../../services/queries/users.js";
+import { useTransferableWorkload } from "./WorkloadBanner.js";
 
 const ActivationButton = ({ user }) => {
   const { t } = useTranslation();
   const saveUser = useSaveUser(user.id);
   const confirmModal = useModal();
+  const { openLink } = useRouter();
+  const workload = useTransferableWorkload(user.id);
+
+  const handleDeactivate = async () => {
+    await saveUser.mutateAsync({ active: false });
+    if (workload) openLink(`/admin/users/${user.id}/transfer`);
+  };
+
   return (
     <>
       {user.active ? (
@@ -26,7 +36,7 @@ const ActivationButton = ({ user }) => {
         message={t("users.deactivateMessage")}
         confirmTitle={t("users.deactivate")}
         variant="danger"
-        onConfirm={() => saveUser.mutateAsync({ active: false })}
+        onConfirm={handleDeactivate}
         onClose={confirmModal.close}
       />
     </>

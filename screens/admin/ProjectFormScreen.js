@@ -4,6 +4,7 @@ import SelectField from "../../components/forms/SelectField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
 import { projectSchema } from "../../rules/projects.js";
 import { useProject, useSaveProject, useTimeZones } from "../../services/queries/projects.js";
@@ -11,7 +12,7 @@ import { useStaff } from "../../services/queries/users.js";
 import { formatTimeZone } from "../../utils/format.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 
-const BLANK_PROJECT = { name: "", city: "", timeZone: null, managerIds: [], managers: [] };
+const BLANK_PROJECT = { name: "", city: "", timeZone: null };
 
 const ProjectForm = ({ project }) => {
   const { t } = useTranslation();
@@ -69,9 +70,13 @@ const ProjectForm = ({ project }) => {
 
 const ProjectFormScreen = ({ params }) => {
   const { t } = useTranslation();
+  const { user, hasPermission } = useSession();
+  // Without `reach.all`, the author reaches a new project only as one of its managers.
+  const managers = hasPermission("reach.all") ? [] : [user];
+  const blankProject = { ...BLANK_PROJECT, managers, managerIds: managers.map(({ id }) => id) };
   return (
     <RecordLoader title={t("projects.project")} query={useProject(params.projectId)}>
-      {(project = BLANK_PROJECT) => <ProjectForm project={project} />}
+      {(project = blankProject) => <ProjectForm project={project} />}
     </RecordLoader>
   );
 };

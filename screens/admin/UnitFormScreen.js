@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import TextField from "../../components/common/TextField.js";
-import ClientField from "../../components/forms/ClientField.js";
 import DateTimeField from "../../components/forms/DateTimeField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useForm } from "../../hooks/useForm.js";
 import { unitSchema } from "../../rules/projects.js";
 import { useSaveUnit, useUnit } from "../../services/queries/projects.js";
+import OwnersField, { buildUnitInput } from "./OwnersField.js";
 
 const UnitForm = ({ unit }) => {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ const UnitForm = ({ unit }) => {
   const form = useForm({
     schema: unitSchema,
     initialValues: unit,
-    buildInput: (values) => ({ ...values, ownerIds: values.owners.map((owner) => owner.id) }),
+    buildInput: buildUnitInput,
     onSubmit: (input) => saveUnit.mutateAsync(input),
   });
   return (
@@ -30,12 +30,7 @@ const UnitForm = ({ unit }) => {
         autoCorrect={false}
         {...form.getField("code")}
       />
-      <ClientField
-        multiple
-        label={t("adminProjects.owners")}
-        placeholder={t("adminProjects.unsold")}
-        {...form.getField("owners", "ownerIds")}
-      />
+      <OwnersField savedOwners={unit.owners} {...form.getField("owners", "ownerIds")} />
       <DateTimeField
         isOptional
         label={t("adminProjects.deliveryDate")}

@@ -4,17 +4,29 @@ import SelectField from "../../components/forms/SelectField.js";
 import UnitField from "../../components/forms/UnitField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
+import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
+import { canGrantPermissions } from "../../rules/permissions.js";
 import { userSchema } from "../../rules/users.js";
 import { useRoles, useSaveUser, useUser } from "../../services/queries/users.js";
-import { formatRoleName } from "../../utils/format.js";
 import { showToast } from "../../utils/toasts.js";
-import ActivationButton from "./ActivationButton.js";
+import LanguageField from "./LanguageField.js";
+import OrganizationFields from "./OrganizationFields.js";
+import { buildRoleOptions } from "./roleOptions.js";
 
-const BLANK_USER = { fullName: "", email: "", roleId: null, units: [] };
+const BLANK_USER = {
+  fullName: "",
+  email: "",
+  roleId: null,
+  departmentId: null,
+  positionId: null,
+  language: null,
+  units: [],
+};
 
 const UserForm = ({ user }) => {
   const { t } = useTranslation();
+  const { permissions } = useSession();
   const rolesQuery = useRoles();
   const saveUser = useSaveUser(user?.id);
   const form = useForm({
@@ -26,10 +38,9 @@ const UserForm = ({ user }) => {
       showToast(t("users.saved"));
     },
   });
-  const roleOptions = (rolesQuery.data ?? []).map((role) => ({
-    value: role.id,
-    label: formatRoleName(t, role.systemKey, role.name),
-  }));
+  const grantableRoles = rolesQuery.data?.filter((role) =>
+    canGrantPermissions(permissions, role.permissions),
+  );
 
   return (
     <FormScreen form={form} title={user?.fullName ?? t("users.new")}>
@@ -40,7 +51,7 @@ const UserForm = ({ user }) => {
       />
       <TextField
         label={t("users.email")}
-        hint={t("users.emailHint")}
+        hint={t(user ? "users.emailChangeHint" : "users.emailHint")}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
@@ -49,7 +60,7 @@ const UserForm = ({ user }) => {
       <SelectField
         label={t("users.role")}
         query={rolesQuery}
-        options={roleOptions}
+        options={buildRoleOptions(t, grantableRoles)}
         {...form.getField("roleId")}
       />
       <UnitField
@@ -58,7 +69,8 @@ const UserForm = ({ user }) => {
         placeholder={t("common.none")}
         {...form.getField("units", "unitIds")}
       />
-      {user && <ActivationButton user={user} />}
+      <OrganizationFields form={form} />
+      <LanguageField hint={t("users.languageHint")} {...form.getField("language")} />
     </FormScreen>
   );
 };

@@ -1,21 +1,55 @@
 import { useTranslation } from "react-i18next";
 import Avatar from "../../components/common/Avatar.js";
 import Button from "../../components/common/Button.js";
+import ChipRow from "../../components/common/ChipRow.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import RowCard from "../../components/common/RowCard.js";
 import SearchField from "../../components/common/SearchField.js";
-import Tag from "../../components/common/Tag.js";
-import ListScreen from "../../components/layout/ListScreen.js";
+import FilterChip from "../../components/forms/FilterChip.js";
+import TableScreen from "../../components/layout/TableScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
 import { useSearch } from "../../hooks/useSearch.js";
-import { useUsers } from "../../services/queries/users.js";
+import { getAccountStatus } from "../../rules/admin.js";
+import { useRoles, useUsers } from "../../services/queries/users.js";
 import { formatRoleName, joinDetails } from "../../utils/format.js";
+import AccountStatusTag from "./AccountStatusTag.js";
+import ProjectFilter from "./ProjectFilter.js";
+import { buildRoleOptions } from "./roleOptions.js";
 
-const UsersScreen = () => {
+const buildColumns = (t) => [
+  { key: "fullName", title: t("common.name"), flex: 3, variant: "strong" },
+  { key: "email", title: t("users.email"), flex: 4 },
+  {
+    key: "role",
+    title: t("users.role"),
+    flex: 3,
+    render: (user) => formatRoleName(t, user.roleKey, user.roleName),
+  },
+  {
+    key: "units",
+    title: t("projects.units"),
+    width: 84,
+    render: (user) => user.units.map((unit) => unit.code).join(", "),
+  },
+  { key: "repName", title: t("users.representative"), width: 116 },
+  {
+    key: "status",
+    title: t("common.status"),
+    width: 92,
+    render: (user) => <AccountStatusTag user={user} />,
+  },
+];
+
+const UsersScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
+  const isWide = useIsWide();
   const search = useSearch();
-  const query = useUsers({ q: search.q });
+  const rolesQuery = useRoles();
+  const { roleId, projectId, active } = params;
+  const query = useUsers({ q: search.q, roleId, projectId, active });
+  const openUser = (user) => openLink(`/admin/users/${user.id}`);
 
   const renderUser = (user) => (
     <RowCard
@@ -23,26 +57,54 @@ const UsersScreen = () => {
       leading={<Avatar name={user.fullName} size={40} />}
       title={user.fullName}
       subtitle={joinDetails(formatRoleName(t, user.roleKey, user.roleName), user.email)}
-      trailing={!user.active && <Tag label={t("users.inactive")} />}
-      onPress={() => openLink(`/admin/users/${user.id}`)}
+      trailing={getAccountStatus(user) !== "signedIn" && <AccountStatusTag user={user} />}
+      onPress={() => openUser(user)}
     />
   );
 
+  const newUserButton = (
+    <Button title={t("users.new")} icon="add" onPress={() => openLink("/admin/users/new")} />
+  );
+
   return (
-    <ListScreen
+    <TableScreen
       title={t("users.title")}
       query={query}
+      columns={buildColumns(t)}
+      onRowPress={openUser}
       renderItem={renderUser}
-      header={<SearchField label={t("users.search")} {...search.field} />}
+      actions={isWide && newUserButton}
+      footer={!isWide && newUserButton}
+      header={
+        <>
+          <SearchField label={t("users.search")} {...search.field} />
+          <ChipRow>
+            <FilterChip
+              label={t("users.role")}
+              query={rolesQuery}
+              options={buildRoleOptions(t, rolesQuery.data)}
+              value={roleId}
+              onChange={(value) => setParams({ roleId: value })}
+            />
+            <ProjectFilter params={params} setParams={setParams} />
+            <FilterChip
+              label={t("common.status")}
+              options={[
+                { value: "true", label: t("users.canSignIn") },
+                { value: "false", label: t("accountStatuses.deactivated") },
+              ]}
+              value={active}
+              onChange={(value) => setParams({ active: value })}
+            />
+          </ChipRow>
+        </>
+      }
       empty={
         <EmptyState
           icon="search-outline"
           title={t("common.noMatches")}
           message={t("common.noMatchesHint")}
         />
-      }
-      footer={
-        <Button title={t("users.new")} icon="add" onPress={() => openLink("/admin/users/new")} />
       }
     />
   );

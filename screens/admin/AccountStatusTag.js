@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import Tag from "../../components/common/Tag.js";
+import { getAccountStatus } from "../../rules/admin.js";
+
+const TONES = {
+  deactivated: "neutral",
+  signedIn: "success",
+  invited: "info",
+  notInvited: "warning",
+};
+
+const AccountStatusTag = ({ user }) => {
+  const { t } = useTranslation();
+  const status = getAccountStatus(user);
+  return <Tag label={t(`accountStatuses.${status}`)} tone={TONES[status]} />;
+};
+
+export default AccountStatusTag;

@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import FilterChip from "../../components/forms/FilterChip.js";
+import { useProjects } from "../../services/queries/projects.js";
+import { buildRecordOptions } from "../../utils/lists.js";
+
+const ProjectFilter = ({ params, setParams }) => {
+  const { t } = useTranslation();
+  const query = useProjects();
+  return (
+    <FilterChip
+      label={t("projects.project")}
+      query={query}
+      options={buildRecordOptions(query.data)}
+      value={params.projectId}
+      onChange={(projectId) => setParams({ projectId })}
+    />
+  );
+};
+
+export default ProjectFilter;

@@ -1,0 +1,107 @@
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+import CaseCard from "../../components/cases/CaseCard.js";
+import Button from "../../components/common/Button.js";
+import Card from "../../components/common/Card.js";
+import SectionLabel from "../../components/common/SectionLabel.js";
+import Text from "../../components/common/Text.js";
+import QueryState from "../../components/layout/QueryState.js";
+import WarrantyCard from "../../components/warranties/WarrantyCard.js";
+import { useRouter } from "../../context/RouterContext.js";
+import { useCases } from "../../services/queries/cases.js";
+import { useWarranties } from "../../services/queries/warranties.js";
+import { colors } from "../../styles/index.js";
+
+const PREVIEW_COUNT = 3;
+
+const EmptyCard = ({ message }) => (
+  <Card variant="flat">
+    <Text color={colors.muted}>{message}</Text>
+  </Card>
+);
+
+/** The loaded pages of `query` under `title`. An empty list shows only with an `emptyMessage`. */
+const PagedSection = ({ title, query, renderItem, emptyMessage }) => {
+  const { t } = useTranslation();
+  if (!emptyMessage && !query.data?.length) return null;
+  return (
+    <>
+      <SectionLabel>{title}</SectionLabel>
+      <QueryState query={query}>
+        {(items) => items.map((item) => <Fragment key={item.id}>{renderItem(item)}</Fragment>)}
+      </QueryState>
+      {query.data?.length === 0 && <EmptyCard message={emptyMessage} />}
+      {query.hasNextPage && (
+        <Button
+          title={t("units.showMore")}
+          variant="plain"
+          loading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+};
+
+const renderCase = (caseRecord) => <CaseCard caseRecord={caseRecord} />;
+
+export const UnitCases = ({ unit }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const openQuery = useCases({ unitId: unit.id, active: true, sort: "due" });
+  const finishedQuery = useCases({ unitId: unit.id, active: false, limit: PREVIEW_COUNT });
+  return (
+    <>
+      <PagedSection
+        title={t("workload.openCases")}
+        query={openQuery}
+        renderItem={renderCase}
+        emptyMessage={t("units.noOpenCases")}
+      />
+      {unit.owners.length > 0 && (
+        <Button
+          title={t("cases.new")}
+          icon="add"
+          variant="secondary"
+          onPress={() => openLink(`/cases/new?unitId=${unit.id}`)}
+        />
+      )}
+      <PagedSection
+        title={t("units.finishedCases")}
+        query={finishedQuery}
+        renderItem={renderCase}
+      />
+    </>
+  );
+};
+
+export const UnitWarranties = ({ unit }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const query = useWarranties(unit.id);
+
+  const renderItems = (items) => (
+    <>
+      {items.length === 0 && <EmptyCard message={t("units.noWarranties")} />}
+      {items.slice(0, PREVIEW_COUNT).map((item) => (
+        <WarrantyCard key={item.id} item={item} />
+      ))}
+      <Button
+        title={
+          items.length > PREVIEW_COUNT
+            ? t("units.allWarranties", { total: items.length })
+            : t("units.openWarranties")
+        }
+        variant="secondary"
+        onPress={() => openLink(`/warranties?unitId=${unit.id}`)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <SectionLabel>{t("warranties.title")}</SectionLabel>
+      <QueryState query={query}>{renderItems}</QueryState>
+    </>
+  );
+};

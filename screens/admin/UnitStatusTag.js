@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import Tag from "../../components/common/Tag.js";
+
+const TONES = { unsold: "neutral", sold: "info", delivered: "success" };
+
+const getUnitStatus = ({ owners, deliveredAt }) => {
+  if (owners.length === 0) return "unsold";
+  return deliveredAt ? "delivered" : "sold";
+};
+
+const UnitStatusTag = ({ unit }) => {
+  const { t } = useTranslation();
+  const status = getUnitStatus(unit);
+  return <Tag label={t(`unitStatuses.${status}`)} tone={TONES[status]} />;
+};
+
+export default UnitStatusTag;

@@ -1,9 +1,11 @@
 import { useAccountSync } from "../services/queries/account.js";
+import { useCalendarReconciliation } from "../services/queries/calendar.js";
 import { useLiveUpdates } from "../services/queries/liveUpdates.js";
 
 /** Hosts the hooks that run for the whole session, so their updates re-render no screen. */
 const BackgroundSync = () => {
   useAccountSync();
+  useCalendarReconciliation();
   useLiveUpdates();
   return null;
 };

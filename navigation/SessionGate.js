@@ -1,3 +1,4 @@
+import { CalendarProvider } from "../context/CalendarContext.js";
 import { ServicesProvider } from "../context/ServicesContext.js";
 import { useSession } from "../context/SessionContext.js";
 import { SyncProvider } from "../context/SyncContext.js";
@@ -12,7 +13,9 @@ const SessionGate = ({ i18n }) => {
   return (
     <ServicesProvider key={token} i18n={i18n}>
       <SyncProvider>
-        <AppNavigator />
+        <CalendarProvider>
+          <AppNavigator />
+        </CalendarProvider>
       </SyncProvider>
     </ServicesProvider>
   );

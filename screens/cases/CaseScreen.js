@@ -7,6 +7,7 @@ import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useCase, useSubmitComment } from "../../services/queries/cases.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";
+import CaseVisits from "../repairs/CaseVisits.js";
 import CaseComposer from "./CaseComposer.js";
 import CaseRating from "./CaseRating.js";
 import CaseSummary from "./CaseSummary.js";
@@ -42,6 +43,7 @@ const CaseScreen = ({ params: { caseId } }) => {
       {(caseRecord) => (
         <>
           <CaseSummary caseRecord={caseRecord} />
+          <CaseVisits caseRecord={caseRecord} />
           <CaseRating caseRecord={caseRecord} />
           {hasPermission("case.manage") && <StaffActions caseRecord={caseRecord} />}
           {user.unitIds.includes(caseRecord.unitId) && <OwnerActions caseRecord={caseRecord} />}

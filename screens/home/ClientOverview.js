@@ -4,6 +4,7 @@ import QueryState, { hasUsableData } from "../../components/layout/QueryState.js
 import NoProjects from "../../components/projects/NoProjects.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useProjects } from "../../services/queries/projects.js";
+import { NextAppointment } from "./AppointmentPreview.js";
 import CasePreview from "./CasePreview.js";
 import ProjectHero from "./ProjectHero.js";
 
@@ -31,6 +32,7 @@ const ClientOverview = () => {
           <NoProjects />
         </Card>
       )}
+      {hasPermission("appointment.book") && <NextAppointment />}
       {hasPermission("case.create") && <CasePreview title={t("home.openCases")} sort="newest" />}
     </>
   );

@@ -79,6 +79,13 @@ const ProjectHero = ({ project }) => {
             onPress={() => openLink(`/projects?projectId=${project.id}`)}
           />
         )}
+        {hasPermission("appointment.book") && (
+          <Button
+            title={t("appointments.bookVisit")}
+            variant="secondary"
+            onPress={() => openLink(`/appointments/book?projectId=${project.id}&type=visit`)}
+          />
+        )}
       </ButtonRow>
     </Card>
   );

@@ -4,6 +4,7 @@ import RowCard from "../../components/common/RowCard.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { formatRoleName } from "../../utils/format.js";
+import { TodaysVisits } from "./AppointmentPreview.js";
 import CasePreview from "./CasePreview.js";
 import SetupChecklist from "./SetupChecklist.js";
 
@@ -15,10 +16,7 @@ const StaffOverview = () => {
     <>
       {hasPermission("admin.users") && hasPermission("admin.projects") && <SetupChecklist />}
       {hasPermission("case.manage") ? (
-        <>
-          <QueueSummary onSelect={(view) => openLink(`/queue?view=${view}`)} />
-          <CasePreview title={t("home.dueFirst")} sort="due" />
-        </>
+        <QueueSummary onSelect={(view) => openLink(`/queue?view=${view}`)} />
       ) : (
         <RowCard
           icon="briefcase-outline"
@@ -26,6 +24,8 @@ const StaffOverview = () => {
           subtitle={user.email}
         />
       )}
+      {hasPermission("appointment.manage") && <TodaysVisits />}
+      {hasPermission("case.manage") && <CasePreview title={t("home.dueFirst")} sort="due" />}
     </>
   );
 };

@@ -2,12 +2,14 @@ import { useServices } from "../../context/ServicesContext.js";
 import { useSocketEvents } from "../../context/SyncContext.js";
 import { cacheNewMessage, cacheReadReceipt } from "../ChatCacheService.js";
 import { invalidatePaths, refreshQueries } from "../QueryService.js";
+import { applySlotUpdate } from "./slots.js";
 
 const createRefresher = (paths) => (queryClient) => invalidatePaths(queryClient, paths);
 
 /** What each socket event does to the cache, as `(queryClient, data)`. */
 const CACHE_UPDATERS = {
   "access.changed": (queryClient) => refreshQueries(queryClient),
+  "appointment.updated": createRefresher(["/appointments"]),
   "case.updated": createRefresher(["/cases", "/handovers"]),
   "handover.updated": createRefresher(["/handovers"]),
   "manual.deleted": createRefresher(["/manuals"]),
@@ -20,6 +22,8 @@ const CACHE_UPDATERS = {
   "notification.read": createRefresher(["/notifications", "/me"]),
   "phase.deleted": createRefresher(["/phases", "/projects"]),
   "phase.updated": createRefresher(["/phases", "/projects"]),
+  "slot.updated": applySlotUpdate,
+  "slots.changed": createRefresher(["/slots", "/appointments"]),
   "unit.updated": createRefresher(["/units", "/warranties"]),
   "warranty.deleted": createRefresher(["/warranties"]),
   "warranty.template_applied": createRefresher(["/warranties"]),

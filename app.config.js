@@ -8,5 +8,11 @@ module.exports = {
   userInterfaceStyle: "light",
   web: { output: "single", themeColor: "#1B2529" },
   experiments: { baseUrl: "/app" },
-  plugins: ["expo-secure-store", "expo-image-picker", "expo-video", "expo-localization"],
+  plugins: [
+    ["expo-notifications", { color: "#2F6F6B", defaultChannel: "default" }],
+    "expo-secure-store",
+    "expo-image-picker",
+    "expo-video",
+    "expo-localization",
+  ],
 };

@@ -12,6 +12,7 @@ import { createAdjustableClock } from "./adjustableClock.js";
 import { seedDemoData } from "./demo/index.js";
 import { createFakeMailer } from "./fakeMailer.js";
 import { createInboxRouter } from "./inboxPage.js";
+import { createLocalPushGateway } from "./localPushGateway.js";
 
 // Set HOST to this computer's network address to use the app from a phone.
 const host = process.env.HOST ?? "127.0.0.1";
@@ -26,6 +27,7 @@ const mailer = createFakeMailer();
 const app = await createApp({
   ...openStorage(dataDirectory),
   mailer,
+  push: createLocalPushGateway(() => app.context),
   clock: createAdjustableClock(),
   logger: pino({ level: "warn" }),
   // The pattern admits Expo's web server and Expo Go.

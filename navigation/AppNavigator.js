@@ -11,6 +11,7 @@ import BackgroundSync from "./BackgroundSync.js";
 import { DESTINATIONS } from "./destinations/index.js";
 import DestinationScreen from "./DestinationScreen.js";
 import { buildLink, createLinking, TABS_ROUTE } from "./links.js";
+import NotificationSync from "./NotificationSync.js";
 import { createRouter, navigationRef } from "./router.js";
 import SideRail from "./SideRail.js";
 import TabNavigator from "./TabNavigator.js";
@@ -51,6 +52,7 @@ const AppNavigator = () => {
           ))}
         </Stack.Navigator>
         <BackgroundSync />
+        <NotificationSync />
       </NavigationContainer>
     </RouterContext>
   );

@@ -31,7 +31,9 @@ export const updateStoredAccount = async (device, token, account) => {
 export const subscribeToSession = (device, listener) =>
   device.subscribeToPreference?.(ACCOUNT_KEY, () => loadSession(device).then(listener));
 
-export const clearSession = async ({ secureStorage, preferences }) => {
+export const clearSession = async ({ secureStorage, preferences, notifications }) => {
+  // Not awaited: invalidating the push token can wait for the network.
+  notifications.clearAll();
   await preferences.removeItem(ACCOUNT_KEY);
   await secureStorage.removeItem(TOKEN_KEY);
 };

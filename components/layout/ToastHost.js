@@ -5,6 +5,7 @@ import { colors, layout, sizes, spacing } from "../../styles/index.js";
 import Card from "../common/Card.js";
 import Text from "../common/Text.js";
 import Icon from "../icons/Icon.js";
+import BannerToast from "./BannerToast.js";
 
 const ToastCard = ({ icon, color, text1 }) =>
   Boolean(text1) && (
@@ -17,6 +18,7 @@ const ToastCard = ({ icon, color, text1 }) =>
   );
 
 const TOAST_CONFIG = {
+  banner: (props) => <BannerToast {...props} />,
   success: (props) => <ToastCard icon="checkmark-circle" color={colors.teal} {...props} />,
   error: (props) => <ToastCard icon="alert-circle" color={colors.red} {...props} />,
 };

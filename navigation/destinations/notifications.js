@@ -1,3 +1,4 @@
+import NotificationSettingsScreen from "../../screens/notifications/NotificationSettingsScreen.js";
 import NotificationsScreen from "../../screens/notifications/NotificationsScreen.js";
 
 export default [
@@ -12,6 +13,19 @@ export default [
       icon: "notifications-outline",
       labelKey: "notifications.title",
       badge: "notifications",
+    },
+  },
+  {
+    name: "NotificationSettings",
+    path: "/admin/notifications",
+    component: NotificationSettingsScreen,
+    permission: "admin.notifications",
+    menu: {
+      section: "admin",
+      order: 500,
+      icon: "options-outline",
+      labelKey: "notificationSettings.title",
+      hintKey: "notificationSettings.menuHint",
     },
   },
 ];

@@ -4,8 +4,10 @@ import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import ListScreen from "../../components/layout/ListScreen.js";
+import { useDevice } from "../../context/DeviceContext.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useBadges } from "../../services/queries/account.js";
+import { useNotificationPermission } from "../../services/queries/deviceNotifications.js";
 import {
   useMarkAllNotificationsRead,
   useNotifications,
@@ -13,6 +15,7 @@ import {
 import { layout } from "../../styles/index.js";
 import { countCalendarDays } from "../../utils/format.js";
 import NotificationCard from "./NotificationCard.js";
+import PermissionBanner from "./PermissionBanner.js";
 
 const getAgeGroup = ({ createdAt }, now) => {
   const ageInDays = countCalendarDays(createdAt, now);
@@ -20,11 +23,26 @@ const getAgeGroup = ({ createdAt }, now) => {
   return ageInDays < 7 ? "thisWeek" : "older";
 };
 
+/** The way to turn alerts on, or null if they are on or the app cannot help. */
+const usePermissionAction = () => {
+  const { t } = useTranslation();
+  const { openSettings } = useDevice();
+  const { permission, requestPermission } = useNotificationPermission();
+  if (permission === "prompt") {
+    return { actionTitle: t("notifications.turnOnAlerts"), onPress: requestPermission };
+  }
+  if (permission === "denied" && openSettings) {
+    return { actionTitle: t("common.openSettings"), onPress: openSettings };
+  }
+  return null;
+};
+
 const NotificationsScreen = () => {
   const { t } = useTranslation();
   const now = useNow();
   const query = useNotifications();
   const markAllRead = useMarkAllNotificationsRead();
+  const permissionAction = usePermissionAction();
   const hasUnread = useBadges().notifications > 0;
 
   const renderItem = (notification, index) => {
@@ -42,6 +60,7 @@ const NotificationsScreen = () => {
     <ListScreen
       title={t("notifications.title")}
       query={query}
+      header={permissionAction && <PermissionBanner {...permissionAction} />}
       renderItem={renderItem}
       empty={
         <EmptyState

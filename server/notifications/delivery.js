@@ -38,7 +38,7 @@ const deliverToRecipient = (context, rule, notice, recipient) => {
     userId: recipient.id,
     event: rule.event,
     ...notice.getText(recipient.language ?? DEFAULT_LANGUAGE),
-    link: recipient.isStaff ? (notice.staffLink ?? notice.link) : notice.link,
+    link: notice.link,
     readAt: null,
     createdAt: context.clock.now(),
   };
@@ -58,7 +58,7 @@ const deliverToRecipient = (context, rule, notice, recipient) => {
 /**
  * Delivers a notice on the channels of `rule`, to those of `userIds` whom the rule admits.
  *
- * @param notice `{link, staffLink?, attachments?, getText(language)}`
+ * @param notice `{link, attachments?, getText(language)}`
  */
 export const deliverNotice = (context, rule, notice, userIds) => {
   const { permission } = NOTIFICATION_EVENTS[rule.event];

@@ -17,6 +17,7 @@ export const ruleRoutes = [
     path: "/admin/notification-rules/:event",
     permission: "admin.notifications",
     body: notificationRuleSchema,
-    write: ({ db }, { params, body }) => updateNotificationRule(db, params.event, body),
+    write: (context, { actor, params, body }) =>
+      updateNotificationRule(context, actor, params.event, body),
   },
 ];

@@ -1,6 +1,7 @@
 import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
 import { createMessage } from "../../rules/validation.js";
 import { findSystemRoleId, listRoles } from "../admin/roleStore.js";
+import { logRuleChanges } from "../admin/ruleActivity.js";
 import { ApiError } from "../http/errors.js";
 import { getNotificationRule, saveNotificationRule } from "./ruleStore.js";
 
@@ -35,13 +36,20 @@ export const listNotificationRules = (db) => {
   );
 };
 
-export const updateNotificationRule = (db, event, { recipientRoleIds, ...flags }) => {
+export const updateNotificationRule = (context, actor, event, changes) => {
+  const { db } = context;
+  const { recipientRoleIds, ...flags } = changes;
   if (!Object.hasOwn(NOTIFICATION_EVENTS, event)) throw new ApiError(404, "not_found");
+  const previousRule = getNotificationRule(db, event);
   const rule = {
-    ...getNotificationRule(db, event),
+    ...previousRule,
     ...flags,
     ...(recipientRoleIds && parseRecipientRoles(db, recipientRoleIds)),
   };
   saveNotificationRule(db, rule);
-  return formatRule(rule, listRoles(db));
+
+  const roles = listRoles(db);
+  const savedRule = formatRule(rule, roles);
+  logRuleChanges(context, actor, formatRule(previousRule, roles), savedRule);
+  return savedRule;
 };

@@ -26,12 +26,11 @@ const listCandidateIds = (db, rule, { actorId, tiedUserIds }) => {
  * @param notice.actorId the user who caused it, if any, who is not notified
  * @param notice.tiedUserIds the users tied to the record, from `listTiedUserIds`
  * @param notice.link the app path that opens the record
- * @param notice.staffLink optional; replaces `link` for staff
  * @param notice.composeText `(t, language) => ({title, body})`
  * @param notice.attachments optional `[{fileKey}]` for the e-mail
  */
 export const sendNotification = (context, notice) => {
-  const { event, link, staffLink, attachments, composeText } = notice;
+  const { event, link, attachments, composeText } = notice;
   const rule = getNotificationRule(context.db, event);
   if (!rule.enabled) return;
 
@@ -39,7 +38,7 @@ export const sendNotification = (context, notice) => {
     const { title, body } = composeText(getTranslator(language), language);
     return { title, body: truncateBody(body) };
   };
-  const content = { event, link, staffLink, attachments, getText };
+  const content = { event, link, attachments, getText };
   const userIds = listCandidateIds(context.db, rule, notice);
   if (userIds.length > BATCH_SIZE) queueBatches(context, content, userIds);
   else deliverNotice(context, rule, content, userIds);

@@ -45,7 +45,7 @@ export const replaceUnreadNotification = (db, notification) =>
 
 export const listRecipients = (db, userIds) =>
   db.getRows(
-    `SELECT u.id, u.language, u.roleId, role.isStaff, role.permissions, u.email,
+    `SELECT u.id, u.language, u.roleId, role.permissions, u.email,
        (u.invitedAt IS NOT NULL OR u.authSubject IS NOT NULL) AS acceptsMail
      FROM users u JOIN roles role ON role.id = u.roleId
      WHERE u.id IN (SELECT value FROM json_each(@userIds)) AND u.active`,

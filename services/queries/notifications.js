@@ -2,9 +2,10 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useServices } from "../../context/ServicesContext.js";
 import { useBadges } from "./account.js";
-import { useApiMutation, usePagedQuery } from "./apiHooks.js";
+import { useApiMutation, useApiQuery, usePagedQuery } from "./apiHooks.js";
 
 const NOTIFICATION_PATHS = ["/notifications", "/me"];
+const RULES_PATH = "/admin/notification-rules";
 
 export const useNotifications = () => usePagedQuery("/notifications");
 
@@ -14,14 +15,21 @@ export const useMarkNotificationRead = () =>
 export const useMarkAllNotificationsRead = () =>
   useApiMutation((api) => api.post("/notifications/read-all"), NOTIFICATION_PATHS);
 
+export const useNotificationRules = () => useApiQuery(RULES_PATH);
+
+export const useSaveNotificationRule = (event) =>
+  useApiMutation((api, changes) => api.patch(`${RULES_PATH}/${event}`, changes), ["/admin"]);
+
+/** On failure the notifications stay unread, and the next visit tries again. */
+export const markLinkRead = (api, link) =>
+  api.post("/notifications/read-link", { link }).catch(() => {});
+
 /** Marks the notifications that lead to `link` as read while its screen is focused. */
 export const useMarkLinkRead = (link) => {
   const { api } = useServices();
   const isFocused = useIsFocused();
   const unreadCount = useBadges().notifications;
   useEffect(() => {
-    if (!isFocused || !unreadCount) return;
-    // On failure the notifications stay unread, and the next visit tries again.
-    api.post("/notifications/read-link", { link }).catch(() => {});
+    if (isFocused && unreadCount) markLinkRead(api, link);
   }, [api, link, isFocused, unreadCount]);
 };

@@ -3,6 +3,7 @@ import { commonAdapters } from "../common.js";
 import DateTimeInput from "./DateTimeInput.js";
 import { downloadFile, openVideoSource, shareDownload, shareFile } from "./downloads.js";
 import { subscribeToNetwork } from "./network.js";
+import { createNotifications } from "./notifications.js";
 import { subscribeToPreference } from "./preferences.js";
 import PdfView from "./PdfView.js";
 import { createSignInBrowser } from "./signInBrowser.js";
@@ -22,6 +23,7 @@ export const createDevice = (apiUrl) => ({
   signInBrowser: createSignInBrowser(BASE_PATH),
   createUserStorage,
   subscribeToNetwork,
+  notifications: createNotifications(),
   downloadFile,
   shareDownload,
   shareFile,

@@ -5,6 +5,7 @@ import { commonAdapters } from "../common.js";
 import DateTimeInput from "./DateTimeInput.js";
 import { downloadFile, shareDownload, shareFile } from "./downloads.js";
 import { subscribeToNetwork } from "./network.js";
+import { createNotifications } from "./notifications.js";
 import PdfView from "./PdfView.js";
 import { createSignInBrowser } from "./signInBrowser.js";
 import { createUserStorage } from "./userStorage.js";
@@ -26,6 +27,7 @@ export const createDevice = (apiUrl) => {
     signInBrowser: createSignInBrowser(),
     createUserStorage,
     subscribeToNetwork,
+    notifications: createNotifications(),
     downloadFile,
     shareDownload,
     shareFile,

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 import { resetFileSystem } from "../fakes/fileSystem.js";
+import { resetNotificationSystem } from "../fakes/notifications.js";
 import { secureEntries } from "../fakes/secureStore.js";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -28,6 +29,7 @@ jest.mock("expo-constants", () => ({
 }));
 jest.mock("expo-crypto", () => require("../fakes/crypto.js"));
 jest.mock("expo-file-system", () => require("../fakes/fileSystem.js"));
+jest.mock("expo-notifications", () => require("../fakes/notifications.js"));
 jest.mock("expo-secure-store", () => require("../fakes/secureStore.js"));
 jest.mock("expo-video", () => ({
   VideoView: "VideoView",
@@ -40,6 +42,7 @@ beforeEach(async () => {
   // Responses from the real server arrive at any time, not only inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetFileSystem();
+  resetNotificationSystem();
   secureEntries.clear();
   await AsyncStorage.clear();
 });

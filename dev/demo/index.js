@@ -1,5 +1,6 @@
 import { addCalendarDays, addDuration, DAY_MS } from "../../rules/time.js";
 import { getZonedDate } from "../../server/timeZones.js";
+import { seedAppointments } from "./appointments.js";
 import { seedCases } from "./cases.js";
 import { seedChat } from "./chat.js";
 import { seedCasework } from "./casework.js";
@@ -23,6 +24,7 @@ const SEEDERS = [
   seedHandover,
   seedHistory,
   seedCases,
+  seedAppointments,
   seedCasework,
   seedNews,
   seedChat,

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Linking from "expo-linking";
 import * as SecureStore from "expo-secure-store";
 import { commonAdapters } from "../common.js";
+import { calendar } from "./calendar.js";
 import DateTimeInput from "./DateTimeInput.js";
 import { downloadFile, shareDownload, shareFile } from "./downloads.js";
 import { subscribeToNetwork } from "./network.js";
@@ -33,6 +34,7 @@ export const createDevice = (apiUrl) => {
     shareFile,
     openVideoSource: async (source) => ({ source }),
     openSettings: () => Linking.openSettings(),
+    calendar,
     DateTimeInput,
     PdfView,
   };

@@ -6,6 +6,10 @@ module.exports = {
   platforms: ["ios", "android", "web"],
   orientation: "portrait",
   userInterfaceStyle: "light",
+  icon: "./assets/icons/icon.png",
+  android: {
+    adaptiveIcon: { foregroundImage: "./assets/icons/foreground.png", backgroundColor: "#1B2529" },
+  },
   web: { output: "single", themeColor: "#1B2529" },
   experiments: { baseUrl: "/app" },
   plugins: [

@@ -2,5 +2,5 @@ import { createContext, useContext } from "react";
 
 export const RouterContext = createContext(null);
 
-/** Returns `{openLink(path, {replace}), goBack, menuItems, tabItems}`, provided by the navigator. */
+/** Returns `{openLink(path, {replace}), goBack, getCurrentLink, menuItems, tabItems}`. */
 export const useRouter = () => useContext(RouterContext);

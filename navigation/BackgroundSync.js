@@ -1,3 +1,4 @@
+import { usePickRecovery } from "../hooks/usePendingPick.js";
 import { useAccountSync } from "../services/queries/account.js";
 import { useCalendarReconciliation } from "../services/queries/calendar.js";
 import { useLiveUpdates } from "../services/queries/liveUpdates.js";
@@ -7,6 +8,7 @@ const BackgroundSync = () => {
   useAccountSync();
   useCalendarReconciliation();
   useLiveUpdates();
+  usePickRecovery();
   return null;
 };
 

@@ -1,8 +1,11 @@
 import { createNavigationContainerRef, StackActions } from "@react-navigation/native";
-import { parseLink, TABS_ROUTE } from "./links.js";
+import { buildLink, parseLink, TABS_ROUTE } from "./links.js";
 import { buildMenuItems, selectTabItems } from "./menu.js";
 
 export const navigationRef = createNavigationContainerRef();
+
+const getCurrentLink = () =>
+  navigationRef.isReady() ? buildLink(navigationRef.getRootState()) : null;
 
 /** The value of RouterContext. */
 export const createRouter = (permissions, isWide) => {
@@ -21,5 +24,5 @@ export const createRouter = (permissions, isWide) => {
   };
   const goBack = () => (navigationRef.canGoBack() ? navigationRef.goBack() : openLink("/"));
 
-  return { menuItems, tabItems, openLink, goBack };
+  return { menuItems, tabItems, openLink, goBack, getCurrentLink };
 };

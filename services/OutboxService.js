@@ -35,8 +35,10 @@ export const createOutbox = ({ api, storage, onSent, describeError }) => {
   const findNextItem = (queueKey) =>
     store.getItems().find((item) => item.queueKey === queueKey && item.status === "pending");
 
-  const assertRunning = () => {
-    if (!isRunning) throw new Error("The outbox was stopped");
+  const assertStillQueued = ({ id }) => {
+    if (!isRunning || !store.getItems().some((item) => item.id === id)) {
+      throw new Error(`Outbox item ${id} was discarded, or the outbox was stopped`);
+    }
   };
 
   /** Uploads the files that have no `fileKey` yet, then posts the item. */
@@ -44,14 +46,14 @@ export const createOutbox = ({ api, storage, onSent, describeError }) => {
     const files = [...item.files];
     for (const [index, file] of item.files.entries()) {
       if (file.fileKey) continue;
-      assertRunning();
+      assertStillQueued(item);
       const fileKey = await uploadLocalFile({ api, storage }, file, (fraction) =>
         store.setTransientFields(item.id, { progress: (index + fraction) / files.length }),
       );
       files[index] = { ...file, fileKey };
       await store.patchItem(item.id, { files: [...files] });
     }
-    assertRunning();
+    assertStillQueued(item);
     return api.post(item.path, buildRequestBody(item.body, files));
   };
 
@@ -72,7 +74,7 @@ export const createOutbox = ({ api, storage, onSent, describeError }) => {
     try {
       await onSent(item, record);
     } finally {
-      assertRunning();
+      assertStillQueued(item);
       await store.removeItem(item.id);
       await Promise.all(item.files.map((file) => storage.deleteFile(file.id)));
     }

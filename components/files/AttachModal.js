@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDevice } from "../../context/DeviceContext.js";
 import { useServices } from "../../context/ServicesContext.js";
+import { usePickTracking } from "../../hooks/usePendingPick.js";
 import { MIME_TYPES } from "../../rules/files.js";
 import { importAsset } from "../../services/PickerService.js";
 import { getErrorMessage } from "../../utils/errors.js";
@@ -22,12 +23,14 @@ const SOURCES = [
 /**
  * Offers camera, gallery and file, and calls `onAttach` with local files, `{id, name, mime, bytes}`.
  * It stays open during the pick, because iOS cannot present a picker from a closing modal.
+ * `recoveryKey` tells apart the attach sheets of one screen; see `usePickTracking`.
  */
 const AttachModal = ({
   visible,
   kinds = ALL_KINDS,
   maxCount,
   attachedCount = 0,
+  recoveryKey,
   onAttach,
   onClose,
 }) => {
@@ -36,6 +39,7 @@ const AttachModal = ({
   const { storage } = useServices();
   const [importingSource, setImportingSource] = useState(null);
   const [failure, setFailure] = useState(null);
+  const trackPick = usePickTracking({ recoveryKey, kinds, onRecover: onAttach });
   const freeCount = maxCount - attachedCount;
   const limitMessage = t("validation.tooManyAttachments", { count: maxCount });
 
@@ -62,11 +66,13 @@ const AttachModal = ({
   const handlePick = async (source) => {
     setFailure(null);
     try {
-      const assets = await device.pickers[source.picker]({
-        maxCount: freeCount,
-        includeVideos: kinds.includes("video"),
-        mimeTypes: kinds.flatMap((kind) => MIME_TYPES[kind]),
-      });
+      const assets = await trackPick(() =>
+        device.pickers[source.picker]({
+          maxCount: freeCount,
+          includeVideos: kinds.includes("video"),
+          mimeTypes: kinds.flatMap((kind) => MIME_TYPES[kind]),
+        }),
+      );
       setImportingSource(source);
       if (assets.length > 0) await importAssets(assets);
     } catch (error) {

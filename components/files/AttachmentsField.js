@@ -13,6 +13,7 @@ const AttachmentsField = ({
   kinds,
   maxCount = MAX_ATTACHMENTS,
   addTitle,
+  recoveryKey,
   ListComponent = LocalFileList,
   ...fieldProps
 }) => {
@@ -30,6 +31,7 @@ const AttachmentsField = ({
       <AttachModal
         visible={attachModal.visible}
         kinds={kinds}
+        recoveryKey={recoveryKey}
         maxCount={maxCount}
         attachedCount={value.length}
         onAttach={(files) => onChange([...value, ...files])}

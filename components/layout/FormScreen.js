@@ -10,10 +10,10 @@ import DiscardModal from "../modals/DiscardModal.js";
 import ScrollScreen from "./ScrollScreen.js";
 
 /**
- * A screen around a `useForm` form. It asks before dropping unsaved changes. After a save it calls
- * `onSaved(result)`, or goes back.
+ * A screen around a `useForm` form. It asks before dropping unsaved changes, and then calls
+ * `onDiscard`. After a save it calls `onSaved(result)`, or goes back.
  */
-const FormScreen = ({ form, submitTitle, onSaved, children, ...screenProps }) => {
+const FormScreen = ({ form, submitTitle, onSaved, onDiscard, children, ...screenProps }) => {
   const { t } = useTranslation();
   const { goBack } = useRouter();
   const navigation = useNavigation();
@@ -27,6 +27,11 @@ const FormScreen = ({ form, submitTitle, onSaved, children, ...screenProps }) =>
   useEffect(() => {
     if (form.savedState) handleSaved(form.savedState.result);
   }, [form.savedState]);
+
+  const handleDiscard = () => {
+    onDiscard?.();
+    navigation.dispatch(blockedAction);
+  };
 
   const footer = (
     <>
@@ -45,7 +50,7 @@ const FormScreen = ({ form, submitTitle, onSaved, children, ...screenProps }) =>
       <SubmitContext value={submitsOnEnter ? form.submit : undefined}>{children}</SubmitContext>
       <DiscardModal
         visible={blockedAction !== null}
-        onConfirm={() => navigation.dispatch(blockedAction)}
+        onConfirm={handleDiscard}
         onClose={() => setBlockedAction(null)}
       />
     </ScrollScreen>

@@ -9,11 +9,8 @@ export default {
     notCachedTitle: "Not available offline",
     notCachedMessage: "This will load when you are back online.",
     draftRestored: "This is the draft you had not sent.",
-    draftWaiting: "You have an unsent draft.",
-    draftReplaced: "You have an unsent draft. Writing here replaces it.",
     continueDraft: "Continue draft",
     startOver: "Start over",
-    sendFailed: "Sending failed. Lintel keeps trying.",
   },
   errors: {
     outbox_full: "{{max}} items are already waiting to be sent. Go online to send them first.",

@@ -9,11 +9,8 @@ export default {
     notCachedTitle: "No disponible sin conexión",
     notCachedMessage: "Se cargará cuando vuelvas a tener conexión.",
     draftRestored: "Este es el borrador que no habías enviado.",
-    draftWaiting: "Tienes un borrador sin enviar.",
-    draftReplaced: "Tienes un borrador sin enviar. Si escribes aquí, se reemplaza.",
     continueDraft: "Continuar borrador",
     startOver: "Empezar de nuevo",
-    sendFailed: "El envío falló. Lintel lo sigue intentando.",
   },
   errors: {
     outbox_full: "Ya hay {{max}} elementos esperando envío. Conéctate para enviarlos primero.",

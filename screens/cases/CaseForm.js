@@ -4,7 +4,7 @@ import Text from "../../components/common/Text.js";
 import TextField from "../../components/common/TextField.js";
 import AttachmentsField from "../../components/files/AttachmentsField.js";
 import SelectField from "../../components/forms/SelectField.js";
-import FormScreen from "../../components/layout/FormScreen.js";
+import DraftFormScreen from "../../components/layout/DraftFormScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
@@ -12,6 +12,7 @@ import { CASE_CATEGORIES, CASE_LOCATIONS, CASE_TYPES, getResponseDays } from "..
 import { caseSchema } from "../../rules/caseSchemas.js";
 import { useSubmitCase } from "../../services/queries/cases.js";
 import { buildEnumOptions } from "../../utils/lists.js";
+import { CASE_DRAFT_VERSION } from "./caseDraft.js";
 import CaseUnitFields from "./CaseUnitFields.js";
 import CaseWarrantyField, { useCaseWarranty } from "./CaseWarrantyField.js";
 import UrgencyField from "./UrgencyField.js";
@@ -22,7 +23,7 @@ const buildCaseInput = ({ unit, location, category, ...values }) => ({
   ...(values.type === "technical" && { location, category }),
 });
 
-const CaseForm = ({ initialValues }) => {
+const CaseForm = ({ initialValues, draftName }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
   const { hasPermission } = useSession();
@@ -46,8 +47,10 @@ const CaseForm = ({ initialValues }) => {
   };
 
   return (
-    <FormScreen
+    <DraftFormScreen
       form={form}
+      draftName={draftName}
+      draftVersion={CASE_DRAFT_VERSION}
       title={t("cases.new")}
       submitTitle={t(warranty.isOutside ? "warranties.sendAsRequest" : "cases.submit")}
       onSaved={handleSaved}
@@ -87,7 +90,7 @@ const CaseForm = ({ initialValues }) => {
       <Text variant="meta">
         {t("cases.responseTime", { days: getResponseDays(submittedType) })}
       </Text>
-    </FormScreen>
+    </DraftFormScreen>
   );
 };
 

@@ -1,20 +1,18 @@
 import { useTranslation } from "react-i18next";
 import CaseCard from "../../components/cases/CaseCard.js";
 import PendingCaseCard from "../../components/cases/PendingCaseCard.js";
-import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SegmentedTabs from "../../components/common/SegmentedTabs.js";
 import ListScreen from "../../components/layout/ListScreen.js";
-import { useRouter } from "../../context/RouterContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { CASE_TYPES } from "../../rules/cases.js";
 import { NEW_CASE_QUEUE_KEY, useCases } from "../../services/queries/cases.js";
 import { buildEnumOptions } from "../../utils/lists.js";
+import NewCaseButton from "./NewCaseButton.js";
 
 const CasesScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
-  const { openLink } = useRouter();
   const isWide = useIsWide();
   const type = CASE_TYPES.includes(params.type) ? params.type : CASE_TYPES[0];
   const query = useCases({ type });
@@ -45,13 +43,7 @@ const CasesScreen = ({ params, setParams }) => {
           message={t(`cases.typeHints.${type}`)}
         />
       }
-      footer={
-        <Button
-          title={t("cases.new")}
-          icon="add"
-          onPress={() => openLink(`/cases/new?type=${type}`)}
-        />
-      }
+      footer={<NewCaseButton type={type} />}
     />
   );
 };

@@ -7,6 +7,7 @@ import { useOutboxItems } from "../../context/SyncContext.js";
 import { CASE_TYPES } from "../../rules/cases.js";
 import { useCase } from "../../services/queries/cases.js";
 import { useUnit } from "../../services/queries/projects.js";
+import { getCaseDraftName } from "./caseDraft.js";
 import CaseForm from "./CaseForm.js";
 
 const BLANK_CASE = {
@@ -67,7 +68,12 @@ const NewCaseScreen = ({ params }) => {
 
   return (
     <RecordLoader title={t("cases.new")} query={params.copyOf ? originalQuery : unitQuery}>
-      {() => <CaseForm initialValues={restoreTechnicalType(initialValues)} />}
+      {() => (
+        <CaseForm
+          draftName={getCaseDraftName(params)}
+          initialValues={restoreTechnicalType(initialValues)}
+        />
+      )}
     </RecordLoader>
   );
 };

@@ -1,6 +1,8 @@
+import { existsSync } from "node:fs";
 import path from "node:path";
 import compression from "compression";
 import express from "express";
+import { buildReleaseScript } from "./releaseScript.js";
 import { createDocumentHeaders } from "./securityHeaders.js";
 
 const CONTENT_HASHED_DIRECTORIES = ["_expo", "assets"];
@@ -23,6 +25,11 @@ export const createBrowserAppRouter = (buildDirectory) => {
     const options = { immutable: true, maxAge: "1y", fallthrough: false };
     router.use(`/${directory}`, express.static(path.join(buildDirectory, directory), options));
   }
+  router.get("/release.js", async (_request, response, next) => {
+    if (!existsSync(buildDirectory)) return next();
+    const script = await buildReleaseScript(buildDirectory);
+    return response.set("Cache-Control", "no-cache").type("js").send(script);
+  });
   router.use(express.static(buildDirectory));
   router.get("/{*path}", (_request, response) =>
     response.sendFile("index.html", { root: buildDirectory }),

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 import { MAX_VIDEO_SECONDS } from "../../rules/files.js";
 import { SECOND_MS } from "../../rules/time.js";
 import { AppError } from "../../utils/errors.js";
@@ -21,8 +22,21 @@ const launchCamera = async (options) => {
   return ImagePicker.launchCameraAsync(options);
 };
 
+const convertCameraResult = (result) => {
+  // Android camera apps may ignore the cap. The extra second allows for encoder rounding.
+  if (result?.assets?.[0].duration > (MAX_VIDEO_SECONDS + 1) * SECOND_MS) {
+    throw new AppError("video_too_long", { values: { max: MAX_VIDEO_SECONDS } });
+  }
+  return convertMediaResult(result);
+};
+
+/** The result of a picker that was open when Android ended the app. */
+const recoverAssets = async () => convertCameraResult(await ImagePicker.getPendingResultAsync());
+
 /** Each picker resolves to a list of `{uri, name, mime}`, which is empty if the user cancels. */
 export const pickers = {
+  ...(Platform.OS === "android" && { recoverAssets }),
+
   takePhoto: async () => convertMediaResult(await launchCamera({ mediaTypes: ["images"] })),
 
   async recordVideo() {
@@ -31,11 +45,7 @@ export const pickers = {
       videoMaxDuration: MAX_VIDEO_SECONDS,
       videoQuality: ImagePicker.UIImagePickerControllerQualityType.Medium,
     });
-    // Android camera apps may ignore the cap. The extra second allows for encoder rounding.
-    if (result.assets?.[0].duration > (MAX_VIDEO_SECONDS + 1) * SECOND_MS) {
-      throw new AppError("video_too_long", { values: { max: MAX_VIDEO_SECONDS } });
-    }
-    return convertMediaResult(result);
+    return convertCameraResult(result);
   },
 
   async pickFromGallery({ includeVideos, maxCount }) {

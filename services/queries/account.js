@@ -1,7 +1,10 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useServices } from "../../context/ServicesContext.js";
 import { useSession } from "../../context/SessionContext.js";
+import { revalidateAccess } from "../QueryService.js";
 import { useApiMutation, useApiQuery } from "./apiHooks.js";
+
+const hasLostEntry = (previous, current) => previous.some((entry) => !current.includes(entry));
 
 const useAccount = () => useApiQuery("/me");
 
@@ -10,11 +13,23 @@ export const useBadges = () => useAccount().data?.badges ?? {};
 
 /** Copies the user and permissions from the server into the session whenever they change. */
 export const useAccountSync = () => {
-  const { updateAccount } = useSession();
-  const { user, permissions } = useAccount().data ?? {};
+  const session = useSession();
+  const { queryClient } = useServices();
+  const query = useAccount();
+  // The copy restored from storage can be older than the session's.
+  const { user, permissions } = query.isFetchedAfterMount && query.isSuccess ? query.data : {};
+
+  const applyAccount = useEffectEvent(() => {
+    // This covers an `access.changed` event that was sent while the app was closed.
+    const hasLostAccess =
+      hasLostEntry(session.user.unitIds, user.unitIds) ||
+      hasLostEntry(session.permissions, permissions);
+    if (hasLostAccess) revalidateAccess(queryClient);
+    session.updateAccount({ user, permissions });
+  });
   useEffect(() => {
-    if (user) updateAccount({ user, permissions });
-  }, [user, permissions, updateAccount]);
+    if (user) applyAccount();
+  }, [user, permissions]);
 };
 
 export const useChangeLanguage = () =>

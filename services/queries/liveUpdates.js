@@ -1,14 +1,14 @@
 import { useServices } from "../../context/ServicesContext.js";
 import { useSocketEvents } from "../../context/SyncContext.js";
 import { cacheNewMessage, cacheReadReceipt } from "../ChatCacheService.js";
-import { invalidatePaths, refreshQueries } from "../QueryService.js";
+import { invalidatePaths, revalidateAccess } from "../QueryService.js";
 import { applySlotUpdate } from "./slots.js";
 
 const createRefresher = (paths) => (queryClient) => invalidatePaths(queryClient, paths);
 
 /** What each socket event does to the cache, as `(queryClient, data)`. */
 const CACHE_UPDATERS = {
-  "access.changed": (queryClient) => refreshQueries(queryClient),
+  "access.changed": revalidateAccess,
   "appointment.updated": createRefresher(["/appointments"]),
   "case.updated": createRefresher(["/cases", "/handovers"]),
   "handover.updated": createRefresher(["/handovers"]),

@@ -14,6 +14,8 @@ export default defineConfig({
     launchOptions: getLaunchOptions(),
     viewport: PHONE_VIEWPORT,
     locale: "en-GB",
+    // Precaching the whole app in every context is slow. The offline tests allow it.
+    serviceWorkers: "block",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
   },

@@ -6,28 +6,32 @@ import { subscribeToNetwork } from "./network.js";
 import { createNotifications } from "./notifications.js";
 import { subscribeToPreference } from "./preferences.js";
 import PdfView from "./PdfView.js";
+import { registerServiceWorker } from "./serviceWorker.js";
 import { createSignInBrowser } from "./signInBrowser.js";
 import { createUserStorage } from "./userStorage.js";
 
 const BASE_PATH = "/app";
 
-export const createDevice = (apiUrl) => ({
-  ...commonAdapters,
-  apiUrl: new URL(apiUrl || location.origin).origin,
-  linkPrefixes: [],
-  basePath: BASE_PATH,
-  preferences: AsyncStorage,
-  subscribeToPreference,
-  // Browsers have no keychain. The Content-Security-Policy keeps foreign scripts off this origin.
-  secureStorage: AsyncStorage,
-  signInBrowser: createSignInBrowser(BASE_PATH),
-  createUserStorage,
-  subscribeToNetwork,
-  notifications: createNotifications(),
-  downloadFile,
-  shareDownload,
-  shareFile,
-  openVideoSource,
-  DateTimeInput,
-  PdfView,
-});
+export const createDevice = (apiUrl) => {
+  registerServiceWorker(BASE_PATH);
+  return {
+    ...commonAdapters,
+    apiUrl: new URL(apiUrl || location.origin).origin,
+    linkPrefixes: [],
+    basePath: BASE_PATH,
+    preferences: AsyncStorage,
+    subscribeToPreference,
+    // Browsers have no keychain. The Content-Security-Policy keeps foreign scripts off this origin.
+    secureStorage: AsyncStorage,
+    signInBrowser: createSignInBrowser(BASE_PATH),
+    createUserStorage,
+    subscribeToNetwork,
+    notifications: createNotifications(),
+    downloadFile,
+    shareDownload,
+    shareFile,
+    openVideoSource,
+    DateTimeInput,
+    PdfView,
+  };
+};

@@ -71,7 +71,7 @@ export const createViewer = async ({ container, resources, onPage, onFailure }) 
   const loadDocument = async (blob) => {
     const ResourceFactory = createResourceFactory(resources);
     const pdfDocument = await getDocument({
-      data: await blob.arrayBuffer(),
+      data: new Uint8Array(await blob.arrayBuffer()),
       isEvalSupported: false,
       StandardFontDataFactory: ResourceFactory,
       WasmFactory: ResourceFactory,

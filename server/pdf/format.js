@@ -9,7 +9,12 @@ export const createPdfFormatters = (language, timeZone) => {
     return (value) => format(new Date(value));
   };
   const formatDay = createFormatter({ dateStyle: "long", timeZone });
-  const formatTime = createFormatter({ timeStyle: "short", hourCycle: "h23", timeZone });
+  const formatTime = createFormatter({
+    hour: "2-digit",
+    minute: "2-digit",
+    hourCycle: "h23",
+    timeZone,
+  });
   return {
     formatCalendarDate: createFormatter({ dateStyle: "long", timeZone: "UTC" }),
     formatDay,

@@ -5,7 +5,7 @@ import { BYTES_PER_MEGABYTE, getFileKind } from "../../rules/files.js";
 const PHOTO_BUDGET_BYTES = 6.5 * BYTES_PER_MEGABYTE;
 const MAX_PHOTO_EDGE = 1000;
 const MIN_PHOTO_EDGE = 80;
-const EDGE_REDUCTION = 0.75;
+const EDGE_SAFETY_FACTOR = 0.95;
 const JPEG_QUALITY = 70;
 
 export const listPhotoPaths = (fileStore, attachments) =>
@@ -25,7 +25,9 @@ const encodeWithinBudget = async (photoPath, maxBytes) => {
   const largestJpeg = await encodeJpeg(photoPath, edge);
   let jpeg = largestJpeg;
   while (jpeg.length > maxBytes && edge > MIN_PHOTO_EDGE) {
-    edge = Math.round(edge * EDGE_REDUCTION);
+    // The byte count is roughly proportional to the pixel count.
+    const scale = Math.sqrt(maxBytes / jpeg.length) * EDGE_SAFETY_FACTOR;
+    edge = Math.max(MIN_PHOTO_EDGE, Math.round(edge * scale));
     jpeg = await encodeJpeg(largestJpeg, edge);
   }
   return jpeg;

@@ -4,6 +4,7 @@ import { useWalkDraft } from "../../hooks/useWalkDraft.js";
 import { listDefects } from "../../rules/handover.js";
 import { layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
+import Button from "../common/Button.js";
 import Card from "../common/Card.js";
 import Tag from "../common/Tag.js";
 import Text from "../common/Text.js";
@@ -13,10 +14,12 @@ import OutboxStatus from "../sync/OutboxStatus.js";
 const PendingHandoverCard = ({ item, onEdit }) => {
   const { t } = useTranslation();
   const walk = item.preview;
-  const { saveDraft } = useWalkDraft(walk.unit.id);
+  const { draft, saveDraft } = useWalkDraft(walk.unit.id);
+  // Discarding the item deletes its photos, so that is not offered while a draft shares them.
+  const isBeingCorrected = item.status === "refused" && draft !== null;
 
   const handleEdit = () => {
-    saveDraft((draft) => draft ?? walk);
+    saveDraft(walk);
     onEdit?.();
   };
 
@@ -34,7 +37,11 @@ const PendingHandoverCard = ({ item, onEdit }) => {
           t("handover.defectCount", { count: listDefects(walk).length }),
         )}
       </Text>
-      <OutboxStatus item={item} onEdit={handleEdit} />
+      {isBeingCorrected ? (
+        <Button title={t("handover.resume")} onPress={onEdit} />
+      ) : (
+        <OutboxStatus item={item} onEdit={handleEdit} />
+      )}
     </Card>
   );
 };

@@ -47,6 +47,7 @@ const SignaturePad = ({ signerName, value, onChange }) => {
 
   // With no minimum distance the gesture activates before the enclosing ScrollView can.
   const gesture = Gesture.Pan()
+    .withTestId("signature")
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)

@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
 import QueueSummary from "../../components/cases/QueueSummary.js";
 import RowCard from "../../components/common/RowCard.js";
+import PendingHandoverList from "../../components/handover/PendingHandoverList.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useUnsentHandovers } from "../../services/queries/handover.js";
 import { formatRoleName } from "../../utils/format.js";
 import { TodaysVisits } from "./AppointmentPreview.js";
 import CasePreview from "./CasePreview.js";
@@ -12,6 +14,7 @@ const StaffOverview = () => {
   const { t } = useTranslation();
   const { user, hasPermission } = useSession();
   const { openLink } = useRouter();
+  const unsentHandovers = useUnsentHandovers();
   return (
     <>
       {hasPermission("admin.users") && hasPermission("admin.projects") && <SetupChecklist />}
@@ -24,6 +27,7 @@ const StaffOverview = () => {
           subtitle={user.email}
         />
       )}
+      <PendingHandoverList items={unsentHandovers} />
       {hasPermission("appointment.manage") && <TodaysVisits />}
       {hasPermission("case.manage") && <CasePreview title={t("home.dueFirst")} sort="due" />}
     </>

@@ -1,9 +1,13 @@
+import { useQueries } from "@tanstack/react-query";
 import { useServices } from "../../context/ServicesContext.js";
+import { useSession } from "../../context/SessionContext.js";
 import { useOutboxItems } from "../../context/SyncContext.js";
 import { isDefect, listDefects } from "../../rules/handover.js";
+import { buildQueryKey } from "../QueryService.js";
 import { useApiMutation, useApiQuery, useFullListQuery, useRecordQuery } from "./apiHooks.js";
 
 const OUTBOX_KIND = "handover";
+const NEXT_DELIVERIES = { type: "delivery", status: "booked", view: "fromToday", limit: 20 };
 
 const getChecklistPath = (projectId) => `/projects/${encodeURIComponent(projectId)}/checklist`;
 
@@ -15,8 +19,25 @@ export const useSaveChecklist = (projectId) =>
     [getChecklistPath(projectId), "/units"],
   );
 
-export const useWalkSetup = (unitId) =>
-  useApiQuery(`/units/${encodeURIComponent(unitId)}/handover-setup`);
+const getWalkSetupPath = (unitId) => `/units/${encodeURIComponent(unitId)}/handover-setup`;
+
+export const useWalkSetup = (unitId) => useApiQuery(getWalkSetupPath(unitId));
+
+/** Keeps the setup of the next delivery appointments cached, so their walks can start offline. */
+export const useWalkPrefetch = () => {
+  const { api } = useServices();
+  const { hasPermission } = useSession();
+  const enabled = hasPermission("handover.manage") && hasPermission("appointment.manage");
+  const { data } = useApiQuery("/appointments", NEXT_DELIVERIES, { enabled });
+  const paths = new Set(data?.items.map(({ unitId }) => getWalkSetupPath(unitId)));
+  useQueries({
+    queries: [...paths].map((path) => ({
+      queryKey: buildQueryKey(path),
+      queryFn: () => api.get(path),
+      enabled,
+    })),
+  });
+};
 
 export const useUnitHandovers = (unitId) => useFullListQuery("/handovers", { unitId });
 export const useHandover = (id) => useRecordQuery("/handovers", id);

@@ -12,8 +12,12 @@ const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 const REJECTION_RETRY_DELAY_MS = 6 * HOUR_MS;
 const REJECTION_RETENTION_MS = 3 * DAY_MS;
 
-/** Whether the SMTP server is working, and refused this mail's recipient or content. */
-const isMailRefusal = (error) => ["RCPT TO", "DATA", "API"].includes(error.command);
+// nodemailer's codes for a bad address, a refused message and an unreadable attachment.
+const REFUSAL_CODES = ["EENVELOPE", "EMESSAGE", "ESTREAM"];
+
+/** Whether `error` concerns one mail only. A refused sender affects every mail, like an outage. */
+const isMailRefusal = (error) =>
+  REFUSAL_CODES.includes(error.code) && error.command !== "MAIL FROM";
 
 /** Returns when to retry `queuedMail` after `error`, or null to discard it. */
 const getNextAttemptAt = (queuedMail, error, now) => {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { MINUTE_MS } from "../../rules/time.js";
 import { LANGUAGES } from "../../rules/users.js";
 import { dequeueBatch, hasBatches, insertBatch } from "./batchStore.js";
@@ -5,6 +6,7 @@ import { deliverNotice } from "./delivery.js";
 import { getNotificationRule } from "./ruleStore.js";
 
 const JOB_NAME = "deliverNotificationBatches";
+const BATCH_INTERVAL_MS = 5;
 
 /** The most recipients that one transaction notifies. */
 export const BATCH_SIZE = 100;
@@ -20,6 +22,7 @@ const deliverOldestBatch = (context) => {
 const deliverBatches = async (context, signal) => {
   while (!signal.aborted && hasBatches(context.db)) {
     await context.db.write(() => deliverOldestBatch(context));
+    await sleep(BATCH_INTERVAL_MS);
   }
 };
 

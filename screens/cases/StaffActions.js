@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { describeAssignee } from "../../components/cases/CaseCard.js";
+import ChatButton from "../../components/chat/ChatButton.js";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
@@ -63,6 +64,7 @@ const StaffActions = ({ caseRecord }) => {
           ))}
         </ButtonRow>
       )}
+      <ChatButton userId={caseRecord.clientId} name={caseRecord.clientName} variant="plain" />
       {statusToConfirm && (
         <StatusChangeModal
           cases={[caseRecord]}

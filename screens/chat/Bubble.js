@@ -20,6 +20,7 @@ const Bubble = ({ isOwn, text, caption, icon, iconColor = colors.muted, children
 );
 
 export const bubbleStyles = StyleSheet.create({
+  document: { paddingRight: spacing.sm },
   photo: { width: 280, maxWidth: "100%", aspectRatio: 4 / 3 },
 });
 

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import ExpandablePhoto from "../../components/files/ExpandablePhoto.js";
 import PdfLink from "../../components/files/PdfLink.js";
 import VideoPlayer from "../../components/files/VideoPlayer.js";
@@ -13,7 +14,13 @@ const MessagePhoto = ({ file }) => (
   <ExpandablePhoto fileKey={file.fileKey} name={file.name} style={bubbleStyles.photo} />
 );
 
-const ATTACHMENT_COMPONENTS = { image: MessagePhoto, video: VideoPlayer, pdf: PdfLink };
+const MessagePdf = ({ file }) => (
+  <View style={bubbleStyles.document}>
+    <PdfLink file={file} />
+  </View>
+);
+
+const ATTACHMENT_COMPONENTS = { image: MessagePhoto, video: VideoPlayer, pdf: MessagePdf };
 const SENT_STATUS = { labelKey: "chat.sent", icon: "checkmark" };
 const READ_STATUS = { labelKey: "chat.read", icon: "checkmark-done", iconColor: colors.teal };
 

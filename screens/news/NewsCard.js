@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
-import RemoteImage from "../../components/files/RemoteImage.js";
+import RemoteImage, { thumbnailStyles } from "../../components/files/RemoteImage.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { colors, layout, spacing } from "../../styles/index.js";
@@ -20,7 +20,11 @@ const NewsCard = ({ newsItem: { title, body, imageKey, projectName, publishedAt 
       onPress={onPress}
     >
       {imageKey && (
-        <RemoteImage fileKey={imageKey} style={[styles.image, isWide && styles.wideImage]} />
+        <RemoteImage
+          fileKey={imageKey}
+          variant={isWide ? "thumbnail" : "original"}
+          style={[thumbnailStyles.image, styles.image, isWide && styles.wideImage]}
+        />
       )}
       <View style={[layout.tightStack, isWide && layout.fill]}>
         <Text variant="meta">{details}</Text>

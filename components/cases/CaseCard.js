@@ -35,12 +35,14 @@ const CaseCard = ({ caseRecord, leading, ...cardProps }) => {
         <Text variant="meta" style={layout.fill}>
           {joinDetails(caseRecord.number, caseRecord.unitCode)}
         </Text>
-        <UrgentTag caseRecord={caseRecord} />
         <CaseStatusTag status={caseRecord.status} />
       </View>
-      <Text variant="cardTitle" numberOfLines={2}>
-        {caseRecord.title}
-      </Text>
+      <View style={layout.tightRow}>
+        <UrgentTag caseRecord={caseRecord} />
+        <Text variant="cardTitle" numberOfLines={2} style={layout.fill}>
+          {caseRecord.title}
+        </Text>
+      </View>
       <View style={layout.tightRow}>
         <Text variant="meta" style={layout.fill}>
           {joinDetails(

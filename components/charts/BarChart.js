@@ -8,7 +8,7 @@ import Text from "../common/Text.js";
 import Touchable from "../common/Touchable.js";
 
 const BAR_HEIGHT = 10;
-const MIN_BAR_PERCENT = 2;
+const MIN_BAR_PERCENT = 3;
 const DIGIT_WIDTH = 9;
 
 const Bar = ({ fraction }) => {

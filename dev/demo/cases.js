@@ -1,9 +1,11 @@
 import { HOUR_MS } from "../../rules/time.js";
+import { getZonedInstant } from "../../server/timeZones.js";
 import { drawDefectPicture } from "./pictures.js";
 import { findWarrantyItemId } from "./warranties.js";
 
 const STATUS_SEQUENCE = ["in_review", "in_progress", "resolved", "closed"];
 const UNREAD_FROM_DAY = -3;
+const STEP_HOURS = { in_review: 1.7, in_progress: 17.4, resolved: 52.3, closed: 22.6 };
 
 /** `day` is relative to today. `reply` is the staff comment on the last status change. */
 const DEMO_CASES = {
@@ -91,7 +93,7 @@ const DEMO_CASES = {
   },
   heater: {
     unit: "T1-705",
-    day: -4.9,
+    day: -5,
     status: "open",
     type: "technical",
     location: "bathroom",
@@ -109,7 +111,7 @@ const DEMO_CASES = {
   },
   sockets: {
     unit: "T2-804",
-    day: -2.5,
+    day: -3,
     status: "in_review",
     type: "request",
     title: "Extra sockets in the study",
@@ -136,7 +138,7 @@ export const seedCases = async (demo) => {
   )) {
     const { id: unitId, ownerIds } = demo.units[unit];
     const client = Object.values(demo.users).find((user) => user.id === ownerIds[0]);
-    demo.setDay(day);
+    demo.context.clock.setInstant(getZonedInstant(demo.getDate(day), "15:10", demo.timeZone));
     const fileKeys = await Promise.all(
       pictures.map(async (defect) =>
         client.uploadFile(await drawDefectPicture(defect), `${defect}.jpg`),
@@ -152,7 +154,7 @@ export const seedCases = async (demo) => {
     demo.cases[key] = caseRecord;
 
     for (const nextStatus of STATUS_SEQUENCE.slice(0, STATUS_SEQUENCE.indexOf(status) + 1)) {
-      demo.context.clock.advanceBy((nextStatus === "resolved" ? 61.3 : 9.4) * HOUR_MS);
+      demo.context.clock.advanceBy(STEP_HOURS[nextStatus] * HOUR_MS);
       await demo.users.representative.postBody(`/cases/${caseRecord.id}/status`, {
         status: nextStatus,
         text: nextStatus === status ? reply : null,

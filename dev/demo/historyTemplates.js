@@ -13,7 +13,39 @@ const createEnquiry = (weight, type, title, description, reply) => ({
 /** `weight` is a template's relative frequency. */
 export const DEFECT_TEMPLATES = [
   createDefect(
-    8,
+    3,
+    "plumbing",
+    "kitchen",
+    "Drip at the drain joint",
+    "We keep a bucket under the sink.",
+    "Joint resealed.",
+  ),
+  createDefect(
+    2,
+    "plumbing",
+    "kitchen",
+    "Bad smell from the sink",
+    "It is worst in the morning.",
+    "Trap refitted.",
+  ),
+  createDefect(
+    2,
+    "windows",
+    "bedroom",
+    "Window is hard to slide",
+    "It sticks halfway.",
+    "Rollers replaced.",
+  ),
+  createDefect(
+    2,
+    "paint",
+    "living_room",
+    "Uneven paint on the ceiling",
+    "Roller marks show in daylight.",
+    "Repainted.",
+  ),
+  createDefect(
+    3,
     "plumbing",
     "kitchen",
     "Sink trap is leaking",
@@ -29,7 +61,7 @@ export const DEFECT_TEMPLATES = [
     "Fill valve replaced.",
   ),
   createDefect(
-    5,
+    3,
     "windows",
     "bedroom",
     "Rain comes in at the window",
@@ -37,7 +69,7 @@ export const DEFECT_TEMPLATES = [
     "Frame resealed.",
   ),
   createDefect(
-    4,
+    2,
     "paint",
     "living_room",
     "Hairline crack above the door",

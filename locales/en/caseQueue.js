@@ -35,6 +35,7 @@ export default {
     bulkCloseWarning_one: "The client can still reopen one of these cases. Closing it ends that.",
     bulkCloseWarning_other:
       "Clients can still reopen {{count}} of these cases. Closing them ends that.",
+    move: "Change status",
   },
   errors: {
     case_not_closed: "A case can be rated once it is closed.",

@@ -37,11 +37,12 @@ export default {
       "El cliente aún puede reabrir uno de estos casos. Al cerrarlo ya no podrá.",
     bulkCloseWarning_other:
       "Los clientes aún pueden reabrir {{count}} de estos casos. Al cerrarlos ya no podrán.",
+    move: "Cambiar estado",
   },
   errors: {
     case_not_closed: "Un caso se puede calificar cuando está cerrado.",
     already_rated: "Este caso ya fue calificado.",
-    urgency_not_applicable: "Solo un problema técnico sin resolver puede ser urgente.",
+    urgency_not_applicable: "Solo una falla técnica sin resolver puede ser urgente.",
   },
   validation: {
     phone: "Escribe un teléfono como +57 601 555 0100.",

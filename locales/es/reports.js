@@ -41,7 +41,7 @@ export default {
     byStatus: "Casos por estado",
     byType: "Casos por tipo",
     byProject: "Casos por proyecto",
-    byCategory: "Problemas técnicos por categoría",
+    byCategory: "Fallas técnicas por categoría",
     workload: "Casos sin resolver por responsable",
     appointments: "Citas por estado",
     repeatingDefects: "Defectos repetidos",

@@ -6,6 +6,7 @@ import ButtonRow from "../../components/common/ButtonRow.js";
 import CheckRow from "../../components/common/CheckRow.js";
 import Text from "../../components/common/Text.js";
 import SelectModal from "../../components/modals/SelectModal.js";
+import SheetModal from "../../components/modals/SheetModal.js";
 import { useModal } from "../../hooks/useModal.js";
 import { CASE_STATUSES, MAX_BULK_CASES, STAFF_TRANSITIONS } from "../../rules/cases.js";
 import { useAssignCases, useMoveCases } from "../../services/queries/cases.js";
@@ -30,11 +31,13 @@ const BulkActions = ({ selection }) => {
   const { t } = useTranslation();
   const assigneeOptions = useAssigneeOptions();
   const assignModal = useModal();
+  const moveModal = useModal();
   const assignCases = useAssignCases();
   const moveCases = useMoveCases();
   const [moveToConfirm, setMoveToConfirm] = useState(null);
   const { selectedCases } = selection;
   const count = selectedCases.length;
+  const moves = listMoves(selectedCases);
 
   const describeMove = ({ status, cases }) => `${t(`caseQueue.moves.${status}`)} (${cases.length})`;
 
@@ -72,14 +75,12 @@ const BulkActions = ({ selection }) => {
           loading={assignCases.isPending}
           onPress={assignModal.open}
         />
-        {listMoves(selectedCases).map((move) => (
-          <Button
-            key={move.status}
-            title={describeMove(move)}
-            variant={move.status === "rejected" ? "danger" : "secondary"}
-            onPress={() => setMoveToConfirm(move)}
-          />
-        ))}
+        <Button
+          title={t("caseQueue.move")}
+          variant="secondary"
+          disabled={moves.length === 0}
+          onPress={moveModal.open}
+        />
       </ButtonRow>
       <SelectModal
         {...assigneeOptions}
@@ -89,14 +90,24 @@ const BulkActions = ({ selection }) => {
         onSelect={handleAssign}
         onClose={assignModal.close}
       />
-      {moveToConfirm && (
-        <StatusChangeModal
-          {...moveToConfirm}
-          title={describeMove(moveToConfirm)}
-          onSubmit={handleMove}
-          onClose={() => setMoveToConfirm(null)}
-        />
-      )}
+      <SheetModal visible={moveModal.visible} title={t("caseQueue.move")} onClose={moveModal.close}>
+        {moves.map((move) => (
+          <Button
+            key={move.status}
+            title={describeMove(move)}
+            variant={move.status === "rejected" ? "danger" : "secondary"}
+            onPress={() => setMoveToConfirm(move)}
+          />
+        ))}
+        {moveToConfirm && (
+          <StatusChangeModal
+            {...moveToConfirm}
+            title={describeMove(moveToConfirm)}
+            onSubmit={handleMove}
+            onClose={() => setMoveToConfirm(null)}
+          />
+        )}
+      </SheetModal>
     </>
   );
 };

@@ -6,6 +6,8 @@ import { useDevice } from "../../context/DeviceContext.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { showErrorToast } from "../../utils/toasts.js";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** Marks a new case urgent. The emergency number comes from the cached projects when offline. */
 const UrgencyField = ({ projectId, value = false, onChange }) => {
   const { t } = useTranslation();
@@ -31,7 +33,7 @@ const UrgencyField = ({ projectId, value = false, onChange }) => {
         >
           {phone && (
             <Button
-              title={t("urgency.call", { phone })}
+              title={t("urgency.call", { phone: phone.replaceAll(" ", NO_BREAK_SPACE) })}
               icon="call-outline"
               variant="danger"
               onPress={handleCall}

@@ -29,7 +29,7 @@ const SUBSET_CONDITIONS = {
 };
 
 /** Restricts `column` to the query's dates in each case's own project time zone. */
-const buildDateFilter = (db, column, query) => {
+const buildDateFilter = (db, actor, column, query) => {
   const ranges = listProjectTimeZones(db).map(({ id, timeZone }) => [
     id,
     getInstantRange(query, timeZone),
@@ -38,8 +38,11 @@ const buildDateFilter = (db, column, query) => {
   const selectBound = (name) => `json_extract(@ranges, '$."' || c.projectId || '".${name}')`;
   return {
     conditions: [
-      // The overall bounds reject most rows before the slower lookup by project.
-      `${column} >= @minStart AND ${column} < @maxEnd`,
+      // The date indexes start with projectId, which no tie constrains for `reach.all`.
+      actor.permissions.includes("reach.all") ? "c.projectId IN (SELECT id FROM projects)" : "TRUE",
+      // These bound the index range. On later pages the cursor is the tighter upper bound.
+      `${column} >= @minStart`,
+      query.cursor ? "TRUE" : `${column} < @maxEnd`,
       `${column} >= ${selectBound("start")} AND ${column} < ${selectBound("end")}`,
     ],
     params: {
@@ -54,7 +57,7 @@ const buildDateFilter = (db, column, query) => {
 export const listReportCases = (db, { actor, query, now }) => {
   const fieldFilter = buildFilter(FIELD_FILTERS, query);
   const dateColumn = query.subset === "resolvedInRange" ? "c.resolvedAt" : "c.createdAt";
-  const dateFilter = buildDateFilter(db, dateColumn, query);
+  const dateFilter = buildDateFilter(db, actor, dateColumn, query);
   return selectPage(db, actor, {
     view: REPORT_CASE_VIEW,
     filter: {
@@ -65,7 +68,7 @@ export const listReportCases = (db, { actor, query, now }) => {
       ],
       params: { ...fieldFilter.params, ...dateFilter.params, now },
     },
-    order: { columns: ["c.seq"], direction: "DESC" },
+    order: { columns: [dateColumn, "c.seq"], direction: "DESC" },
     query,
   });
 };

@@ -8,6 +8,9 @@ const selectOpenedCases = (scope, indexName) =>
   `FROM cases INDEXED BY ${indexName}
    WHERE ${buildScopeCondition(scope)} AND createdAt >= @start AND createdAt < @end`;
 
+/** A report reads each page once, so recycling a few buffers is faster than growing the cache. */
+export const shrinkPageCache = (db) => db.run("PRAGMA cache_size = 100");
+
 export const listOutcomeGroups = (db, scope) =>
   db.getRows(
     `SELECT projectId, type, status, category, reopened, count(*) AS count,

@@ -13,6 +13,7 @@ import {
   listOutcomeGroups,
   listRepeatingDefects,
   listWorkloadGroups,
+  shrinkPageCache,
 } from "./figureStore.js";
 import { listScopes } from "./scopeStore.js";
 
@@ -124,6 +125,7 @@ const buildRepeatingDefects = (db, scopes) =>
 
 /** A worker task: computes the body of GET /reports. */
 export const buildReport = (db, { actor, query, now }) => {
+  shrinkPageCache(db);
   const scopes = listScopes(db, actor, CASE_REACH, query);
   const workload = buildWorkload(db, scopes, now);
   const appointmentGroups = listScopes(db, actor, APPOINTMENT_REACH, query).flatMap((scope) =>

@@ -7,10 +7,17 @@ import {
 import { LANGUAGES } from "../../rules/users.js";
 import { createEnumField } from "../../rules/validation.js";
 import { getRequestLanguage } from "../i18n.js";
-import { listReportCases } from "./caseListStore.js";
 import { generateCsv } from "./csvExport.js";
 
-const FIGURES_MODULE_URL = new URL("./figures.js", import.meta.url);
+/** A route handler that calls the export `exportName` of `modulePath` in a worker. */
+const createWorkerHandler =
+  (modulePath, exportName) =>
+  ({ workers, clock }, { actor, query }) =>
+    workers.runTask(new URL(modulePath, import.meta.url), exportName, {
+      actor,
+      query,
+      now: clock.now(),
+    });
 
 const sendCsv = async ({ workers, clock }, { actor, query, request, response }) => {
   const language = query.language ?? getRequestLanguage(request);
@@ -29,16 +36,14 @@ export const reportRoutes = [
     path: "/reports",
     permission: "report.view",
     query: reportQuerySchema,
-    read: ({ workers, clock }, { actor, query }) =>
-      workers.runTask(FIGURES_MODULE_URL, "buildReport", { actor, query, now: clock.now() }),
+    read: createWorkerHandler("./figures.js", "buildReport"),
   },
   {
     method: "get",
     path: "/reports/cases",
     permission: "report.view",
     query: reportCasesQuerySchema,
-    read: ({ db, clock }, { actor, query }) =>
-      listReportCases(db, { actor, query, now: clock.now() }),
+    read: createWorkerHandler("./caseListStore.js", "listReportCases"),
   },
   {
     method: "get",

@@ -1,5 +1,6 @@
 import { Piscina } from "piscina";
 import { MINUTE_MS } from "../../rules/time.js";
+import { ApiError } from "../http/errors.js";
 
 const MAX_THREADS = 2;
 
@@ -14,13 +15,16 @@ export const createWorkerPool = (db) => {
 
   return {
     /** Calls the export `exportName` of `moduleUrl` as `(db, input)` with a read-only database. */
-    runTask: (moduleUrl, exportName, input) =>
-      pool.run({
+    async runTask(moduleUrl, exportName, input) {
+      const { result, refusal } = await pool.run({
         moduleUrl: String(moduleUrl),
         exportName,
         input,
         source: db.getSource(),
-      }),
+      });
+      if (refusal) throw new ApiError(refusal.status, refusal.code, refusal);
+      return result;
+    },
     close: () => pool.destroy(),
   };
 };

@@ -72,8 +72,9 @@ test("staff assign and move several cases together", async ({ scenario, openApp 
   await selectAllCases();
   await chooseOption(page, "Assign", "Marta Mejía");
   await selectAllCases();
+  await pressButton(page, "Change status");
   await pressButton(page, "Start review (2)");
-  await pressButton(page.getByRole("dialog"), "Start review (2)");
+  await pressButton(page.getByRole("dialog", { name: "Start review (2)" }), "Start review (2)");
   await expect(findButton(page, /CTG-.*In review.*Marta Mejía/)).toHaveCount(2);
 });
 

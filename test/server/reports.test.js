@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
 import Papa from "papaparse";
-import { openCase } from "../../server/cases/creation.js";
+import { insertCase } from "../../server/cases/store.js";
 import { EXPORT_CHUNK_ROWS } from "../../server/reports/csvExport.js";
 import { buildCaseInput, startScenario } from "../support/scenario.js";
-import { startTestServer } from "../support/testServer.js";
+import { startTestServer, TEST_INSTANT } from "../support/testServer.js";
 
 const BOGOTA_2330_ON_31_DECEMBER = "2027-01-01T04:30:00.000Z";
 
@@ -72,6 +73,12 @@ describe("GET /reports", () => {
     }
   });
 
+  test("an invalid cursor gives 400", async (t) => {
+    const { admin } = await startScenario(t);
+    const { status, body } = await admin.get("/reports/cases?cursor=invalid");
+    assert.deepEqual([status, body.error], [400, "invalid_cursor"]);
+  });
+
   test("every report route requires report.view", async (t) => {
     const { manager } = await startScenario(t);
     for (const path of ["/reports", "/reports/cases", "/reports/cases.csv"]) {
@@ -105,15 +112,22 @@ describe("GET /reports/cases.csv", () => {
 
   test("an export of several chunks lists each case once", async (t) => {
     const { server, admin, client, unit, project } = await startScenario(t);
-    const caseCount = EXPORT_CHUNK_ROWS + 1;
-    const input = buildCaseInput(unit, {
-      clientId: client.id,
-      projectId: project.id,
-      fileKeys: [],
-    });
-    const numbers = await server.db.write(() =>
-      Array.from({ length: caseCount }, () => openCase(server.context, client, input).number),
+    const numbers = Array.from(
+      { length: EXPORT_CHUNK_ROWS + 1 },
+      (_value, index) => `CTG-2027-${index}`,
     );
+    const fields = buildCaseInput(unit, {
+      projectId: project.id,
+      clientId: client.id,
+      authorId: client.id,
+      assigneeId: null,
+      repUserId: null,
+      createdAt: TEST_INSTANT,
+      dueAt: TEST_INSTANT,
+    });
+    await server.db.write(() => {
+      for (const number of numbers) insertCase(server.db, { ...fields, id: randomUUID(), number });
+    });
     assert.deepEqual(
       (await downloadRows(admin)).map((row) => row.Number),
       numbers.toReversed(),

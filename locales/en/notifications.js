@@ -11,9 +11,8 @@ export default {
     emptyTitle: "No notifications yet",
     emptyMessage: "We will tell you here when something changes.",
     openInApp: "Open in Lintel",
-    alertsOffTitle: "Alerts are off on this device",
-    alertsOffMessage: "Turn them on to hear about replies and visits as they happen.",
     turnOnAlerts: "Turn on alerts",
+    alertsHint: "Hear about replies and visits as they happen",
   },
   notificationSettings: {
     title: "Notification settings",

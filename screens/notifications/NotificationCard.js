@@ -30,9 +30,13 @@ const NotificationCard = ({ notification }) => {
       <View style={layout.fill}>
         <Text variant="strong">{notification.title}</Text>
         <Text numberOfLines={2}>{notification.body}</Text>
-        <Text variant="meta">{formatDateTime(notification.createdAt)}</Text>
+        <View style={layout.row}>
+          <Text variant="meta" style={layout.fill}>
+            {formatDateTime(notification.createdAt)}
+          </Text>
+          {isUnread && <Tag label={t("notifications.unread")} tone="warning" />}
+        </View>
       </View>
-      {isUnread && <Tag label={t("notifications.unread")} tone="warning" />}
     </Card>
   );
 };

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
+import RowCard from "../../components/common/RowCard.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import { useDevice } from "../../context/DeviceContext.js";
@@ -15,7 +16,6 @@ import {
 import { layout } from "../../styles/index.js";
 import { countCalendarDays } from "../../utils/format.js";
 import NotificationCard from "./NotificationCard.js";
-import PermissionBanner from "./PermissionBanner.js";
 
 const getAgeGroup = ({ createdAt }, now) => {
   const ageInDays = countCalendarDays(createdAt, now);
@@ -23,18 +23,12 @@ const getAgeGroup = ({ createdAt }, now) => {
   return ageInDays < 7 ? "thisWeek" : "older";
 };
 
-/** The way to turn alerts on, or null if they are on or the app cannot help. */
-const usePermissionAction = () => {
-  const { t } = useTranslation();
+/** Returns the function that turns alerts on, unless they are on or the app has no means to. */
+const useEnableAlerts = () => {
   const { openSettings } = useDevice();
   const { permission, requestPermission } = useNotificationPermission();
-  if (permission === "prompt") {
-    return { actionTitle: t("notifications.turnOnAlerts"), onPress: requestPermission };
-  }
-  if (permission === "denied" && openSettings) {
-    return { actionTitle: t("common.openSettings"), onPress: openSettings };
-  }
-  return null;
+  if (permission === "prompt") return requestPermission;
+  return permission === "denied" ? openSettings : undefined;
 };
 
 const NotificationsScreen = () => {
@@ -42,7 +36,7 @@ const NotificationsScreen = () => {
   const now = useNow();
   const query = useNotifications();
   const markAllRead = useMarkAllNotificationsRead();
-  const permissionAction = usePermissionAction();
+  const enableAlerts = useEnableAlerts();
   const hasUnread = useBadges().notifications > 0;
 
   const renderItem = (notification, index) => {
@@ -60,7 +54,17 @@ const NotificationsScreen = () => {
     <ListScreen
       title={t("notifications.title")}
       query={query}
-      header={permissionAction && <PermissionBanner {...permissionAction} />}
+      header={
+        enableAlerts && (
+          <RowCard
+            variant="flat"
+            icon="notifications-off-outline"
+            title={t("notifications.turnOnAlerts")}
+            subtitle={t("notifications.alertsHint")}
+            onPress={enableAlerts}
+          />
+        )
+      }
       renderItem={renderItem}
       empty={
         <EmptyState

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import axios from "axios";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 import { notificationSystem, pressBanner } from "./fakes/notifications.js";
 import { setUpDemoServer } from "./support/demoServer.js";
 import { renderApp } from "./support/renderApp.js";
@@ -47,10 +47,11 @@ test("the app icon shows the unread count", async () => {
   await waitFor(() => expect(notificationSystem.badgeCount).toBe(1));
 });
 
-test("after a denied prompt the centre offers the system settings", async () => {
+test("after a denied prompt the centre opens the system settings", async () => {
   notificationSystem.promptResult = { granted: false, canAskAgain: false };
   await renderApp(demo, demo.users.buyer, "/notifications");
-  expect(await screen.findByRole("button", { name: "Open settings" })).toBeOnTheScreen();
+  fireEvent.press(await screen.findByText("Turn on alerts"));
+  expect(Linking.openSettings).toHaveBeenCalled();
 });
 
 test("the push token is registered at sign-in and invalidated at sign-out", async () => {

@@ -1,5 +1,5 @@
 import { buildCaseInput } from "../support/scenario.js";
-import { findButton, findText, pressButton } from "./actions.js";
+import { fillField, findButton, findText, pressButton } from "./actions.js";
 import { expect, test } from "./fixtures.js";
 
 const publishNews = ({ manager, project }, title) =>
@@ -22,7 +22,7 @@ test("acceptance check 11: with news published disabled, publishing creates no n
   scenario,
   openApp,
 }) => {
-  const { admin, client } = scenario;
+  const { admin, manager, client } = scenario;
   await publishNews(scenario, "The crane is up");
   const adminPage = await openApp(admin, "/admin");
   await pressButton(adminPage, /^Notification settings/);
@@ -31,7 +31,12 @@ test("acceptance check 11: with news published disabled, publishing creates no n
   await adminPage.getByRole("switch", { name: "News published" }).click();
   await ruleSaved;
 
-  await publishNews(scenario, "The roof is on");
+  const managerPage = await openApp(manager, "/news");
+  await pressButton(managerPage, "Write news");
+  await fillField(managerPage, "Title", "The roof is on");
+  await fillField(managerPage, "Text", "The last slab was poured today.");
+  await pressButton(managerPage, "Publish");
+  await expect.poll(() => client.getItems("/news")).toHaveLength(2);
 
   const clientPage = await openApp(client, "/notifications");
   await expect(findButton(clientPage, /The crane is up/)).toBeVisible();

@@ -13,7 +13,10 @@ module.exports = {
   web: { output: "single", themeColor: "#1B2529" },
   experiments: { baseUrl: "/app" },
   plugins: [
-    ["expo-notifications", { color: "#2F6F6B", defaultChannel: "default" }],
+    [
+      "expo-notifications",
+      { icon: "./assets/icons/notification.png", color: "#2F6F6B", defaultChannel: "default" },
+    ],
     "expo-secure-store",
     "expo-image-picker",
     "expo-video",

@@ -10,6 +10,7 @@ import { seedManuals } from "./manuals.js";
 import { seedOrganization } from "./organization.js";
 import { seedNews } from "./news.js";
 import { seedProjects } from "./projects.js";
+import { seedReminders } from "./reminders.js";
 import { seedUsers } from "./users.js";
 import { seedWarranties } from "./warranties.js";
 
@@ -28,6 +29,7 @@ const SEEDERS = [
   seedCasework,
   seedNews,
   seedChat,
+  seedReminders,
 ];
 
 /**

@@ -9,12 +9,12 @@ import AppointmentStatusTag from "./AppointmentStatusTag.js";
 export const getAppointmentTitle = (t, { type, cases = [] }) =>
   type === "inspection" && cases.length > 0 ? t("repairs.visit") : t(`appointmentTitles.${type}`);
 
-/** The start and end, with the name of their time zone. */
+/** The start and end, over the name of their time zone. */
 export const describeZonedInterval = (t, appointment) =>
-  joinDetails(
+  [
     describeInterval(t, appointment),
     t("appointments.cityTime", { city: appointment.projectCity }),
-  );
+  ].join("\n");
 
 /** An appointment in one row. It opens the appointment's own screen. */
 const AppointmentRow = ({ appointment, ...rowProps }) => {

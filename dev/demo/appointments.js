@@ -89,7 +89,7 @@ const bookOwnSlot = async (demo, { unit, type, day, note, caseIds }) => {
     startTime: "16:00",
     endTime: "17:00",
     minutes: 60,
-    capacity: 2,
+    capacity: 1,
   });
   return client.postBody("/appointments", { slotId: items[0].id, unitId, note, caseIds });
 };

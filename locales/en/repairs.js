@@ -33,5 +33,7 @@ export default {
     added: "Case added to the visit",
     atLimit:
       "A client can hold {{max}} upcoming bookings in a project. Add this case to a visit that is already booked.",
+    alreadyBooked: "Already booked",
+    newTime: "Or pick a new time",
   },
 };

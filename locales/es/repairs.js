@@ -33,5 +33,7 @@ export default {
     added: "Caso agregado a la visita",
     atLimit:
       "Cada cliente puede tener {{max}} citas próximas por proyecto. Agrega este caso a una visita ya agendada.",
+    alreadyBooked: "Ya agendado",
+    newTime: "O elige un nuevo horario",
   },
 };

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getAppointmentTitle } from "../../components/appointments/AppointmentRow.js";
 import AppointmentStatusTag from "../../components/appointments/AppointmentStatusTag.js";
+import ChatButton from "../../components/chat/ChatButton.js";
 import Banner from "../../components/common/Banner.js";
 import Card from "../../components/common/Card.js";
 import DetailRow from "../../components/common/DetailRow.js";
@@ -84,6 +85,7 @@ const AppointmentScreen = ({ params: { appointmentId, confirmed } }) => {
           )}
           {canManage && <OutcomeActions appointment={appointment} />}
           <ChangeActions appointment={appointment} />
+          {canManage && <ChatButton userId={appointment.clientId} name={appointment.clientName} />}
           {appointment.cases.length > 0 && <SectionLabel>{t("repairs.coveredCases")}</SectionLabel>}
           {appointment.cases.map(({ id, number, title }) => (
             <RowCard

@@ -22,22 +22,20 @@ const BookedVisitOffers = ({ caseId, visits }) => {
     goBack();
   };
 
-  return visits
-    .filter((visit) => !visit.cases.some(({ id }) => id === caseId))
-    .map((visit) => (
-      <Card key={visit.id}>
-        <View>
-          <Text variant="strong">{getAppointmentTitle(t, visit)}</Text>
-          <Text variant="meta">{describeZonedInterval(t, visit)}</Text>
-        </View>
-        <Button
-          title={t("repairs.addToVisit")}
-          variant="secondary"
-          disabled={addToVisit.isPending}
-          onPress={() => addToVisit.mutate(visit.id, { onSuccess: handleAdded })}
-        />
-      </Card>
-    ));
+  return visits.map((visit) => (
+    <Card key={visit.id}>
+      <View>
+        <Text variant="strong">{getAppointmentTitle(t, visit)}</Text>
+        <Text variant="meta">{describeZonedInterval(t, visit)}</Text>
+      </View>
+      <Button
+        title={t("repairs.addToVisit")}
+        variant="secondary"
+        disabled={addToVisit.isPending}
+        onPress={() => addToVisit.mutate(visit.id, { onSuccess: handleAdded })}
+      />
+    </Card>
+  ));
 };
 
 export default BookedVisitOffers;

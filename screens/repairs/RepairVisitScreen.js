@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import CheckRow from "../../components/common/CheckRow.js";
 import Field from "../../components/common/Field.js";
+import SectionLabel from "../../components/common/SectionLabel.js";
 import TextField from "../../components/common/TextField.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useRouter } from "../../context/RouterContext.js";
@@ -28,7 +29,8 @@ import BookedVisitOffers from "./BookedVisitOffers.js";
 const OtherCasesField = ({ caseRecord, value, onChange }) => {
   const { t } = useTranslation();
   const { data: cases = [] } = useActiveUnitCases(caseRecord.unitId);
-  const otherCases = cases.filter(({ id }) => id !== caseRecord.id);
+  // Only a case with a location is about something inside the unit.
+  const otherCases = cases.filter((other) => other.id !== caseRecord.id && other.location);
   if (otherCases.length === 0) return null;
   return (
     <Field label={t("repairs.otherCases")}>
@@ -62,7 +64,9 @@ const RepairVisitForm = ({ caseRecord, project }) => {
     onSubmit: (input) => bookAppointment.mutateAsync(input),
   });
   const isAtLimit = useBookingLimit(form, bookings);
-  const offeredVisits = unitBookings.filter(({ type }) => isAtLimit || type === "inspection");
+  const offeredVisits = unitBookings
+    .filter(({ type }) => isAtLimit || type === "inspection")
+    .filter(({ cases }) => !cases.some(({ id }) => id === caseRecord.id));
 
   return (
     <SlotFormScreen
@@ -81,9 +85,11 @@ const RepairVisitForm = ({ caseRecord, project }) => {
           })}
         />
       )}
+      {offeredVisits.length > 0 && <SectionLabel>{t("repairs.alreadyBooked")}</SectionLabel>}
       <BookedVisitOffers caseId={caseRecord.id} visits={offeredVisits} />
       {!isAtLimit && (
         <>
+          {offeredVisits.length > 0 && <SectionLabel>{t("repairs.newTime")}</SectionLabel>}
           <SlotPicker selection={selection} city={project.city} />
           <OtherCasesField caseRecord={caseRecord} {...form.getField("caseIds")} />
           <TextField label={t("appointments.noteLabel")} {...form.getField("note")} />

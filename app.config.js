@@ -14,6 +14,13 @@ module.exports = {
   experiments: { baseUrl: "/app" },
   plugins: [
     [
+      "expo-calendar",
+      {
+        calendarPermission:
+          "Lintel adds your appointments to your calendar, and moves or removes them when they change.",
+      },
+    ],
+    [
       "expo-notifications",
       { icon: "./assets/icons/notification.png", color: "#2F6F6B", defaultChannel: "default" },
     ],

@@ -1,5 +1,6 @@
 import { TZDate } from "@date-fns/tz";
 import { lightFormat } from "date-fns/lightFormat";
+import { addCalendarDays } from "../rules/time.js";
 
 export const isTimeZone = (timeZone) => {
   try {
@@ -21,3 +22,8 @@ export const getZonedInstant = (date, time, timeZone) => {
   const zonedDate = new TZDate(year, month - 1, day, hours, minutes, timeZone);
   return new Date(zonedDate.getTime()).toISOString();
 };
+
+export const getDayStart = (date, timeZone) => getZonedInstant(date, "00:00", timeZone);
+
+/** The exclusive end of `date`: the start of the next day. */
+export const getDayEnd = (date, timeZone) => getDayStart(addCalendarDays(date, 1), timeZone);

@@ -1,8 +1,7 @@
 import { addDuration, DAY_MS } from "../../rules/time.js";
 import { assertInReach } from "../access/reach.js";
 import { listProjectTimeZones } from "../projects/projectStore.js";
-import { getZonedDate } from "../timeZones.js";
-import { getDayEnd, getDayStart } from "./localTimes.js";
+import { getDayEnd, getDayStart, getZonedDate } from "../timeZones.js";
 import { APPOINTMENT_REACH, findAppointment, listAppointments } from "./store.js";
 
 /** Evaluates `getInstant(timeZone)` per project: as JSON by project id, and as a sorted list. */

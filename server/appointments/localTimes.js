@@ -1,5 +1,5 @@
 import { tzOffset } from "@date-fns/tz";
-import { addCalendarDays, addDuration, MINUTE_MS } from "../../rules/time.js";
+import { addDuration, MINUTE_MS } from "../../rules/time.js";
 import { getZonedInstant } from "../timeZones.js";
 
 // One offset lookup per instant: constructing a TZDate takes several, and a month has many slots.
@@ -20,7 +20,3 @@ export const buildInterval = ({ date, startTime, minutes, timeZone }) => {
   if (getWallClock(startsAt, timeZone).time !== startTime) return null;
   return { startsAt, endsAt: addDuration(startsAt, minutes * MINUTE_MS) };
 };
-
-export const getDayStart = (date, timeZone) => getZonedInstant(date, "00:00", timeZone);
-
-export const getDayEnd = (date, timeZone) => getDayStart(addCalendarDays(date, 1), timeZone);

@@ -14,8 +14,8 @@ import { ApiError, createFieldConflict, createFieldError } from "../http/errors.
 import { getProject } from "../projects/projects.js";
 import { PROJECT_REACH } from "../projects/projectStore.js";
 import { publishRecord, publishToUsers } from "../realtime/publish.js";
-import { getZonedDate } from "../timeZones.js";
-import { buildInterval, getDayEnd, getDayStart } from "./localTimes.js";
+import { getDayEnd, getDayStart, getZonedDate } from "../timeZones.js";
+import { buildInterval } from "./localTimes.js";
 import {
   addToBookedCount,
   deleteSlot,

@@ -1,16 +1,15 @@
 import { QUEUE_VIEWS } from "../../rules/cases.js";
-import { addCalendarDays } from "../../rules/time.js";
 import { listProjectTimeZones } from "../projects/projectStore.js";
-import { getZonedDate, getZonedInstant } from "../timeZones.js";
+import { getDayEnd, getZonedDate } from "../timeZones.js";
 import { countCases, listCases } from "./store.js";
 
 /** Maps each project id to the instant at which its current day ends. */
 const getDayEnds = (db, now) =>
   Object.fromEntries(
-    listProjectTimeZones(db).map(({ id, timeZone }) => {
-      const tomorrow = addCalendarDays(getZonedDate(now, timeZone), 1);
-      return [id, getZonedInstant(tomorrow, "00:00", timeZone)];
-    }),
+    listProjectTimeZones(db).map(({ id, timeZone }) => [
+      id,
+      getDayEnd(getZonedDate(now, timeZone), timeZone),
+    ]),
   );
 
 const VIEW_FILTERS = {

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import ChatButton from "../../components/chat/ChatButton.js";
 import Avatar from "../../components/common/Avatar.js";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
@@ -100,6 +101,7 @@ const UnitOwnersCard = ({ unit }) => {
       {unit.deliveredAt && (
         <DetailRow label={t("adminProjects.deliveryDate")} value={formatDate(unit.deliveredAt)} />
       )}
+      {clients.map((client) => <ChatButton key={client.id} userId={client.id} name={client.fullName} />)}
       {hasPermission("admin.projects") && (
         <ButtonRow>
           <Button title={t("units.changeOwner")} variant="secondary" onPress={ownerModal.open} />

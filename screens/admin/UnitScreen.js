@@ -4,13 +4,14 @@ import UnitHandoverSection from "../../components/handover/UnitHandoverSection.j
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
 import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
 import { WARRANTY_READ_PERMISSIONS } from "../../rules/warranties.js";
 import { useUnit } from "../../services/queries/projects.js";
 import { layout, spacing } from "../../styles/index.js";
 import HistoryCard from "./HistoryCard.js";
 import UnitOwnersCard from "./UnitOwnersCard.js";
-import { UnitCases, UnitWarranties } from "./UnitSections.js";
+import { UnitAppointments, UnitCases, UnitWarranties } from "./UnitSections.js";
 
 const UnitScreen = ({ params }) => {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ const UnitScreen = ({ params }) => {
             {hasPermission(CASE_READ_PERMISSIONS) && <UnitCases unit={unit} />}
           </View>
           <View style={columnStyle}>
+            {hasPermission(APPOINTMENT_PERMISSIONS) && <UnitAppointments unit={unit} />}
             <UnitHandoverSection unit={unit} />
             {hasPermission(WARRANTY_READ_PERMISSIONS) && <UnitWarranties unit={unit} />}
             <HistoryCard subjectId={unit.id} />

@@ -1,5 +1,6 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
+import AppointmentRow from "../../components/appointments/AppointmentRow.js";
 import CaseCard from "../../components/cases/CaseCard.js";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
@@ -8,6 +9,7 @@ import Text from "../../components/common/Text.js";
 import QueryState from "../../components/layout/QueryState.js";
 import WarrantyCard from "../../components/warranties/WarrantyCard.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useAppointments } from "../../services/queries/appointments.js";
 import { useCases } from "../../services/queries/cases.js";
 import { useWarranties } from "../../services/queries/warranties.js";
 import { colors } from "../../styles/index.js";
@@ -70,6 +72,39 @@ export const UnitCases = ({ unit }) => {
         title={t("units.finishedCases")}
         query={finishedQuery}
         renderItem={renderCase}
+      />
+    </>
+  );
+};
+
+const renderAppointment = (appointment) => <AppointmentRow appointment={appointment} />;
+
+export const UnitAppointments = ({ unit }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const upcomingQuery = useAppointments({ unitId: unit.id, view: "upcoming" });
+  const pastQuery = useAppointments({ unitId: unit.id, view: "past", limit: PREVIEW_COUNT });
+  const bookingLink = `/appointments/book?projectId=${unit.projectId}&unitId=${unit.id}`;
+  return (
+    <>
+      <PagedSection
+        title={t("units.upcomingAppointments")}
+        query={upcomingQuery}
+        renderItem={renderAppointment}
+        emptyMessage={t("units.noAppointments")}
+      />
+      {unit.owners.length > 0 && (
+        <Button
+          title={t("units.book")}
+          icon="add"
+          variant="secondary"
+          onPress={() => openLink(bookingLink)}
+        />
+      )}
+      <PagedSection
+        title={t("units.pastAppointments")}
+        query={pastQuery}
+        renderItem={renderAppointment}
       />
     </>
   );

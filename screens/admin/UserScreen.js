@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import ChatButton from "../../components/chat/ChatButton.js";
 import Avatar from "../../components/common/Avatar.js";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
@@ -77,6 +78,7 @@ const UserCard = ({ user, isEditable }) => {
       ) : (
         <Text variant="meta">{t("users.notEditable")}</Text>
       )}
+      {user.active && !user.isStaff && <ChatButton userId={user.id} name={user.fullName} />}
       {inviteModal.visible && <InviteUserModal user={user} onClose={inviteModal.close} />}
     </Card>
   );

@@ -14,10 +14,17 @@ import { buildLink, createLinking, TABS_ROUTE } from "./links.js";
 import NotificationSync from "./NotificationSync.js";
 import { createRouter, navigationRef } from "./router.js";
 import SideRail from "./SideRail.js";
+import StackEntry from "./StackEntry.js";
 import TabNavigator from "./TabNavigator.js";
 
 const Stack = createNativeStackNavigator();
 const DOCUMENT_TITLE = { enabled: false };
+
+const renderStackEntry = ({ route, children }) => (
+  <StackEntry routeKey={route.key} sectionRouteName={TABS_ROUTE}>
+    {children}
+  </StackEntry>
+);
 
 const AppNavigator = () => {
   const device = useDevice();
@@ -45,7 +52,11 @@ const AppNavigator = () => {
   return (
     <RouterContext value={router}>
       <NavigationContainer ref={navigationRef} linking={linking} documentTitle={DOCUMENT_TITLE}>
-        <Stack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          layout={renderLayout}
+          screenLayout={renderStackEntry}
+          screenOptions={{ headerShown: false }}
+        >
           <Stack.Screen name={TABS_ROUTE} component={TabNavigator} />
           {DESTINATIONS.map(({ name }) => (
             <Stack.Screen key={name} name={name} component={DestinationScreen} />

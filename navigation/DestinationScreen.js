@@ -7,6 +7,7 @@ import { useRouter } from "../context/RouterContext.js";
 import { useSession } from "../context/SessionContext.js";
 import { DESTINATIONS } from "./destinations/index.js";
 import { isDestinationPermitted } from "./menu.js";
+import { useIsSuperseded } from "./StackEntry.js";
 
 const FallbackScreen = ({ children, ...emptyProps }) => {
   const { t } = useTranslation();
@@ -25,8 +26,10 @@ const FallbackScreen = ({ children, ...emptyProps }) => {
 const DestinationScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
   const { permissions } = useSession();
+  const isSuperseded = useIsSuperseded();
   const destination = DESTINATIONS.find(({ name }) => name === route.name);
 
+  if (isSuperseded) return null;
   if (!isDestinationPermitted(permissions, destination)) {
     return (
       <FallbackScreen

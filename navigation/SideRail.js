@@ -1,3 +1,4 @@
+import { usePreventRemoveContext } from "@react-navigation/native";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Badge from "../components/common/Badge.js";
@@ -12,11 +13,19 @@ import { colors, layout, radii, sizes, spacing } from "../styles/index.js";
 const RailItem = ({ item, isActive }) => {
   const { label, badgeCount, touchableProps } = useMenuItem(item);
   const color = isActive ? colors.onInk : colors.onInkMuted;
+  const { openLink, pushTab } = useRouter();
+  const { preventedRoutes } = usePreventRemoveContext();
+  const hasUnsavedForm = Object.values(preventedRoutes).some((route) => route.preventRemove);
+
+  // openLink pops the stack, which makes a form ask before it discards its changes.
+  const handlePress = () => (hasUnsavedForm ? openLink(item.path) : pushTab(item));
+
   return (
     <Touchable
       aria-current={isActive ? "page" : undefined}
       style={[layout.row, styles.item, isActive && styles.activeItem]}
       {...touchableProps}
+      onPress={handlePress}
     >
       <Icon name={item.icon} color={color} />
       <Text variant={isActive ? "strong" : "body"} color={color} style={layout.fill}>

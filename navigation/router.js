@@ -22,7 +22,15 @@ export const createRouter = (permissions, isWide) => {
       );
     }
   };
+
+  /** Opens a tab above the stacked screens instead of popping them, so Back returns to them. */
+  const pushTab = (item) => {
+    const isTabFocused = navigationRef.getRootState().routes.at(-1).name === TABS_ROUTE;
+    if (isTabFocused) openLink(item.path);
+    else navigationRef.dispatch(StackActions.push(TABS_ROUTE, { screen: item.name }));
+  };
+
   const goBack = () => (navigationRef.canGoBack() ? navigationRef.goBack() : openLink("/"));
 
-  return { menuItems, tabItems, openLink, goBack, getCurrentLink };
+  return { menuItems, tabItems, openLink, pushTab, goBack, getCurrentLink };
 };

@@ -61,7 +61,7 @@ const AdminProjectScreen = ({ params: { projectId } }) => {
       title={unit.code}
       subtitle={joinNames(unit.owners) || t("adminProjects.unsold")}
       trailing={unit.deliveredAt && <Tag label={t("adminProjects.delivered")} tone="success" />}
-      onPress={() => openLink(`/admin/units/${unit.id}`)}
+      onPress={() => openLink(`/units/${unit.id}`)}
     />
   );
 

@@ -101,7 +101,9 @@ const UnitOwnersCard = ({ unit }) => {
       {unit.deliveredAt && (
         <DetailRow label={t("adminProjects.deliveryDate")} value={formatDate(unit.deliveredAt)} />
       )}
-      {clients.map((client) => <ChatButton key={client.id} userId={client.id} name={client.fullName} />)}
+      {clients.map((client) => (
+        <ChatButton key={client.id} userId={client.id} name={client.fullName} />
+      ))}
       {hasPermission("admin.projects") && (
         <ButtonRow>
           <Button title={t("units.changeOwner")} variant="secondary" onPress={ownerModal.open} />

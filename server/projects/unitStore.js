@@ -31,20 +31,22 @@ const UNIT_FILTERS = {
   ownerId: "unit.id IN (SELECT unitId FROM unitOwners WHERE userId = @ownerId)",
   sold: "EXISTS (SELECT 1 FROM unitOwners WHERE unitId = unit.id) = @sold",
   delivered: "(unit.deliveredAt IS NOT NULL) = @delivered",
-  q: `instr(lower(unit.code), lower(@q ->> 'code')) OR unit.id IN (
+  q: `instr(lower(unit.code), lower(@q)) OR unit.id IN (
     SELECT unitId FROM userSearch
     JOIN users ON users.seq = userSearch.rowid
     JOIN unitOwners ON unitOwners.userId = users.id
-    WHERE userSearch.fullName MATCH @q ->> 'owner')`,
+    WHERE userSearch.fullName MATCH @ownerSearch)`,
+};
+
+const buildUnitFilter = (query) => {
+  const { conditions, params } = buildFilter(UNIT_FILTERS, query);
+  return { conditions, params: { ...params, ownerSearch: buildSearchQuery(query.q) } };
 };
 
 export const listUnits = (db, actor, query) =>
   selectPage(db, actor, {
     view: UNIT_VIEW,
-    filter: buildFilter(UNIT_FILTERS, {
-      ...query,
-      q: query.q && JSON.stringify({ code: query.q, owner: buildSearchQuery(query.q) }),
-    }),
+    filter: buildUnitFilter(query),
     order: { columns: ["unit.sortKey", "unit.seq"], direction: "ASC" },
     query,
   });

@@ -10,4 +10,4 @@ export const useTimeZones = () => useFullListQuery("/time-zones");
 export const useUnits = (filters) => usePagedQuery("/units", filters);
 export const useOwnUnits = () => useFullListQuery("/units", { ownerId: useSession().user.id });
 export const useUnit = (id) => useRecordQuery("/units", id);
-export const useSaveUnit = (id) => useSaveMutation("/units", id, ["/units", "/admin"]);
+export const useSaveUnit = (id) => useSaveMutation("/units", id, ["/units", "/clients", "/admin"]);

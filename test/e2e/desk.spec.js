@@ -34,6 +34,14 @@ test("back and forward retrace the side rail and the screens opened from it", as
   await expect(findHeading(page, "T2-804")).toBeVisible();
 });
 
+test("the side rail asks before it leaves an unsaved form", async ({ server, openApp }) => {
+  const page = await openApp(server.admin, "/admin/users/new", DESK);
+  await fillField(page, "Full name", "Nora");
+  await findRailItem(page, "Units").click();
+  await pressButton(page, "Discard");
+  await expect(findHeading(page, "Units")).toBeVisible();
+});
+
 test("a reload keeps a table's filter", async ({ scenario, openApp }) => {
   const page = await openApp(scenario.admin, "/admin/users", DESK);
   await chooseOption(page, "Role", "Project manager");

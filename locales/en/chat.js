@@ -29,6 +29,7 @@ export default {
     closedFormerClient:
       "They are no longer among your clients. An administrator can tell you who looks after them now.",
     start: "Start a chat",
+    openUnit: "Open unit {{code}}",
   },
   notices: {
     messageNew: "Message from {{name}}",

@@ -29,6 +29,7 @@ export default {
     closedFormerClient:
       "Ya no está entre tus clientes. Un administrador puede decirte quién le atiende ahora.",
     start: "Iniciar un chat",
+    openUnit: "Abrir la unidad {{code}}",
   },
   notices: {
     messageNew: "Mensaje de {{name}}",

@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import Avatar from "../../components/common/Avatar.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import Composer, { EMPTY_DRAFT } from "../../components/forms/Composer.js";
+import HeaderButton from "../../components/layout/HeaderButton.js";
 import QueryState, { hasUsableData } from "../../components/layout/QueryState.js";
 import ScreenFrame from "../../components/layout/ScreenFrame.js";
+import { useRouter } from "../../context/RouterContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
@@ -41,6 +43,19 @@ const MessageComposer = ({ conversationId, onSent }) => {
         sendsOnEnter={isWide}
       />
     )
+  );
+};
+
+const UnitButton = ({ unit }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  return (
+    <HeaderButton
+      isIconOnly
+      icon="home-outline"
+      label={t("chat.openUnit", { code: unit.code })}
+      onPress={() => openLink(`/units/${unit.id}`)}
+    />
   );
 };
 
@@ -84,6 +99,7 @@ const ConversationScreen = ({ conversationId }) => {
       title={contact?.fullName ?? t("chat.title")}
       subtitle={contact && describeContact(t, contact)}
       leading={contact && <Avatar name={contact.fullName} color={colors.teal} />}
+      actions={contact?.units.length === 1 && <UnitButton unit={contact.units[0]} />}
       isBusy={messagesQuery.isRefetching || messagesQuery.isFetchingNextPage}
       footer={contact && renderFooter()}
     >

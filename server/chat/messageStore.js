@@ -22,21 +22,23 @@ export const MESSAGE_JSON_SQL = `json_object(
     FROM attachments a JOIN files f ON f.fileKey = a.fileKey
     WHERE a.ownerId = m.id AND a.ownerType = 'message'))))`;
 
-const MESSAGE_VIEW = {
-  reach: MESSAGE_REACH,
-  columns: `m.id, ${MESSAGE_JSON_SQL} AS message`,
-  parseRow: (row) => JSON.parse(row.message),
-};
+const MESSAGE_VIEW = { reach: MESSAGE_REACH, columns: `m.id, ${MESSAGE_JSON_SQL} AS json` };
 
-export const listMessages = (db, actor, conversationId, query) =>
-  selectPage(db, actor, {
+/** Returns one page as JSON text. SQLite serializes the messages faster than JavaScript does. */
+export const listMessagesAsJson = (db, actor, conversationId, query) => {
+  const { items, next } = selectPage(db, actor, {
     view: MESSAGE_VIEW,
     filter: { conditions: ["c.id = @conversationId"], params: { conversationId } },
     order: { columns: ["m.seq"], direction: "DESC" },
     query,
   });
+  return `{"items":[${items.map((row) => row.json).join(",")}],"next":${JSON.stringify(next)}}`;
+};
 
-export const findMessage = (db, id) => selectItem(db, MESSAGE_VIEW, id);
+export const findMessage = (db, id) => {
+  const row = selectItem(db, MESSAGE_VIEW, id);
+  return row && JSON.parse(row.json);
+};
 
 export const insertMessage = (db, message) =>
   db.run(

@@ -13,7 +13,7 @@ import {
   countUnreadMessages,
   findMessage,
   insertMessage,
-  listMessages,
+  listMessagesAsJson,
   MESSAGE_REACH,
   updateMessagesReadAt,
 } from "./messageStore.js";
@@ -52,9 +52,9 @@ export const canReadMessage = (db, actor, id) => canReadRecord(db, actor, MESSAG
 
 export const countChatBadges = (db, actor) => ({ chat: countUnreadMessages(db, actor.id) });
 
-export const getMessagePage = (db, actor, conversationId, query) => {
+export const getMessagePageJson = (db, actor, conversationId, query) => {
   getParticipants(db, actor, conversationId);
-  return listMessages(db, actor, conversationId, query);
+  return listMessagesAsJson(db, actor, conversationId, query);
 };
 
 /** A repeated `input.id` from the same sender returns the first message and has no other effect. */

@@ -3,7 +3,7 @@ import { createPageSchema } from "../../rules/validation.js";
 import { listContacts } from "./contactStore.js";
 import { getConversation, startConversation } from "./conversations.js";
 import { listConversations } from "./conversationStore.js";
-import { getMessagePage, markConversationRead, sendMessage } from "./messages.js";
+import { getMessagePageJson, markConversationRead, sendMessage } from "./messages.js";
 
 export const chatRoutes = [
   {
@@ -38,7 +38,8 @@ export const chatRoutes = [
     path: "/conversations/:id/messages",
     permission: "chat.use",
     query: createPageSchema(),
-    read: ({ db }, { actor, params, query }) => getMessagePage(db, actor, params.id, query),
+    respond: ({ db }, { actor, params, query, response }) =>
+      response.type("json").send(getMessagePageJson(db, actor, params.id, query)),
   },
   {
     method: "post",

@@ -14,6 +14,9 @@ import { createScheduler } from "./scheduler.js";
 import { createWorkerPool } from "./workers/pool.js";
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, "..");
+// Longer than the idle timeout of clients and proxies. With Node's default of 5 s, they can reuse
+// a connection that the server is closing, and get ECONNRESET.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 const createExpressApp = (context, middleware) => {
   const app = express();
@@ -57,6 +60,7 @@ export const createApp = async ({ middleware = [], ...adapters }) => {
   );
 
   const httpServer = createServer(createExpressApp(context, middleware));
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   httpServer.on("upgrade", context.sockets.handleUpgrade);
 
   return {

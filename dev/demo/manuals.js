@@ -37,14 +37,14 @@ const DEMO_MANUALS = {
   },
 };
 
-const renderManual = ({ title, chapters, projectName, coverPicture }) => {
+const renderManual = ({ title, chapters, coverPicture }) => {
   const pdf = new PDFDocument({ size: "A5", margin: MARGIN });
   pdf.registerFont("bold", path.join(FONTS_DIRECTORY, "Jost-Bold.ttf"));
   pdf.registerFont("medium", path.join(FONTS_DIRECTORY, "Jost-Medium.ttf"));
 
   pdf.image(coverPicture, 0, 0, { width: pdf.page.width });
   pdf.font("bold", 32).fillColor(PALETTE.ink).text(title, MARGIN, 380);
-  pdf.font("medium", 18).fillColor(PALETTE.teal).text(projectName);
+  pdf.font("medium", 18).fillColor(PALETTE.teal).text("A guide for owners");
 
   for (const [heading, paragraphs] of Object.entries(chapters)) {
     pdf.addPage().rect(MARGIN, MARGIN, 48, 5).fill(PALETTE.amber);
@@ -65,10 +65,10 @@ export const seedManuals = async (demo) => {
     skyIndex: 0,
   });
   demo.setDay(-20);
-  for (const project of Object.values(demo.projects)) {
-    for (const [title, chapters] of Object.entries(DEMO_MANUALS)) {
-      const pdf = await renderManual({ title, chapters, projectName: project.name, coverPicture });
-      const fileKey = await manager.uploadFile(pdf, `${title}.pdf`);
+  for (const [title, chapters] of Object.entries(DEMO_MANUALS)) {
+    const pdf = await renderManual({ title, chapters, coverPicture });
+    const fileKey = await manager.uploadFile(pdf, `${title}.pdf`);
+    for (const project of Object.values(demo.projects)) {
       await manager.postBody("/manuals", { projectId: project.id, title, fileKey });
     }
   }

@@ -18,7 +18,7 @@ const MonthlyCard = ({ months, onOpenCases }) => {
   const isCompact = months.length <= MAX_COMPACT_MONTHS;
   const groups = months.map(({ month, from, to, ...counts }) => ({
     key: month,
-    label: formatPattern(from, isCompact ? "MMM" : "MMM yy"),
+    label: formatPattern(from, isCompact ? "MMM" : "MMM ’yy"),
     columns: SERIES.map(({ key, color, subset }) => ({
       key,
       color,

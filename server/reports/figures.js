@@ -123,22 +123,39 @@ const buildRepeatingDefects = (db, scopes) =>
     .sort((first, second) => second.unitCount - first.unitCount)
     .slice(0, MAX_REPEATING_DEFECTS);
 
-/** A worker task: computes the body of GET /reports. */
-export const buildReport = (db, { actor, query, now }) => {
+/** A worker task: the figures on the current state of the cases. */
+export const buildStateFigures = (db, { actor, query, now }) => {
   shrinkPageCache(db);
   const scopes = listScopes(db, actor, CASE_REACH, query);
   const workload = buildWorkload(db, scopes, now);
+  return {
+    ...buildOutcomeFigures(db, scopes),
+    projects: scopes.map((scope) => ({ id: scope.projectId, name: scope.projectName })),
+    workload,
+    overdue: sumColumn(workload, "overdue"),
+    overdueCases: buildOverdueCases(db, scopes, now),
+  };
+};
+
+/** A worker task: the monthly, defect and appointment figures. */
+export const buildActivityFigures = (db, { actor, query, now }) => {
+  shrinkPageCache(db);
+  const scopes = listScopes(db, actor, CASE_REACH, query);
   const appointmentGroups = listScopes(db, actor, APPOINTMENT_REACH, query).flatMap((scope) =>
     listAppointmentGroups(db, scope),
   );
   return {
-    ...buildOutcomeFigures(db, scopes),
-    projects: scopes.map((scope) => ({ id: scope.projectId, name: scope.projectName })),
     months: buildMonthlyFigures(db, scopes, listMonths(db, scopes, query, now)),
-    workload,
-    overdue: sumColumn(workload, "overdue"),
-    overdueCases: buildOverdueCases(db, scopes, now),
     repeatingDefects: buildRepeatingDefects(db, scopes),
     appointmentsByStatus: countByKey(appointmentGroups, "status", APPOINTMENT_STATUSES),
   };
+};
+
+/** Computes the body of GET /reports as two parallel tasks of similar cost. */
+export const buildReport = async (workers, input) => {
+  const [stateFigures, activityFigures] = await Promise.all([
+    workers.runTask(import.meta.url, "buildStateFigures", input),
+    workers.runTask(import.meta.url, "buildActivityFigures", input),
+  ]);
+  return { ...stateFigures, ...activityFigures };
 };

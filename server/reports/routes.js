@@ -8,16 +8,9 @@ import { LANGUAGES } from "../../rules/users.js";
 import { createEnumField } from "../../rules/validation.js";
 import { getRequestLanguage } from "../i18n.js";
 import { generateCsv } from "./csvExport.js";
+import { buildReport } from "./figures.js";
 
-/** A route handler that calls the export `exportName` of `modulePath` in a worker. */
-const createWorkerHandler =
-  (modulePath, exportName) =>
-  ({ workers, clock }, { actor, query }) =>
-    workers.runTask(new URL(modulePath, import.meta.url), exportName, {
-      actor,
-      query,
-      now: clock.now(),
-    });
+const CASE_LIST_MODULE_URL = new URL("./caseListStore.js", import.meta.url);
 
 const sendCsv = async ({ workers, clock }, { actor, query, request, response }) => {
   const language = query.language ?? getRequestLanguage(request);
@@ -36,14 +29,16 @@ export const reportRoutes = [
     path: "/reports",
     permission: "report.view",
     query: reportQuerySchema,
-    read: createWorkerHandler("./figures.js", "buildReport"),
+    read: ({ workers, clock }, { actor, query }) =>
+      buildReport(workers, { actor, query, now: clock.now() }),
   },
   {
     method: "get",
     path: "/reports/cases",
     permission: "report.view",
     query: reportCasesQuerySchema,
-    read: createWorkerHandler("./caseListStore.js", "listReportCases"),
+    read: ({ workers, clock }, { actor, query }) =>
+      workers.runTask(CASE_LIST_MODULE_URL, "listReportCases", { actor, query, now: clock.now() }),
   },
   {
     method: "get",

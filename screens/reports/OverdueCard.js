@@ -10,13 +10,14 @@ import { useIsWide } from "../../hooks/useIsWide.js";
 import ReportCard from "./ReportCard.js";
 
 const buildColumns = (t) => [
-  { key: "number", title: t("reports.columns.number"), flex: 1.2 },
+  { key: "number", title: t("reports.columns.number"), width: 112 },
   { key: "title", title: t("reports.columns.title"), flex: 2.4, variant: "strong" },
   { key: "projectName", title: t("reports.columns.project"), flex: 1.3 },
   { key: "unitCode", title: t("reports.columns.unit"), flex: 0.8 },
   {
     key: "status",
     title: t("reports.columns.status"),
+    width: 96,
     render: (row) => <CaseStatusTag status={row.status} />,
   },
   {

@@ -190,7 +190,7 @@ export default [
     permission: "admin.activity",
     menu: {
       section: "admin",
-      order: 700,
+      order: 750,
       icon: "reader-outline",
       labelKey: "activity.title",
       hintKey: "activity.menuHint",

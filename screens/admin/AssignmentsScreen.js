@@ -18,6 +18,7 @@ import { joinDetails } from "../../utils/format.js";
 import { buildRecordOptions, toggleItem } from "../../utils/lists.js";
 import AssignRepresentativeModal from "./AssignRepresentativeModal.js";
 import ProjectFilter from "./ProjectFilter.js";
+import { joinUnitCodes } from "./UserRow.js";
 
 const NO_REPRESENTATIVE = "none";
 
@@ -45,7 +46,7 @@ const AssignmentsScreen = ({ params, setParams }) => {
         <CheckRow
           label={client.fullName}
           detail={joinDetails(
-            client.units.map((unit) => unit.code).join(", "),
+            joinUnitCodes(client),
             client.repName
               ? t("assignments.representedBy", { name: client.repName })
               : t("assignments.none"),

@@ -1,21 +1,19 @@
 import { useTranslation } from "react-i18next";
-import Avatar from "../../components/common/Avatar.js";
 import Button from "../../components/common/Button.js";
 import ChipRow from "../../components/common/ChipRow.js";
 import EmptyState from "../../components/common/EmptyState.js";
-import RowCard from "../../components/common/RowCard.js";
 import SearchField from "../../components/common/SearchField.js";
 import FilterChip from "../../components/forms/FilterChip.js";
 import TableScreen from "../../components/layout/TableScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useSearch } from "../../hooks/useSearch.js";
-import { getAccountStatus } from "../../rules/admin.js";
 import { useRoles, useUsers } from "../../services/queries/users.js";
-import { formatRoleName, joinDetails } from "../../utils/format.js";
+import { formatRoleName } from "../../utils/format.js";
 import AccountStatusTag from "./AccountStatusTag.js";
 import ProjectFilter from "./ProjectFilter.js";
 import { buildRoleOptions } from "./roleOptions.js";
+import UserRow, { joinUnitCodes } from "./UserRow.js";
 
 const buildColumns = (t) => [
   { key: "fullName", title: t("common.name"), flex: 3, variant: "strong" },
@@ -30,9 +28,10 @@ const buildColumns = (t) => [
     key: "units",
     title: t("projects.units"),
     width: 84,
-    render: (user) => user.units.map((unit) => unit.code).join(", "),
+    isOptional: true,
+    render: joinUnitCodes,
   },
-  { key: "repName", title: t("users.representative"), width: 116 },
+  { key: "repName", title: t("users.representative"), width: 124, isOptional: true },
   {
     key: "status",
     title: t("common.status"),
@@ -51,17 +50,6 @@ const UsersScreen = ({ params, setParams }) => {
   const query = useUsers({ q: search.q, roleId, projectId, active });
   const openUser = (user) => openLink(`/admin/users/${user.id}`);
 
-  const renderUser = (user) => (
-    <RowCard
-      variant={user.active ? "raised" : "flat"}
-      leading={<Avatar name={user.fullName} size={40} />}
-      title={user.fullName}
-      subtitle={joinDetails(formatRoleName(t, user.roleKey, user.roleName), user.email)}
-      trailing={getAccountStatus(user) !== "signedIn" && <AccountStatusTag user={user} />}
-      onPress={() => openUser(user)}
-    />
-  );
-
   const newUserButton = (
     <Button title={t("users.new")} icon="add" onPress={() => openLink("/admin/users/new")} />
   );
@@ -72,7 +60,7 @@ const UsersScreen = ({ params, setParams }) => {
       query={query}
       columns={buildColumns(t)}
       onRowPress={openUser}
-      renderItem={renderUser}
+      renderItem={(user) => <UserRow user={user} onPress={() => openUser(user)} />}
       actions={isWide && newUserButton}
       footer={!isWide && newUserButton}
       header={

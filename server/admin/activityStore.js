@@ -27,7 +27,7 @@ export const listActivity = (db, actor, query) =>
   selectPage(db, actor, {
     view: ACTIVITY_VIEW,
     filter: buildFilter(ACTIVITY_FILTERS, query),
-    order: { columns: ["entry.seq"], direction: "DESC" },
+    order: { columns: ["entry.at", "entry.seq"], direction: "DESC" },
     query,
   });
 

@@ -11,6 +11,7 @@ CREATE TABLE activityLog (
   at TEXT NOT NULL,
   details TEXT NOT NULL CHECK (json_valid(details))
 ) STRICT;
-CREATE INDEX activityByActor ON activityLog (actorId);
-CREATE INDEX activityByCategory ON activityLog (category);
-CREATE INDEX activityBySubject ON activityLog (subjectId);
+CREATE INDEX activityByTime ON activityLog (at);
+CREATE INDEX activityByActor ON activityLog (actorId, at);
+CREATE INDEX activityByCategory ON activityLog (category, at);
+CREATE INDEX activityBySubject ON activityLog (subjectId, at);

@@ -31,7 +31,7 @@ const LoadingOverlay = ({ progress }) => {
   return (
     <View style={[StyleSheet.absoluteFill, layout.center, styles.overlay]}>
       <Spinner />
-      {progress > 0 && (
+      {progress > 0 && progress < 1 && (
         <ProgressBar
           percent={progress * 100}
           label={t("documents.downloading")}

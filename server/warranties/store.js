@@ -20,8 +20,6 @@ const WARRANTY_VIEW = {
   parseRow: (row) => ({ ...row, followsTemplate: Boolean(row.followsTemplate) }),
 };
 
-const addEndDate = (item) => ({ ...item, endDate: calculateEndDate(item.startDate, item.months) });
-
 export const listWarrantyItems = (db, actor, query) =>
   selectPage(db, actor, {
     view: WARRANTY_VIEW,
@@ -32,15 +30,20 @@ export const listWarrantyItems = (db, actor, query) =>
 
 export const findWarrantyItem = (db, id) => selectItem(db, WARRANTY_VIEW, id);
 
-/** Returns the new item's id. */
+/**
+ * Returns the new item's id. An import calls this 100,000 times, so it binds by position and
+ * copies no object.
+ */
 export const insertWarrantyItem = (db, item) => {
+  const { unitId, projectId, component, months, startDate, templateItemId = null } = item;
   const id = createId();
+  const endDate = calculateEndDate(startDate, months);
+  const followsTemplate = templateItemId ? 1 : 0;
   db.run(
     `INSERT INTO warrantyItems (id, unitId, projectId, component, months, startDate, endDate,
        templateItemId, followsTemplate)
-     VALUES (@id, @unitId, @projectId, @component, @months, @startDate, @endDate,
-       @templateItemId, @templateItemId IS NOT NULL)`,
-    addEndDate({ templateItemId: null, ...item, id }),
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, unitId, projectId, component, months, startDate, endDate, templateItemId, followsTemplate],
   );
   return id;
 };
@@ -50,7 +53,11 @@ export const updateWarrantyItem = (db, item) =>
     `UPDATE warrantyItems SET component = @component, months = @months, startDate = @startDate,
        endDate = @endDate, followsTemplate = @followsTemplate
      WHERE id = @id`,
-    addEndDate({ ...item, followsTemplate: Number(item.followsTemplate) }),
+    {
+      ...item,
+      endDate: calculateEndDate(item.startDate, item.months),
+      followsTemplate: Number(item.followsTemplate),
+    },
   );
 
 export const deleteWarrantyItem = (db, id) =>

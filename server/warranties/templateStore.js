@@ -20,10 +20,14 @@ export const upsertTemplateItem = (db, item) =>
 export const deleteTemplateItem = (db, id) =>
   db.run("DELETE FROM warrantyTemplateItems WHERE id = @id", { id });
 
-/** The template items that the unit neither has, by origin or by name, nor is excluded from. */
+/**
+ * The items to create for a delivered unit: one per template item that the unit neither has, by
+ * origin or by name, nor is excluded from.
+ */
 export const listMissingTemplateItems = (db, unitId) =>
   db.getRows(
-    `SELECT template.id AS templateItemId, template.projectId, template.component, template.months
+    `SELECT template.id AS templateItemId, template.projectId, template.component, template.months,
+       unit.id AS unitId, unit.deliveredAt AS startDate
      FROM units unit JOIN warrantyTemplateItems template ON template.projectId = unit.projectId
      WHERE unit.id = @unitId
        AND NOT EXISTS (

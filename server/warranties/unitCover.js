@@ -7,15 +7,15 @@ import {
 import { listMissingTemplateItems } from "./templateStore.js";
 
 /** Returns the number of items created. */
-const createMissingItems = (db, unitId, startDate) => {
+const createMissingItems = (db, unitId) => {
   const missingItems = listMissingTemplateItems(db, unitId);
-  for (const item of missingItems) insertWarrantyItem(db, { ...item, unitId, startDate });
+  for (const item of missingItems) insertWarrantyItem(db, item);
   return missingItems.length;
 };
 
 /**
- * Moves the unit's unedited template items to `deliveredAt` and creates the missing ones.
- * A null `deliveredAt` deletes the unedited items.
+ * Moves the unit's unedited template items to its stored `deliveredAt`, and creates the missing
+ * ones. A null `deliveredAt` deletes the unedited items.
  */
 export const syncCoverWithDelivery = (db, unitId, deliveredAt) => {
   for (const item of listItemsFollowingTemplate(db, unitId)) {
@@ -25,7 +25,7 @@ export const syncCoverWithDelivery = (db, unitId, deliveredAt) => {
       updateWarrantyItem(db, { ...item, startDate: deliveredAt });
     }
   }
-  if (deliveredAt) createMissingItems(db, unitId, deliveredAt);
+  if (deliveredAt) createMissingItems(db, unitId);
 };
 
 /** Makes a delivered unit's unedited items match `templateItems`. Returns whether any changed. */
@@ -41,6 +41,6 @@ export const syncCoverWithTemplate = (db, unit, templateItems) => {
       changeCount += 1;
     }
   }
-  changeCount += createMissingItems(db, unit.id, unit.deliveredAt);
+  changeCount += createMissingItems(db, unit.id);
   return changeCount > 0;
 };

@@ -12,12 +12,7 @@ import { useDraft } from "../../hooks/useDraft.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { MAX_MESSAGE_LENGTH } from "../../rules/chat.js";
 import { MAX_ATTACHMENTS } from "../../rules/files.js";
-import {
-  useConversation,
-  useMarkConversationRead,
-  useMessages,
-  useSendDraft,
-} from "../../services/queries/chat.js";
+import { useConversation, useMessages, useSendDraft } from "../../services/queries/chat.js";
 import { colors } from "../../styles/index.js";
 import ClosedNotice from "./ClosedNotice.js";
 import { describeContact } from "./describeContact.js";
@@ -67,7 +62,6 @@ const ConversationScreen = ({ conversationId }) => {
   const messages = hasUsableData(messagesQuery) ? messagesQuery.data : undefined;
   const unsentItems = useUnsentItems(conversationId, messages);
   const { contact, closed } = hasUsableData(conversationQuery) ? conversationQuery.data : {};
-  useMarkConversationRead(conversationId, messages);
 
   // A refusal usually means that the conversation closed while it was on screen.
   const { refetch } = conversationQuery;
@@ -106,6 +100,7 @@ const ConversationScreen = ({ conversationId }) => {
       {messages?.length > 0 || unsentItems.length > 0 ? (
         <MessageList
           listRef={listRef}
+          conversationId={conversationId}
           query={messagesQuery}
           messages={messages}
           unsentItems={unsentItems}

@@ -6,8 +6,10 @@ import IconButton from "../../components/common/IconButton.js";
 import Text from "../../components/common/Text.js";
 import { useColumnStyle } from "../../components/layout/ScreenFrame.js";
 import { useRefreshControl } from "../../components/layout/useRefreshControl.js";
+import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useMarkConversationRead } from "../../services/queries/chat.js";
 import { colors, shadows, spacing } from "../../styles/index.js";
 import { countCalendarDays } from "../../utils/format.js";
 import MessageBubble from "./MessageBubble.js";
@@ -41,12 +43,17 @@ const DaySeparator = ({ instant }) => {
 };
 
 /** `messages` are newest first. Nearing the top loads the next page of `query`. */
-const MessageList = ({ listRef, query, messages = [], unsentItems }) => {
+const MessageList = ({ listRef, conversationId, query, messages = [], unsentItems }) => {
   const { t } = useTranslation();
+  const { user } = useSession();
   const columnStyle = useColumnStyle();
   const refreshControl = useRefreshControl();
   const [isNearBottom, setIsNearBottom] = useState(true);
   const rows = buildRows(messages, unsentItems);
+  const unreadMessages = messages.filter(
+    ({ recipientId, readAt }) => recipientId === user.id && !readAt,
+  );
+  useMarkConversationRead(conversationId, isNearBottom ? unreadMessages[0]?.id : undefined);
 
   const isFirstOfDay = (index) =>
     index === 0
@@ -90,6 +97,7 @@ const MessageList = ({ listRef, query, messages = [], unsentItems }) => {
       {!isNearBottom && (
         <IconButton
           icon="chevron-down"
+          badgeCount={unreadMessages.length}
           label={t("chat.jumpToLatest")}
           onPress={() => listRef.current.scrollToEnd({ animated: false })}
           style={styles.jumpButton}

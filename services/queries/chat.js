@@ -3,7 +3,6 @@ import { focusManager } from "@tanstack/react-query";
 import { useEffect, useSyncExternalStore } from "react";
 import { useDevice } from "../../context/DeviceContext.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { useSession } from "../../context/SessionContext.js";
 import { useIsOnline } from "../../context/SyncContext.js";
 import { evictOlderMessages } from "../ChatCacheService.js";
 import { useApiMutation, usePagedQuery, useRecordQuery } from "./apiHooks.js";
@@ -59,17 +58,13 @@ export const useSendDraft = (conversationId) => {
   };
 };
 
-/** Marks the received `messages` as read while their screen is focused and in the foreground. */
-export const useMarkConversationRead = (conversationId, messages) => {
+/** Marks the conversation read for each `newestUnreadId`, while its screen is in view. */
+export const useMarkConversationRead = (conversationId, newestUnreadId) => {
   const { api } = useServices();
-  const { user } = useSession();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const canMarkRead = isOnline && isFocused && isForeground;
-  const newestUnreadId = messages?.find(
-    (message) => message.recipientId === user.id && !message.readAt,
-  )?.id;
 
   useEffect(() => {
     if (!canMarkRead || !newestUnreadId) return;

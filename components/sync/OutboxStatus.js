@@ -17,20 +17,27 @@ const OutboxStatus = ({ item, onEdit }) => {
   const isOnline = useIsOnline();
   const discardModal = useModal();
 
+  const discardButton = (
+    <Button title={t("common.discard")} variant="danger" onPress={discardModal.open} />
+  );
+  const discardConfirmation = (
+    <DiscardModal
+      visible={discardModal.visible}
+      cancelTitle={t("common.cancel")}
+      onConfirm={() => outbox.removeItem(item.id)}
+      onClose={discardModal.close}
+    />
+  );
+
   if (item.status === "sent") return null;
   if (item.status === "refused") {
     return (
       <Banner tone="danger" title={t("sync.refused")} message={item.refusalMessage}>
         <ButtonRow>
           {onEdit && <Button title={t("common.edit")} variant="secondary" onPress={onEdit} />}
-          <Button title={t("common.discard")} variant="danger" onPress={discardModal.open} />
+          {discardButton}
         </ButtonRow>
-        <DiscardModal
-          visible={discardModal.visible}
-          cancelTitle={t("common.cancel")}
-          onConfirm={() => outbox.removeItem(item.id)}
-          onClose={discardModal.close}
-        />
+        {discardConfirmation}
       </Banner>
     );
   }
@@ -45,8 +52,12 @@ const OutboxStatus = ({ item, onEdit }) => {
         <ProgressBar percent={item.progress * 100} height={6} label={t("files.uploading")} />
       )}
       {!isUploading && isOnline && item.failureCount > 0 && (
-        <Button title={t("common.retry")} variant="secondary" onPress={outbox.drainAll} />
+        <ButtonRow>
+          <Button title={t("common.retry")} variant="secondary" onPress={outbox.drainAll} />
+          {discardButton}
+        </ButtonRow>
       )}
+      {discardConfirmation}
     </>
   );
 };

@@ -37,9 +37,8 @@ export const useChangeLanguage = () =>
 
 /** Returns a function that ends the session and deletes everything stored for the user. */
 export const useSignOut = () => {
-  const { api, storage, outbox, closeSession } = useServices();
+  const { api, storage, closeSession } = useServices();
   return async () => {
-    outbox.stop();
     await closeSession();
     // Signing out must work offline. The discarded token then expires on the server unused.
     await Promise.all([api.delete("/auth/session").catch(() => {}), storage.clear()]);

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Banner from "../../components/common/Banner.js";
 import Card from "../../components/common/Card.js";
 import ChoiceField from "../../components/common/ChoiceField.js";
 import Text from "../../components/common/Text.js";
@@ -10,29 +9,28 @@ import { useSession } from "../../context/SessionContext.js";
 import { layout } from "../../styles/index.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 
-const WalkSignature = ({ walk, step, signerName, onPatch }) => {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Card variant="flat">
-        <View style={layout.wrapRow}>
-          <OutcomeTag outcome={walk.outcome} />
-        </View>
-        <Text>{t(`handover.declarations.${walk.outcome}`)}</Text>
-      </Card>
-      <SignaturePad
-        signerName={signerName}
-        value={walk[step.field]}
-        onChange={(path) => onPatch({ [step.field]: path, signedAt: new Date().toISOString() })}
-      />
-    </>
-  );
-};
+const WalkSignature = ({ walk, step, signerName, onPatch }) => (
+  <SignaturePad
+    signerName={signerName}
+    value={walk[step.field]}
+    onChange={(path) => onPatch({ [step.field]: path, signedAt: new Date().toISOString() })}
+  />
+);
+
+const Declaration = ({ outcome, text }) => (
+  <Card variant="flat">
+    <View style={layout.wrapRow}>
+      <OutcomeTag outcome={outcome} />
+    </View>
+    <Text>{text}</Text>
+  </Card>
+);
 
 export const ClientSignatureStep = ({ owners, onAmend, ...stepProps }) => {
   const { t } = useTranslation();
+  const { clientId, outcome } = stepProps.walk;
   // The unit's owners can change while the walk is a draft.
-  const signer = owners.find((owner) => owner.id === stepProps.walk.clientId);
+  const signer = owners.find((owner) => owner.id === clientId);
   return (
     <>
       {(owners.length > 1 || !signer) && (
@@ -40,10 +38,11 @@ export const ClientSignatureStep = ({ owners, onAmend, ...stepProps }) => {
           label={t("handover.signer")}
           options={buildRecordOptions(owners, "fullName")}
           value={signer?.id}
-          onChange={(clientId) => onAmend(() => ({ clientId }))}
+          onChange={(ownerId) => onAmend(() => ({ clientId: ownerId }))}
         />
       )}
-      {signer && <WalkSignature signerName={signer.fullName} {...stepProps} />}
+      <Declaration outcome={outcome} text={t(`handover.declarations.${outcome}`)} />
+      {signer && <WalkSignature key={clientId} signerName={signer.fullName} {...stepProps} />}
     </>
   );
 };
@@ -53,8 +52,8 @@ export const StaffSignatureStep = (stepProps) => {
   const { user } = useSession();
   return (
     <>
+      <Declaration outcome={stepProps.walk.outcome} text={t("handover.finalWarning")} />
       <WalkSignature signerName={user.fullName} {...stepProps} />
-      <Banner message={t("handover.finalWarning")} />
     </>
   );
 };

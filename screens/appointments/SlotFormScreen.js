@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
@@ -17,6 +17,12 @@ const SlotFormScreen = ({ form, selection, summary, submitTitle, isDisabled, ...
   const isOnline = useIsOnline();
   const [submittedSlot, setSubmittedSlot] = useState(null);
   const slot = isConfirming(form) ? submittedSlot : selection.slot;
+
+  // A refusal can mean that the socket missed a change.
+  const { refetch } = selection.query;
+  useEffect(() => {
+    if (form.errorMessage) refetch();
+  }, [form.errorMessage, refetch]);
 
   const getErrorMessage = () => {
     if (isConfirming(form)) return null;

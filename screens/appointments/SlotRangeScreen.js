@@ -17,7 +17,6 @@ import { slotRangeSchema } from "../../rules/slotSchemas.js";
 import { addCalendarDays } from "../../rules/time.js";
 import { validateInput } from "../../rules/validation.js";
 import { useCreateSlots } from "../../services/queries/slots.js";
-import { layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 import { toggleItem } from "../../utils/lists.js";
 import { showToast } from "../../utils/toasts.js";
@@ -107,13 +106,13 @@ const SlotRangeForm = ({ project, type }) => {
         <TextField
           label={t("availability.minutes")}
           inputMode="numeric"
-          style={layout.fill}
+
           {...form.getField("minutes")}
         />
         <TextField
           label={t("availability.capacity")}
           inputMode="numeric"
-          style={layout.fill}
+
           {...form.getField("capacity")}
         />
       </FieldRow>

@@ -1,10 +1,17 @@
+import { Children } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import DateTimeField from "../../components/forms/DateTimeField.js";
-import { layout, spacing } from "../../styles/index.js";
+import { spacing } from "../../styles/index.js";
 
-/** Fields side by side, aligned at the top so that an error under one does not move the other. */
-export const FieldRow = ({ children }) => <View style={styles.row}>{children}</View>;
+/** Fields side by side, or stacked where a 12-hour time would not fit. */
+export const FieldRow = ({ children }) => (
+  <View style={styles.row}>
+    {Children.map(children, (child) => (
+      <View style={styles.cell}>{child}</View>
+    ))}
+  </View>
+);
 
 const TimeRangeFields = ({ form, dateHint }) => {
   const { t } = useTranslation();
@@ -15,13 +22,13 @@ const TimeRangeFields = ({ form, dateHint }) => {
         <DateTimeField
           mode="time"
           label={t("availability.startTime")}
-          style={layout.fill}
+
           {...form.getField("startTime")}
         />
         <DateTimeField
           mode="time"
           label={t("availability.endTime")}
-          style={layout.fill}
+
           {...form.getField("endTime")}
         />
       </FieldRow>
@@ -29,6 +36,9 @@ const TimeRangeFields = ({ form, dateHint }) => {
   );
 };
 
-const styles = StyleSheet.create({ row: { flexDirection: "row", gap: spacing.md } });
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  cell: { flexGrow: 1, flexBasis: 135 },
+});
 
 export default TimeRangeFields;

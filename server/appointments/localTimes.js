@@ -1,6 +1,5 @@
 import { tzOffset } from "@date-fns/tz";
 import { addDuration, DAY_MS, MINUTE_MS } from "../../rules/time.js";
-import { getZonedInstant } from "../timeZones.js";
 
 // An offset lookup goes through Intl, which would otherwise dominate the cost of listing a month.
 const midnightOffsets = new Map();
@@ -32,7 +31,11 @@ export const getLocalTimes = ({ startsAt, endsAt, timeZone }) => {
 
 /** Returns `{startsAt, endsAt}`, or null if a daylight saving change skips `startTime`. */
 export const buildInterval = ({ date, startTime, minutes, timeZone }) => {
-  const startsAt = getZonedInstant(date, startTime, timeZone);
+  const wallClock = `${date}T${startTime}Z`;
+  const subtractOffsetAt = (instant) =>
+    addDuration(wallClock, -getOffsetMinutes(instant, timeZone) * MINUTE_MS);
+  // The first pass can use the offset from the other side of a clock change.
+  const startsAt = subtractOffsetAt(subtractOffsetAt(wallClock));
   if (getWallClock(startsAt, timeZone).time !== startTime) return null;
   return { startsAt, endsAt: addDuration(startsAt, minutes * MINUTE_MS) };
 };

@@ -20,9 +20,9 @@ test("acceptance check 3: of two clients who confirm one place, one is told it w
     const page = await openApp(user, "/appointments/book");
     await page.route("**/appointments", (route) => heldRequests.push(route));
     await findTime(page, "09:00").click();
-    await pressButton(page, "Confirm booking");
     pages.push(page);
   }
+  await Promise.all(pages.map((page) => pressButton(page, "Confirm booking")));
   await expect.poll(() => heldRequests.length).toBe(2);
   await Promise.all(heldRequests.map((route) => route.continue()));
 
@@ -41,7 +41,6 @@ test("a booking shows on another open screen without a refetch of the month", as
   const page = await openApp(scenario.client, "/appointments/book");
   await bookSlot(scenario.neighbor, slot);
   await expect(findTime(page, "09:00 · 2 left")).toBeVisible();
-  await page.waitForLoadState("networkidle");
 
   // No further request for slots is answered, so only the socket can change the screen.
   await page.route("**/slots?*", () => {});

@@ -17,7 +17,7 @@ export const listNotifications = (db, actor, query) =>
   selectPage(db, actor, {
     view: NOTIFICATION_VIEW,
     filter: { conditions: ["n.isListed = 1"] },
-    order: { columns: ["n.seq"], direction: "DESC" },
+    order: { columns: ["n.createdAt", "n.seq"], direction: "DESC" },
     query,
   });
 
@@ -37,8 +37,7 @@ export const insertNotification = (db, notification) =>
 export const replaceUnreadNotification = (db, notification) =>
   db.getValue(
     `UPDATE notifications
-     SET seq = (SELECT max(seq) + 1 FROM notifications), title = @title, body = @body,
-       isListed = max(isListed, @isListed), createdAt = @createdAt
+     SET title = @title, body = @body, isListed = max(isListed, @isListed), createdAt = @createdAt
      WHERE userId = @userId AND link = @link AND event = @event AND readAt IS NULL RETURNING id`,
     notification,
   );

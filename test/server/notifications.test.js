@@ -173,8 +173,9 @@ describe("a burst of chat messages", () => {
   });
 
   test("a further message moves its item to the top", async (t) => {
-    const { manager, client, unit, sendMessage } = await startWithBurst(t);
+    const { server, manager, client, unit, sendMessage } = await startWithBurst(t);
     await manager.postBody("/cases", buildCaseInput(unit, { clientId: client.id }));
+    server.clock.advanceBy(1);
     await sendMessage("Four");
     assert.deepEqual(await listEvents(client), ["message.new", "case.created"]);
   });

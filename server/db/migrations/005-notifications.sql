@@ -23,7 +23,7 @@ CREATE TABLE notifications (
   readAt TEXT,
   createdAt TEXT NOT NULL
 ) STRICT;
-CREATE INDEX notificationsByUser ON notifications (userId, isListed);
+CREATE INDEX notificationsByUser ON notifications (userId, isListed, createdAt);
 CREATE INDEX unreadNotifications ON notifications (userId, link, event, isListed)
   WHERE readAt IS NULL;
 

@@ -17,7 +17,7 @@ import UserRow, { joinUnitCodes } from "./UserRow.js";
 
 const buildColumns = (t) => [
   { key: "fullName", title: t("common.name"), flex: 3, variant: "strong" },
-  { key: "email", title: t("users.email"), flex: 4 },
+  { key: "email", title: t("users.email"), flex: 5 },
   {
     key: "role",
     title: t("users.role"),

@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>PDF</title>
+    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./pdf_viewer.css" />
     <link rel="stylesheet" href="./page.css" />
     <!-- The scripts take every URL from this table, so that build.js can inline the resources. -->

@@ -11,6 +11,29 @@ const fitPageWidth = (viewer) => {
   viewer.currentScale *= pageWidth / clientWidth;
 };
 
+const enablePinchZoom = (viewer, TouchManager) => {
+  const { container } = viewer;
+  // TouchManager reports screen coordinates, and the page sits below the app's header.
+  let screenOffset;
+  container.addEventListener(
+    "touchstart",
+    ({ touches: [touch] }) => {
+      screenOffset = { x: touch.screenX - touch.clientX, y: touch.screenY - touch.clientY };
+    },
+    { passive: true },
+  );
+  new TouchManager({
+    container,
+    signal: new AbortController().signal,
+    onPinching: ([screenX, screenY], previousDistance, distance) =>
+      viewer.updateScale({
+        origin: [screenX - screenOffset.x, screenY - screenOffset.y],
+        scaleFactor: distance / previousDistance,
+        drawingDelay: REDRAW_DELAY_MS,
+      }),
+  });
+};
+
 /** The class through which pdf.js loads its image decoders and symbol fonts. */
 const createResourceFactory = (resources) =>
   class {
@@ -56,17 +79,7 @@ export const createViewer = async ({ container, resources, onPage, onFailure }) 
     error ? onFailure("pdf_viewer_failed") : reportPage(),
   );
   window.addEventListener("resize", () => fitPageWidth(viewer));
-
-  new TouchManager({
-    container,
-    signal: new AbortController().signal,
-    onPinching: (origin, previousDistance, distance) =>
-      viewer.updateScale({
-        origin,
-        scaleFactor: distance / previousDistance,
-        drawingDelay: REDRAW_DELAY_MS,
-      }),
-  });
+  enablePinchZoom(viewer, TouchManager);
 
   const loadDocument = async (blob) => {
     const ResourceFactory = createResourceFactory(resources);

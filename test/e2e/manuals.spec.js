@@ -149,3 +149,26 @@ test("the page that phones load renders a manual with no network", async ({ page
   await expectPageDrawn(page, 4, "Gas");
   expect(events).toContainEqual({ type: "page", pageNumber: 4, pageCount: 4 });
 });
+
+test("pinching zooms in on the text between the fingers", async ({ scenario, openApp }) => {
+  const { fileKey } = await addManual(scenario, pdf);
+  const page = await openApp(scenario.client, `/documents/${fileKey}`, { hasTouch: true });
+  await expect(findText(page, "Page 1 of 4")).toBeVisible();
+  const word = page.frameLocator("iframe").getByText("Welcome");
+  const { x, y, width } = await word.boundingBox();
+
+  const session = await page.context().newCDPSession(page);
+  const sendTouches = (type, spread) =>
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: [
+        { id: 0, x: x - spread, y },
+        { id: 1, x: x + spread, y },
+      ],
+    });
+  await sendTouches("touchStart", 2);
+  for (const spread of [22, 30, 40, 50]) await sendTouches("touchMove", spread);
+
+  await expect.poll(async () => (await word.boundingBox())?.width).toBeGreaterThan(2 * width);
+  expect(Math.abs((await word.boundingBox()).y - y)).toBeLessThan(30);
+});

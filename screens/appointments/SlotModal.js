@@ -11,7 +11,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useModal } from "../../hooks/useModal.js";
-import { describeInterval } from "../../rules/appointments.js";
+import { describeStart } from "../../rules/appointments.js";
 import { slotChangeSchema } from "../../rules/slotSchemas.js";
 import { useSlotBookings } from "../../services/queries/appointments.js";
 import { useDeleteSlot, useEditSlot } from "../../services/queries/slots.js";
@@ -76,7 +76,7 @@ const SlotModal = ({ slot, onClose }) => {
   };
 
   return (
-    <SheetModal visible title={describeInterval(t, slot)} onClose={onClose}>
+    <SheetModal visible title={describeStart(t, slot)} onClose={onClose}>
       <Text color={colors.muted} style={layout.centerText}>
         {joinDetails(
           t("availability.occupancy", { booked, capacity }),

@@ -5,16 +5,17 @@ import { CHECKLIST_PERMISSIONS } from "../../rules/handover.js";
 import Button from "../common/Button.js";
 
 /** Opens the project's checklist editor. It renders nothing for a user who may not edit it. */
-const ChecklistButton = ({ projectId, ...buttonProps }) => {
+const ChecklistButton = ({ project, ...buttonProps }) => {
   const { t } = useTranslation();
-  const { hasPermission } = useSession();
+  const { user, hasPermission } = useSession();
   const { openLink } = useRouter();
-  if (!hasPermission(CHECKLIST_PERMISSIONS)) return null;
+  const managesProject = hasPermission("reach.all") || project.managerIds.includes(user.id);
+  if (!managesProject || !hasPermission(CHECKLIST_PERMISSIONS)) return null;
   return (
     <Button
       title={t("checklist.title")}
       variant="secondary"
-      onPress={() => openLink(`/projects/${projectId}/checklist`)}
+      onPress={() => openLink(`/projects/${project.id}/checklist`)}
       {...buttonProps}
     />
   );

@@ -43,7 +43,7 @@ const ProjectDetails = ({ project }) => {
           variant="secondary"
           onPress={() => openLink(`/projects/${project.id}/warranty-template`)}
         />
-        <ChecklistButton projectId={project.id} />
+        <ChecklistButton project={project} />
       </ButtonRow>
     </>
   );

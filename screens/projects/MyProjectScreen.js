@@ -77,7 +77,7 @@ const MyProjectScreen = (screenProps) => {
           onPress={() => openLink(`/projects/${project.id}/phases`)}
         />
       )}
-      <ChecklistButton projectId={project.id} icon="list-outline" />
+      <ChecklistButton project={project} icon="list-outline" />
     </>
   );
 

@@ -1,6 +1,6 @@
 import { assertInReach } from "../access/reach.js";
 import { getTranslator } from "../i18n.js";
-import { PROJECT_REACH } from "../projects/projectStore.js";
+import { MANAGED_PROJECT_REACH, PROJECT_REACH } from "../projects/projectStore.js";
 import { findChecklist, upsertChecklist } from "./checklistStore.js";
 
 const DRY_ROOM_ITEMS = {
@@ -74,7 +74,7 @@ export const getChecklist = (db, actor, projectId) => {
 };
 
 export const saveChecklist = (db, actor, projectId, checklist) => {
-  assertInReach(db, actor, PROJECT_REACH, projectId);
+  assertInReach(db, actor, MANAGED_PROJECT_REACH, projectId);
   upsertChecklist(db, projectId, checklist);
   return checklist;
 };

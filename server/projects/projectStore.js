@@ -1,7 +1,7 @@
 import { ALL_PERMISSIONS } from "../../rules/permissions.js";
 import { calculateProjectPercent } from "../../rules/phases.js";
 import { buildSortKey } from "../../rules/text.js";
-import { createProjectTies } from "../access/ties.js";
+import { createManagerTie, createProjectTies } from "../access/ties.js";
 import { selectItem, selectPage } from "../db/paging.js";
 
 export const PROJECT_REACH = {
@@ -11,6 +11,9 @@ export const PROJECT_REACH = {
   permission: ALL_PERMISSIONS,
   ties: createProjectTies("p.id"),
 };
+
+/** For settings that affect every unit of a project. */
+export const MANAGED_PROJECT_REACH = { ...PROJECT_REACH, ties: [createManagerTie("p.id")] };
 
 const PROJECT_VIEW = {
   reach: PROJECT_REACH,

@@ -1,9 +1,8 @@
 import { foldText } from "../../rules/text.js";
 import { STANDARD_WARRANTY_MONTHS } from "../../rules/warranties.js";
 import { assertInReach, listReaderIds } from "../access/reach.js";
-import { createManagerTie } from "../access/ties.js";
 import { ApiError, createFieldConflict } from "../http/errors.js";
-import { PROJECT_REACH } from "../projects/projectStore.js";
+import { MANAGED_PROJECT_REACH, PROJECT_REACH } from "../projects/projectStore.js";
 import { publishToUsers } from "../realtime/publish.js";
 import { WARRANTY_REACH } from "./store.js";
 import {
@@ -15,9 +14,6 @@ import {
 import { syncCoverWithTemplate } from "./unitCover.js";
 
 const UNITS_PER_TRANSACTION = 100;
-
-// A template changes every unit of its project, so representing one client there is not enough.
-const MANAGED_PROJECT_REACH = { ...PROJECT_REACH, ties: [createManagerTie("p.id")] };
 
 export const getTemplate = (db, actor, projectId) => {
   assertInReach(db, actor, MANAGED_PROJECT_REACH, projectId);

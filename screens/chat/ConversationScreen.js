@@ -2,13 +2,12 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import Avatar from "../../components/common/Avatar.js";
 import EmptyState from "../../components/common/EmptyState.js";
-import Composer, { EMPTY_DRAFT } from "../../components/forms/Composer.js";
+import Composer from "../../components/forms/Composer.js";
 import HeaderButton from "../../components/layout/HeaderButton.js";
 import QueryState, { hasUsableData } from "../../components/layout/QueryState.js";
 import ScreenFrame from "../../components/layout/ScreenFrame.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
-import { useDraft } from "../../hooks/useDraft.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { MAX_MESSAGE_LENGTH } from "../../rules/chat.js";
 import { MAX_ATTACHMENTS } from "../../rules/files.js";
@@ -17,15 +16,13 @@ import { colors } from "../../styles/index.js";
 import ClosedNotice from "./ClosedNotice.js";
 import { describeContact } from "./describeContact.js";
 import MessageList from "./MessageList.js";
+import { useMessageDraft } from "./useMessageDraft.js";
 
 const MessageComposer = ({ conversationId, onSent }) => {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const sendDraft = useSendDraft(conversationId);
-  const { isLoaded, draft, saveDraft } = useDraft(`message-${conversationId}`, {
-    version: 1,
-    initialValue: EMPTY_DRAFT,
-  });
+  const { isLoaded, draft, saveDraft } = useMessageDraft(conversationId);
   return (
     isLoaded && (
       <Composer

@@ -3,10 +3,13 @@ import { StyleSheet, View } from "react-native";
 import FileLabel from "../../components/files/FileLabel.js";
 import LocalImage from "../../components/files/LocalImage.js";
 import OutboxStatus from "../../components/sync/OutboxStatus.js";
+import { useServices } from "../../context/ServicesContext.js";
 import { useIsOnline } from "../../context/SyncContext.js";
 import { getFileKind } from "../../rules/files.js";
+import { useConversation } from "../../services/queries/chat.js";
 import { spacing } from "../../styles/index.js";
 import Bubble, { bubbleStyles } from "./Bubble.js";
+import { useMessageDraft } from "./useMessageDraft.js";
 
 const LocalAttachment = ({ file }) =>
   getFileKind(file.mime) === "image" ? (
@@ -14,6 +17,23 @@ const LocalAttachment = ({ file }) =>
   ) : (
     <FileLabel file={file} />
   );
+
+/** Edit moves the message back into the composer, which a closed conversation does not have. */
+const RefusedStatus = ({ item }) => {
+  const { outbox } = useServices();
+  const { saveDraft } = useMessageDraft(item.queueKey);
+  const conversation = useConversation(item.queueKey).data;
+  const hasComposer = Boolean(conversation) && !conversation.closed;
+
+  const handleEdit = async () => {
+    await saveDraft(({ text, files }) => ({
+      text: [item.body.text, text].filter(Boolean).join("\n"),
+      files: [...item.files, ...files],
+    }));
+    await outbox.removeItem(item.id);
+  };
+  return <OutboxStatus item={item} onEdit={hasComposer ? handleEdit : undefined} />;
+};
 
 /** A message that is still in the outbox. */
 const UnsentBubble = ({ item }) => {
@@ -36,7 +56,7 @@ const UnsentBubble = ({ item }) => {
       </Bubble>
       {showsStatus && (
         <View style={styles.status}>
-          <OutboxStatus item={item} />
+          {isRefused ? <RefusedStatus item={item} /> : <OutboxStatus item={item} />}
         </View>
       )}
     </>

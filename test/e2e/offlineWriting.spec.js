@@ -107,6 +107,30 @@ test("a conversation catches up after its socket dies silently", async ({ scenar
   expect(connections).toHaveLength(2);
 });
 
+test("a refused message shows why, and can be edited and sent again", async ({
+  scenario,
+  openApp,
+  faults,
+}) => {
+  const { client, manager } = scenario;
+  const conversation = await startConversation(client, manager);
+  const page = await openApp(client, `/chat/${conversation.id}`);
+  faults.selectFault = ({ method }) => method === "POST" && "refusal";
+  await fillField(page, "Write a message", "Helo");
+  await pressButton(page, "Send");
+  await expect(findText(page, "Injected refusal")).toBeVisible();
+
+  faults.selectFault = () => null;
+  await pressButton(page, "Edit");
+  await expect(findField(page, "Write a message")).toHaveValue("Helo");
+  await expect(findText(page, "Injected refusal")).toBeHidden();
+  await fillField(page, "Write a message", "Hello");
+  await pressButton(page, "Send");
+  await expect
+    .poll(() => manager.getItems(conversation.messagesPath))
+    .toMatchObject([{ text: "Hello" }]);
+});
+
 test("a half-written case and its photo survive closing the app", async ({ scenario, openApp }) => {
   const page = await openApp(scenario.client, "/cases/new?type=request");
   await fillField(page, "Title", "Extra key");

@@ -10,6 +10,8 @@ const FAULTS = {
     interceptResponse(response, next, () => request.socket.destroy()),
   serverError: (_request, response) =>
     response.status(500).json({ error: "internal", message: "Injected fault" }),
+  refusal: (_request, response) =>
+    response.status(422).json({ error: "invalid", message: "Injected refusal" }),
   gatewayTimeout: (_request, response, next) =>
     interceptResponse(response, next, () => response.status(504).send("Gateway Timeout")),
   noResponse: () => {},

@@ -111,7 +111,7 @@ test("a defect goes from an empty production server to resolved", async ({ signI
   });
 
   await test.step("the manager sees it arrive and resolves it", async () => {
-    await pressButton(manager, /Leak under the sink/);
+    await pressButton(manager, /^CTG-.*Leak under the sink/);
     await expect(manager.getByRole("button", { name: /^Photo \d of 2$/ })).toHaveCount(2);
     await pressButton(manager, "Start review");
     await pressButton(manager, "Start work");

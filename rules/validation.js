@@ -76,7 +76,10 @@ export const createListField = (
   message = createMessage("tooMany", { max: maxLength }),
 ) =>
   disableCoercion(array(itemField.required(REQUIRED)))
-    .transform((value) => (Array.isArray(value) ? [...new Set(value)] : value))
+    // One excess item fails `max`. Validating the rest of a huge list would block the thread.
+    .transform((value) =>
+      Array.isArray(value) ? [...new Set(value)].slice(0, maxLength + 1) : value,
+    )
     .nonNullable(REQUIRED)
     .max(maxLength, message);
 

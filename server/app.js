@@ -9,6 +9,8 @@ import { createErrorHandler } from "./http/errorHandler.js";
 import { ApiError } from "./http/errors.js";
 import { mountRoutes } from "./http/router.js";
 import { setApiHeaders } from "./http/securityHeaders.js";
+import { createLimiter } from "./limits/limiter.js";
+import { DEFAULT_LIMITS } from "./limits/limits.js";
 import { createSocketHub } from "./realtime/socketHub.js";
 import { createScheduler } from "./scheduler.js";
 import { createWorkerPool } from "./workers/pool.js";
@@ -41,26 +43,37 @@ const createExpressApp = (context, middleware) => {
   return app;
 };
 
+const createHttpServer = (limits, requestListener) => {
+  const options = {
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    headersTimeout: limits.headersTimeoutMs,
+    requestTimeout: limits.requestTimeoutMs,
+    connectionsCheckingInterval: Math.ceil(limits.headersTimeoutMs / 4),
+  };
+  return createServer(options, requestListener).setTimeout(limits.inactivityTimeoutMs);
+};
+
 /**
  * Assembles the server from its adapters. The returned `context` is the first argument of every
  * route handler, service function and job.
  *
  * @param adapters `{db, fileStore, mailer, clock, logger, settings, push?}`, and optional Express
- *   `middleware` that runs before every route
+ *   `middleware` that runs before every route, and `limits` that override DEFAULT_LIMITS
  */
-export const createApp = async ({ middleware = [], ...adapters }) => {
+export const createApp = async ({ middleware = [], limits, ...adapters }) => {
   const { db } = adapters;
   await db.write(() => ensureSystemRoles(db));
 
   const context = { ...adapters, areas: AREAS, workers: createWorkerPool(db) };
+  context.limits = { ...DEFAULT_LIMITS, ...limits };
+  context.limiter = createLimiter(context);
   context.sockets = createSocketHub(context);
   context.scheduler = createScheduler(
     context,
     AREAS.flatMap((area) => area.jobs ?? []),
   );
 
-  const httpServer = createServer(createExpressApp(context, middleware));
-  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  const httpServer = createHttpServer(context.limits, createExpressApp(context, middleware));
   httpServer.on("upgrade", context.sockets.handleUpgrade);
 
   return {

@@ -28,6 +28,9 @@ export default {
     gallery_denied:
       "Lintel may not open your photos. Use the camera instead, or allow photos in Settings.",
     video_too_long: "Record at most {{max}} seconds.",
+    rate_limited: "Too many requests. Wait a few seconds and try again.",
+    upload_limit: "You have reached the daily limit for uploads. Try again tomorrow.",
+    import_busy: "Other imports are running. Try again in a minute.",
   },
   validation: {
     required: "This is required.",

@@ -29,6 +29,9 @@ export default {
     gallery_denied:
       "Lintel no tiene permiso para abrir tus fotos. Usa la cámara o permite las fotos en Ajustes.",
     video_too_long: "Graba como máximo {{max}} segundos.",
+    rate_limited: "Hay demasiadas solicitudes. Espera unos segundos e inténtalo de nuevo.",
+    upload_limit: "Llegaste al límite diario de archivos. Inténtalo de nuevo mañana.",
+    import_busy: "Hay otras importaciones en curso. Inténtalo de nuevo en un minuto.",
   },
   validation: {
     required: "Este dato es obligatorio.",

@@ -8,7 +8,13 @@ const getAccount = ({ db, areas }, actor) => ({
 });
 
 export const accountRoutes = [
-  { method: "get", path: "/health", isPublic: true, read: () => ({ status: "ok" }) },
+  {
+    method: "get",
+    path: "/health",
+    isPublic: true,
+    isUnlimited: true,
+    read: () => ({ status: "ok" }),
+  },
   { method: "get", path: "/me", read: (context, { actor }) => getAccount(context, actor) },
   {
     method: "patch",

@@ -39,6 +39,7 @@ export const recordRoutes = [
     method: "get",
     path: "/cases/:id/record",
     permission: CASE_READ_PERMISSIONS,
+    usesWorkers: true,
     respond: sendCaseRecord,
   },
 ];

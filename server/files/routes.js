@@ -30,6 +30,10 @@ const downloadFile = (context, { actor, params, query, response }) => {
 };
 
 export const fileRoutes = [
-  { method: "post", path: "/files", respond: uploadFile },
+  {
+    method: "post",
+    path: "/files",
+    respond: (context, call) => context.limiter.runUpload(call, () => uploadFile(context, call)),
+  },
   { method: "get", path: "/files/:fileKey", query: downloadQuerySchema, respond: downloadFile },
 ];

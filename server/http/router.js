@@ -5,6 +5,7 @@ import { authenticateToken } from "../auth/sessions.js";
 import { ApiError } from "./errors.js";
 
 const BEARER_PREFIX = "Bearer ";
+const MAX_AUTHORIZATION_AGE_MS = 500;
 const parseJsonBody = express.json({ limit: "1mb" });
 
 /** Returns `input` cast by `schema`, or throws a 422 that names each invalid field. */
@@ -14,17 +15,28 @@ export const parseInput = (schema, input) => {
   return value;
 };
 
-const createGuard = (context, route) => (request, _response, next) => {
+const authorizeRequest = (context, route, request, response) => {
   const header = request.headers.authorization;
   request.actor =
     header?.startsWith(BEARER_PREFIX) &&
     authenticateToken(context, header.slice(BEARER_PREFIX.length));
+  request.authorizedAt = performance.now();
+  context.limiter.countRequest(request.actor, request, response);
   if (!request.actor) throw new ApiError(401, "unauthorized");
   if (route.permission) assertPermission(request.actor, route.permission);
+};
+
+const createGuard = (context, route) => (request, response, next) => {
+  if (!route.isPublic) authorizeRequest(context, route, request, response);
+  else if (!route.isUnlimited) context.limiter.countRequest(null, request, response);
   next();
 };
 
 const createHandler = (context, route) => async (request, response) => {
+  // A caller who delays the body must not keep permissions that were revoked meanwhile.
+  if (request.actor && performance.now() - request.authorizedAt > MAX_AUTHORIZATION_AGE_MS) {
+    authorizeRequest(context, route, request, response);
+  }
   const call = {
     actor: request.actor,
     params: request.params,
@@ -42,18 +54,26 @@ const createHandler = (context, route) => async (request, response) => {
   return response.status(route.status ?? 200).json(result);
 };
 
+const limitWorkerRequests =
+  ({ limiter }, handler) =>
+  (request, response) =>
+    limiter.runWorkerRequest(request.actor, () => handler(request, response));
+
 /**
  * Mounts declarative routes: `{method, path, permission?, isPublic?, query?, body?, status?}` and
  * one handler, called as `(context, {actor, params, query, body, request, response})`:
  *   read     returns the JSON result, or a promise of it
  *   write    synchronous; runs in one transaction, and its result is sent after the commit
  *   respond  sends the response itself (pages, uploads, downloads)
+ * `usesWorkers` bounds a user's concurrent requests. `isUnlimited` exempts a public route from the
+ * request rate.
  */
 export const mountRoutes = (app, context, routes) => {
   for (const route of routes) {
-    const middleware = [];
-    if (!route.isPublic) middleware.push(createGuard(context, route));
+    const middleware = [createGuard(context, route)];
     if (route.body) middleware.push(route.parseBody ?? parseJsonBody);
-    app[route.method](route.path, ...middleware, createHandler(context, route));
+    const handler = createHandler(context, route);
+    middleware.push(route.usesWorkers ? limitWorkerRequests(context, handler) : handler);
+    app[route.method](route.path, ...middleware);
   }
 };

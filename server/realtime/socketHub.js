@@ -1,6 +1,7 @@
 import { WebSocketServer } from "ws";
 import { HEARTBEAT_INTERVAL_MS, SESSION_ENDED_CLOSE_CODE } from "../../rules/realtime.js";
 import { authenticateToken } from "../auth/sessions.js";
+import { createRateCounter } from "../limits/counters.js";
 
 const MAX_FRAME_BYTES = 1024;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
@@ -12,15 +13,26 @@ const sendFrame = (socket, frame) => {
   else socket.send(frame);
 };
 
+const refuseUpgrade = (connection, statusLine) => {
+  connection.on("error", () => connection.destroy());
+  connection.end(`HTTP/1.1 ${statusLine}\r\nConnection: close\r\n\r\n`, () => connection.destroy());
+};
+
 /** Holds the open WebSockets by user. It knows nothing of reach: callers name the recipients. */
 export const createSocketHub = (context) => {
   const server = new WebSocketServer({ noServer: true, path: "/ws", maxPayload: MAX_FRAME_BYTES });
   const socketsByUserId = new Map();
+  const { limits } = context;
+  const admitFrame = createRateCounter(limits.socketFramesPerWindow, limits.rateWindowMs);
 
   const registerSocket = (socket, actor) => {
     const userSockets = socketsByUserId.get(actor.id) ?? new Set();
     socketsByUserId.set(actor.id, userSockets.add(socket));
     socket.tokenHash = actor.tokenHash;
+    const countFrame = () => {
+      if (!admitFrame(actor.id)) socket.terminate();
+    };
+    socket.on("message", countFrame).on("ping", countFrame).on("pong", countFrame);
     socket.on("pong", () => (socket.isAwaitingPong = false));
     // Apps cannot see protocol pings, so they send a text frame as their own heartbeat.
     socket.on("message", () => sendFrame(socket, PONG_FRAME));
@@ -44,13 +56,12 @@ export const createSocketHub = (context) => {
       const token = URL.parse(request.url, "ws://localhost")?.searchParams.get("token");
       const actor = token && authenticateToken(context, token);
       if (!actor) {
-        connection.on("error", () => connection.destroy());
-        connection.end("HTTP/1.1 401 Unauthorized\r\nConnection: close\r\n\r\n", () =>
-          connection.destroy(),
-        );
-        return;
+        refuseUpgrade(connection, "401 Unauthorized");
+      } else if (socketsByUserId.get(actor.id)?.size >= limits.socketsPerUser) {
+        refuseUpgrade(connection, "429 Too Many Requests");
+      } else {
+        server.handleUpgrade(request, connection, head, (socket) => registerSocket(socket, actor));
       }
-      server.handleUpgrade(request, connection, head, (socket) => registerSocket(socket, actor));
     },
 
     sendEvent(userIds, event, data) {

@@ -10,6 +10,7 @@ import imports from "./imports/index.js";
 import manuals from "./manuals/index.js";
 import news from "./news/index.js";
 import notifications from "./notifications/index.js";
+import privacy from "./privacy/index.js";
 import projects from "./projects/index.js";
 import repairs from "./repairs/index.js";
 import reports from "./reports/index.js";
@@ -39,4 +40,5 @@ export const AREAS = [
   reports,
   handover,
   repairs,
+  privacy,
 ];

@@ -298,6 +298,9 @@ export default {
       ownersChanged: "{{subject}} changed owners",
       importApplied: "{{subject}} was imported",
       ruleUpdated: "The rule “{{subject}}” was changed",
+      deletionRequested: "{{subject}} asked for deletion",
+      deletionWithdrawn: "{{subject}} withdrew their deletion request",
+      userAnonymized: "A client was anonymised at their request",
     },
   },
   unitStatuses: {

@@ -16,6 +16,7 @@ import imports from "./imports.js";
 import reports from "./reports.js";
 import handover from "./handover.js";
 import sync from "./sync.js";
+import privacy from "./privacy.js";
 
 export default [
   common,
@@ -36,4 +37,5 @@ export default [
   reports,
   handover,
   sync,
+  privacy,
 ];

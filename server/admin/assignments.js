@@ -31,13 +31,15 @@ export const assignRepresentative = (context, actor, { clientIds, repUserId }) =
   for (const client of clients) updateUserRepresentative(db, client.id, repUserId);
   const affectedIds = [repUserId, ...clients.flatMap((client) => [client.id, client.repUserId])];
   publishAccessChange(context, [...new Set(affectedIds.filter(Boolean))]);
+  const loggedClients = clients.slice(0, MAX_LOGGED_NAMES);
   logActivity(context, actor, {
     action: repUserId ? "representativeAssigned" : "representativeRemoved",
     subjectId: repUserId,
     subjectName: repUserId && findUser(db, repUserId).fullName,
     details: {
       count: clients.length,
-      clientNames: clients.slice(0, MAX_LOGGED_NAMES).map((client) => client.fullName),
+      clientIds: loggedClients.map((client) => client.id),
+      clientNames: loggedClients.map((client) => client.fullName),
     },
   });
   return { changedCount: clients.length };

@@ -11,6 +11,11 @@ export const logOwnershipChange = (context, actor, { unitId, addedIds, removedId
     action: "ownersChanged",
     subjectId: unitId,
     subjectName: `${code} (${projectName})`,
-    details: { addedNames: listNames(addedIds), removedNames: listNames(removedIds) },
+    details: {
+      addedIds,
+      removedIds,
+      addedNames: listNames(addedIds),
+      removedNames: listNames(removedIds),
+    },
   });
 };

@@ -3,6 +3,7 @@ import { createMessage } from "../../rules/validation.js";
 import { assertInReach, isInReach } from "../access/reach.js";
 import { endUserSessions } from "../auth/sessions.js";
 import { ApiError, createFieldConflict, createFieldError } from "../http/errors.js";
+import { isAnonymized } from "../privacy/requestStore.js";
 import { setOwnedUnits } from "../projects/ownership.js";
 import { listOwnedUnitIds, UNIT_REACH } from "../projects/unitStore.js";
 import { publishAccessChange } from "../realtime/publish.js";
@@ -69,6 +70,7 @@ export const createUser = (context, actor, { unitIds = [], ...input }) => {
 export const editUser = (context, actor, id, { unitIds, ...changes }) => {
   const { db } = context;
   const previous = getEditableUser(db, actor, id);
+  if (isAnonymized(db, id)) throw new ApiError(409, "user_anonymized");
   const user = { ...previous, ...changes };
   const isEmailChanged = user.email !== previous.email;
   assertRoleGrantable(db, actor, user.roleId);

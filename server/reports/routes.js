@@ -1,4 +1,3 @@
-import { pipeline } from "node:stream/promises";
 import {
   reportCasesQuerySchema,
   reportExportQuerySchema,
@@ -6,21 +5,17 @@ import {
 } from "../../rules/reports.js";
 import { LANGUAGES } from "../../rules/users.js";
 import { createEnumField } from "../../rules/validation.js";
+import { streamDownload } from "../http/streamDownload.js";
 import { getRequestLanguage } from "../i18n.js";
 import { generateCsv } from "./csvExport.js";
 import { buildReport } from "./figures.js";
 
 const CASE_LIST_MODULE_URL = new URL("./caseListStore.js", import.meta.url);
 
-const sendCsv = async ({ workers, clock }, { actor, query, request, response }) => {
+const sendCsv = ({ workers, clock }, { actor, query, request, response }) => {
   const language = query.language ?? getRequestLanguage(request);
-  response.attachment("cases.csv");
-  try {
-    await pipeline(generateCsv(workers, { actor, query, language, now: clock.now() }), response);
-  } catch (error) {
-    // A client that cancels its download is not a server failure.
-    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
-  }
+  const chunks = generateCsv(workers, { actor, query, language, now: clock.now() });
+  return streamDownload(response, "cases.csv", chunks);
 };
 
 export const reportRoutes = [

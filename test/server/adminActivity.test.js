@@ -37,7 +37,7 @@ test("a resale is logged with the seller and the buyer", async (t) => {
   await admin.patchBody(`/units/${unit.id}`, { ownerIds: [neighbor.id] });
   const { subjectName, details } = await getLatestEntry(admin, "category=ownership");
   assert.equal(subjectName, "T2-804 (Mirador del Río)");
-  assert.deepEqual(details, { addedNames: ["Nico Vega"], removedNames: ["Clara Núñez"] });
+  assert.deepEqual([details.addedNames, details.removedNames], [["Nico Vega"], ["Clara Núñez"]]);
 });
 
 test("a role's entries remain after its deletion", async (t) => {

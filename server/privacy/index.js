@@ -1,0 +1,3 @@
+import { privacyRoutes } from "./routes.js";
+
+export default { routes: privacyRoutes };

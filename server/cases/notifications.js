@@ -68,12 +68,18 @@ export const notifyCaseAssigned = (context, actor, caseRecord) =>
     }),
   });
 
+/** An internal note is not quoted: its reader can later become a client who owns the unit. */
+const summarizeComment = (t, { internal, text, attachments }) => {
+  if (internal) return t("caseEvents.internalNote");
+  return text || t("files.attachmentCount", { count: attachments.length });
+};
+
 export const notifyCaseCommented = (context, actor, caseRecord, comment) =>
   sendCaseNotification(context, actor, caseRecord, {
     event: "case.commented",
     isInternal: comment.internal,
     composeText: (t) => ({
       title: t("notices.caseCommented", { number: caseRecord.number, name: actor.fullName }),
-      body: comment.text || t("files.attachmentCount", { count: comment.attachments.length }),
+      body: summarizeComment(t, comment),
     }),
   });

@@ -3,6 +3,7 @@ import { createMessage } from "../../rules/validation.js";
 import { assertPermission } from "../access/reach.js";
 import { isActiveStaff } from "../admin/userStore.js";
 import { ApiError, createFieldError } from "../http/errors.js";
+import { revokeAssigneeNotifications } from "../notifications/revocation.js";
 import { listOwnerIds } from "../projects/unitStore.js";
 import { publishAccessChange } from "../realtime/publish.js";
 import { findCaseEvent } from "./eventStore.js";
@@ -64,7 +65,10 @@ export const assignCase = (context, actor, id, assigneeId) => {
 
   updateCaseAssignee(db, id, assigneeId);
   appendCaseEvent(context, actor, { caseId: id, kind: "assign", assigneeId });
-  if (previous.assigneeId) publishAccessChange(context, [previous.assigneeId]);
+  if (previous.assigneeId) {
+    revokeAssigneeNotifications(db, previous);
+    publishAccessChange(context, [previous.assigneeId]);
+  }
   const caseRecord = publishCase(context, id);
   if (assigneeId) notifyCaseAssigned(context, actor, caseRecord);
   return caseRecord;

@@ -1,9 +1,15 @@
-import { listReaderIds, listTiedUserIds } from "../access/reach.js";
+import { isInReach, listReaderIds, listTiedUserIds } from "../access/reach.js";
 import { USER_REACH } from "../admin/userStore.js";
 import { createId } from "../db/ids.js";
 import { ApiError } from "../http/errors.js";
-import { isContact } from "./contactStore.js";
-import { findConversation, findConversationId, insertConversation } from "./conversationStore.js";
+import { UNIT_REACH } from "../projects/unitStore.js";
+import { isContact, listContacts } from "./contactStore.js";
+import {
+  findConversation,
+  findConversationId,
+  insertConversation,
+  listConversations,
+} from "./conversationStore.js";
 
 /** Whether both participants are active, hold `chat.use`, and the client is in the staff's reach. */
 export const isConversationOpen = (db, { clientId, staffId }) => {
@@ -15,10 +21,34 @@ export const isConversationOpen = (db, { clientId, staffId }) => {
   );
 };
 
+/** A client can own units outside the reach of the staff member who chats with them. */
+const omitUnreachableUnits = (db, actor, contact) => ({
+  ...contact,
+  units: contact.units.filter((unit) => isInReach(db, actor, UNIT_REACH, unit.id)),
+});
+
+const redactConversation = (db, actor, conversation) => ({
+  ...conversation,
+  contact: omitUnreachableUnits(db, actor, conversation.contact),
+});
+
+export const searchContacts = (db, actor, query) => {
+  const { items, next } = listContacts(db, actor, query);
+  return { items: items.map((contact) => omitUnreachableUnits(db, actor, contact)), next };
+};
+
+export const searchConversations = (db, actor, query) => {
+  const { items, next } = listConversations(db, actor, query);
+  return { items: items.map((conversation) => redactConversation(db, actor, conversation)), next };
+};
+
 export const getConversation = (db, actor, id) => {
   const conversation = findConversation(db, actor, id);
   if (!conversation) throw new ApiError(404, "not_found");
-  return { ...conversation, closed: !isConversationOpen(db, conversation) };
+  return {
+    ...redactConversation(db, actor, conversation),
+    closed: !isConversationOpen(db, conversation),
+  };
 };
 
 /** Returns the pair's one conversation, and creates it on first use. */

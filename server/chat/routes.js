@@ -1,8 +1,11 @@
 import { chatSearchSchema, conversationSchema, messageSchema } from "../../rules/chat.js";
 import { createPageSchema } from "../../rules/validation.js";
-import { listContacts } from "./contactStore.js";
-import { getConversation, startConversation } from "./conversations.js";
-import { listConversations } from "./conversationStore.js";
+import {
+  getConversation,
+  searchContacts,
+  searchConversations,
+  startConversation,
+} from "./conversations.js";
 import { getMessagePageJson, markConversationRead, sendMessage } from "./messages.js";
 
 export const chatRoutes = [
@@ -11,7 +14,7 @@ export const chatRoutes = [
     path: "/conversations",
     permission: "chat.use",
     query: chatSearchSchema,
-    read: ({ db }, { actor, query }) => listConversations(db, actor, query),
+    read: ({ db }, { actor, query }) => searchConversations(db, actor, query),
   },
   {
     method: "post",
@@ -25,7 +28,7 @@ export const chatRoutes = [
     path: "/conversations/contacts",
     permission: "chat.use",
     query: chatSearchSchema,
-    read: ({ db }, { actor, query }) => listContacts(db, actor, query),
+    read: ({ db }, { actor, query }) => searchContacts(db, actor, query),
   },
   {
     method: "get",

@@ -1,5 +1,7 @@
 import { addDuration, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../../rules/time.js";
+import { findActor } from "../access/store.js";
 import { findFile } from "../files/store.js";
+import { canOpenNotice } from "../notifications/revocation.js";
 import { composeMail } from "./composeMail.js";
 import { deleteQueuedMail, insertQueuedMail, listDueMail, postponeQueuedMail } from "./store.js";
 
@@ -51,11 +53,20 @@ const buildMail = ({ db, fileStore }, { attachments = [], ...content }) => ({
   }),
 });
 
+/** While a mail waits, its recipient can be deactivated, change address or lose the record. */
+const isStillAuthorized = (db, { to, recipientId, notice }) => {
+  if (!recipientId) return true;
+  const { active, email } = findActor(db, recipientId);
+  return active && email === to && (!notice || canOpenNotice(db, recipientId, notice));
+};
+
 /** Resolves to whether the SMTP server is available. */
 const attemptDelivery = async (context, queuedMail) => {
   const { db, mailer } = context;
   try {
-    await mailer.sendMail(buildMail(context, queuedMail.content));
+    if (isStillAuthorized(db, queuedMail.content)) {
+      await mailer.sendMail(buildMail(context, queuedMail.content));
+    }
   } catch (error) {
     await db.write(() => recordFailure(context, queuedMail, error));
     return isMailRefusal(error);
@@ -77,7 +88,8 @@ export const mailJob = { name: JOB_NAME, intervalMs: FIRST_RETRY_DELAY_MS, run: 
 /**
  * Queues a mail for delivery after the commit. Call it inside the write that causes the mail.
  *
- * @param mail the content of `composeMail`, and optional `attachments: [{fileKey}]`
+ * @param mail the content of `composeMail`, and optional `attachments: [{fileKey}]`. With
+ *   `recipientId` and `notice: {event, link}`, access is checked again at delivery.
  */
 export const queueMail = ({ db, clock, scheduler }, mail) => {
   insertQueuedMail(db, mail, clock.now());

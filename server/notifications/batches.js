@@ -3,6 +3,7 @@ import { MINUTE_MS } from "../../rules/time.js";
 import { LANGUAGES } from "../../rules/users.js";
 import { dequeueBatch, hasBatches, insertBatch } from "./batchStore.js";
 import { deliverNotice } from "./delivery.js";
+import { canOpenNotice } from "./revocation.js";
 import { getNotificationRule } from "./ruleStore.js";
 
 const JOB_NAME = "deliverNotificationBatches";
@@ -15,7 +16,8 @@ const deliverOldestBatch = (context) => {
   const { notice, userIds } = dequeueBatch(context.db);
   const rule = getNotificationRule(context.db, notice.event);
   const getText = (language) => notice.textByLanguage[language];
-  deliverNotice(context, rule, { ...notice, getText }, userIds);
+  const readerIds = userIds.filter((userId) => canOpenNotice(context.db, userId, notice));
+  deliverNotice(context, rule, { ...notice, getText }, readerIds);
 };
 
 // Each batch is its own write, so other requests are served between batches.

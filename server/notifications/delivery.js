@@ -20,9 +20,11 @@ const storeNotification = (db, rule, content) => {
   return { id, isRepeat: false };
 };
 
-const queueNotificationMail = (context, recipient, { title, body, link }, attachments) =>
+const queueNotificationMail = (context, recipient, { event, title, body, link }, attachments) =>
   queueMail(context, {
     to: recipient.email,
+    recipientId: recipient.id,
+    notice: { event, link },
     subject: title,
     heading: title,
     paragraphs: [body],

@@ -1,9 +1,13 @@
+import { assertManagesProject } from "../access/delegation.js";
 import { assertInReach } from "../access/reach.js";
+import { listRepresentativeIds } from "../access/store.js";
 import { logOwnershipChange } from "../admin/ownershipActivity.js";
 import { cancelSellerBookings } from "../appointments/status.js";
+import { revokeNotifications } from "../notifications/revocation.js";
 import { publishAccessChange } from "../realtime/publish.js";
 import {
   deleteOwnership,
+  findUnit,
   insertOwnership,
   listOwnedUnitIds,
   listOwnerIds,
@@ -19,12 +23,17 @@ export const setUnitOwners = (context, actor, unitId, ownerIds) => {
   const previousOwnerIds = listOwnerIds(db, unitId);
   const addedIds = subtractIds(ownerIds, previousOwnerIds);
   const removedIds = subtractIds(previousOwnerIds, ownerIds);
+  if (addedIds.length > 0) assertManagesProject(db, actor, findUnit(db, unitId).projectId);
 
   for (const userId of removedIds) deleteOwnership(db, { unitId, userId });
   for (const userId of addedIds) insertOwnership(db, { unitId, userId });
   for (const clientId of removedIds) cancelSellerBookings(context, actor, { unitId, clientId });
   logOwnershipChange(context, actor, { unitId, addedIds, removedIds });
-  publishAccessChange(context, [...previousOwnerIds, ...addedIds]);
+  revokeNotifications(db, [...removedIds, ...listRepresentativeIds(db, removedIds)]);
+  // The remaining co-owners lose the records of those who left.
+  if (removedIds.length > 0) revokeNotifications(db, subtractIds(previousOwnerIds, removedIds));
+  const clientIds = [...previousOwnerIds, ...addedIds];
+  publishAccessChange(context, [...clientIds, ...listRepresentativeIds(db, clientIds)]);
 };
 
 export const setOwnedUnits = (context, actor, userId, unitIds) => {

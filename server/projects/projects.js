@@ -1,8 +1,10 @@
 import { createMessage } from "../../rules/validation.js";
+import { assertManagesProject } from "../access/delegation.js";
 import { assertInReach } from "../access/reach.js";
 import { isActiveStaff } from "../admin/userStore.js";
 import { createId } from "../db/ids.js";
 import { createFieldConflict, createFieldError } from "../http/errors.js";
+import { revokeNotifications } from "../notifications/revocation.js";
 import { publishAccessChange } from "../realtime/publish.js";
 import { getZonedDate, isTimeZone } from "../timeZones.js";
 import {
@@ -28,6 +30,10 @@ const saveProject = (context, project, previousManagerIds) => {
 
   upsertProject(db, project);
   replaceProjectManagers(db, project.id, project.managerIds);
+  revokeNotifications(
+    db,
+    previousManagerIds.filter((id) => !project.managerIds.includes(id)),
+  );
   publishAccessChange(context, [...previousManagerIds, ...addedManagerIds]);
   return findProject(db, project.id);
 };
@@ -46,5 +52,8 @@ export const createProject = (context, input) =>
 
 export const editProject = (context, actor, id, changes) => {
   const project = getProject(context.db, actor, id);
+  if (changes.managerIds?.some((managerId) => !project.managerIds.includes(managerId))) {
+    assertManagesProject(context.db, actor, id);
+  }
   return saveProject(context, { ...project, ...changes }, project.managerIds);
 };

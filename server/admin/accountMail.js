@@ -7,6 +7,7 @@ export const queueInvitation = (context, actor, user) => {
   const audience = units ? "owner" : "member";
   queueMail(context, {
     to: user.email,
+    recipientId: user.id,
     subject: t(`accountMail.invitation.${audience}Subject`, {
       project: user.units[0]?.projectName,
     }),

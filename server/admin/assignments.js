@@ -1,6 +1,8 @@
 import { createMessage } from "../../rules/validation.js";
+import { assertReachesWholeClient } from "../access/delegation.js";
 import { assertInReach } from "../access/reach.js";
 import { createFieldError } from "../http/errors.js";
+import { revokeNotifications } from "../notifications/revocation.js";
 import { publishAccessChange } from "../realtime/publish.js";
 import { logActivity } from "./activity.js";
 import { findUser, isActiveStaff, updateUserRepresentative, USER_REACH } from "./userStore.js";
@@ -14,6 +16,7 @@ const getAssignableClient = (db, actor, id, repUserId) => {
   if (id === repUserId || (user.isStaff && user.units.length === 0)) {
     throw createFieldError("clientIds", createMessage("clientsOnly"));
   }
+  assertReachesWholeClient(db, actor, user);
   return user;
 };
 
@@ -29,6 +32,7 @@ export const assignRepresentative = (context, actor, { clientIds, repUserId }) =
   if (clients.length === 0) return { changedCount: 0 };
 
   for (const client of clients) updateUserRepresentative(db, client.id, repUserId);
+  revokeNotifications(db, clients.map((client) => client.repUserId).filter(Boolean));
   const affectedIds = [repUserId, ...clients.flatMap((client) => [client.id, client.repUserId])];
   publishAccessChange(context, [...new Set(affectedIds.filter(Boolean))]);
   const loggedClients = clients.slice(0, MAX_LOGGED_NAMES);

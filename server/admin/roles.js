@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { ALL_PERMISSIONS, canGrantPermissions } from "../../rules/permissions.js";
 import { ApiError } from "../http/errors.js";
+import { revokeRoleNotifications } from "../notifications/revocation.js";
 import { publishAccessChange } from "../realtime/publish.js";
 import { logActivity, logChanges } from "./activity.js";
 import {
@@ -67,7 +68,9 @@ export const editRole = (context, actor, id, changes) => {
     previous,
     current,
   });
-  publishAccessChange(context, listRoleHolderIds(db, id));
+  const holderIds = listRoleHolderIds(db, id);
+  revokeRoleNotifications(db, holderIds, role.permissions, editedRole.permissions);
+  publishAccessChange(context, holderIds);
   return findRole(db, id);
 };
 

@@ -1,9 +1,11 @@
 import { hasPermission } from "../../rules/permissions.js";
 import { createMessage } from "../../rules/validation.js";
+import { assertEmailEditable } from "../access/delegation.js";
 import { assertInReach, isInReach } from "../access/reach.js";
 import { endUserSessions } from "../auth/sessions.js";
 import { ApiError, createFieldConflict, createFieldError } from "../http/errors.js";
 import { isAnonymized } from "../privacy/requestStore.js";
+import { revokeRoleNotifications } from "../notifications/revocation.js";
 import { setOwnedUnits } from "../projects/ownership.js";
 import { listOwnedUnitIds, UNIT_REACH } from "../projects/unitStore.js";
 import { publishAccessChange } from "../realtime/publish.js";
@@ -74,13 +76,18 @@ export const editUser = (context, actor, id, { unitIds, ...changes }) => {
   const user = { ...previous, ...changes };
   const isEmailChanged = user.email !== previous.email;
   assertRoleGrantable(db, actor, user.roleId);
-  if (isEmailChanged) assertEmailAvailable(db, user.email);
+  if (isEmailChanged) {
+    assertEmailEditable(db, actor, previous);
+    assertEmailAvailable(db, user.email);
+  }
 
   updateUser(db, { ...user, departmentId: resolveDepartmentId(db, user) });
   if (previous.roleKey === "administrator" && listActiveAdministratorIds(db).length === 0) {
     throw new ApiError(409, "last_administrator");
   }
   logUserChanges(context, actor, previous);
+  const getPermissions = ({ roleId }) => findRole(db, roleId).permissions;
+  revokeRoleNotifications(db, [id], getPermissions(previous), getPermissions(user));
   if (unitIds) {
     const unreachableUnitIds = listOwnedUnitIds(db, id).filter(
       (unitId) => !previous.unitIds.includes(unitId),

@@ -1,8 +1,10 @@
 import { createMessage } from "../../rules/validation.js";
+import { assertReachesWholeClient } from "../access/delegation.js";
 import { publishCase } from "../cases/notifications.js";
 import { updateCaseAssignee } from "../cases/store.js";
 import { appendCaseEvent } from "../cases/timeline.js";
 import { createFieldError } from "../http/errors.js";
+import { revokeNotifications } from "../notifications/revocation.js";
 import { sendNotification } from "../notifications/send.js";
 import { publishAccessChange } from "../realtime/publish.js";
 import { logActivity } from "./activity.js";
@@ -53,6 +55,7 @@ export const transferWorkload = (context, actor, userId, toUserId) => {
   if (clientIds.length === 0 && caseIds.length === 0) return counts;
 
   for (const clientId of clientIds) {
+    assertReachesWholeClient(db, actor, { id: clientId, repUserId: userId });
     // A colleague who owns a unit can be one of the clients, and cannot represent themselves.
     updateUserRepresentative(db, clientId, clientId === toUserId ? null : toUserId);
   }
@@ -61,6 +64,7 @@ export const transferWorkload = (context, actor, userId, toUserId) => {
     appendCaseEvent(context, actor, { caseId, kind: "assign", assigneeId: toUserId });
     publishCase(context, caseId);
   }
+  revokeNotifications(db, [userId]);
   publishAccessChange(context, [userId, toUserId, ...clientIds]);
 
   const workload = { ...counts, colleagueName: findUser(db, toUserId).fullName };

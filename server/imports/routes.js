@@ -10,11 +10,13 @@ const receiveOwnerList = (context, call) => {
   // Any row can name any project or person.
   assertPermission(actor, "reach.all");
   return receiveFile(context, call, MAX_IMPORT_BYTES, (file, fields) =>
-    importOwners(context, actor, {
-      file,
-      options: parseInput(importOptionsSchema, fields),
-      t: getTranslator(getRequestLanguage(request)),
-    }),
+    context.limiter.runImport(() =>
+      importOwners(context, actor, {
+        file,
+        options: parseInput(importOptionsSchema, fields),
+        t: getTranslator(getRequestLanguage(request)),
+      }),
+    ),
   );
 };
 

@@ -23,6 +23,7 @@ export const reportRoutes = [
     method: "get",
     path: "/reports",
     permission: "report.view",
+    usesWorkers: true,
     query: reportQuerySchema,
     read: ({ workers, clock }, { actor, query }) =>
       buildReport(workers, { actor, query, now: clock.now() }),
@@ -31,6 +32,7 @@ export const reportRoutes = [
     method: "get",
     path: "/reports/cases",
     permission: "report.view",
+    usesWorkers: true,
     query: reportCasesQuerySchema,
     read: ({ workers, clock }, { actor, query }) =>
       workers.runTask(CASE_LIST_MODULE_URL, "listReportCases", { actor, query, now: clock.now() }),
@@ -39,6 +41,7 @@ export const reportRoutes = [
     method: "get",
     path: "/reports/cases.csv",
     permission: "report.view",
+    usesWorkers: true,
     query: reportExportQuerySchema.shape({ language: createEnumField(LANGUAGES) }),
     respond: sendCsv,
   },

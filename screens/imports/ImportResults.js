@@ -138,7 +138,7 @@ export const DoneStep = ({ result }) => {
           <Button
             title={t("imports.inviteNext")}
             variant="secondary"
-            onPress={() => openLink("/admin/users")}
+            onPress={() => openLink("/admin/invitations")}
           />
         )}
       </ButtonRow>

@@ -9,10 +9,12 @@ import { ApiError } from "../http/errors.js";
  * reach: { table, alias, permission, ties, isPrivate? }
  *   permission  needed to read a row; any one of an array is sufficient
  *   isPrivate   `reach.all` does not apply
- * tie: { userColumn, through?, condition?, isStaffTie? }
+ * tie: { userColumn, through?, condition?, repeatedColumn?, isStaffTie? }
  *   userColumn  the column that holds the tied user's id
  *   through     the tables between the user and the row, the user's side first
  *   condition   the join condition of those tables
+ *   repeatedColumn  a column of the first table, and the only one that `condition` reads, whose
+ *               values repeat for one user. Lists join each of its values once.
  *   isStaffTie  the tie counts only while the user has a staff role
  */
 
@@ -21,42 +23,75 @@ const hasFullReach = (reach, actor) => !reach.isPrivate && actor.permissions.inc
 const listActorTies = (reach, actor) =>
   reach.ties.filter((tie) => actor.isStaff || !tie.isStaffTie);
 
-const listTables = (reach, tie) => [...(tie.through ?? []), `${reach.table} ${reach.alias}`];
+const nameTable = ({ table, alias }) => `${table} ${alias}`;
+
+const buildActorCondition = (tie) =>
+  `${tie.userColumn} = @actorId AND (${tie.condition ?? "TRUE"})`;
+
+const omitRepeatedRows = ({ through: [table, ...otherTables], userColumn, repeatedColumn }) => [
+  `(SELECT DISTINCT ${userColumn}, ${repeatedColumn} FROM ${table}
+    WHERE ${userColumn} = @actorId) ${table.split(" ").at(-1)}`,
+  ...otherTables,
+];
 
 // CROSS JOIN fixes the join order, so the planner always starts from the side that is known.
-const joinFromUser = (reach, tie) =>
-  `${listTables(reach, tie).join(" CROSS JOIN ")}
-   WHERE ${tie.userColumn} = @actorId AND (${tie.condition ?? "TRUE"})`;
+const joinFromUser = (reach, tie) => {
+  const tables = tie.repeatedColumn ? omitRepeatedRows(tie) : (tie.through ?? []);
+  return `${[...tables, nameTable(reach)].join(" CROSS JOIN ")} WHERE ${buildActorCondition(tie)}`;
+};
 
-const joinFromRow = (reach, tie) =>
-  `${listTables(reach, tie).reverse().join(" CROSS JOIN ")}
-   WHERE ${reach.alias}.id = @id AND (${tie.condition ?? "TRUE"})`;
+const joinFromRow = (reach, { through = [], condition = "TRUE" }) =>
+  `${[nameTable(reach), ...through.toReversed()].join(" CROSS JOIN ")}
+   WHERE ${reach.alias}.id = @id AND (${condition})`;
+
+/** SQL for whether the actor is tied to the current row. */
+const buildTieTest = (tie) =>
+  tie.through
+    ? `EXISTS (SELECT 1 FROM ${tie.through.toReversed().join(" CROSS JOIN ")}
+         WHERE ${buildActorCondition(tie)})`
+    : `(${buildActorCondition(tie)})`;
 
 /**
  * Builds a SELECT of `rowKey` (the rowid) and any extra `columns` for each distinct row that
  * `actor` reaches and that meets `conditions`. `suffix` (ORDER BY, LIMIT) applies per tie.
  * The caller binds `@actorId`.
+ *
+ * `isSelective` says that `conditions` find a few rows through an index. The query then tests the
+ * ties of those rows, instead of following each tie from the actor.
  */
 export const buildReachableSql = (reach, actor, options = {}) => {
-  const { conditions = [], columns = [], suffix = "" } = options;
+  const { conditions = [], columns = [], suffix = "", isSelective = false } = options;
   const selection = [`${reach.alias}.rowid AS rowKey`, ...columns].join(", ");
   const filter = joinConditions(conditions);
-  if (hasFullReach(reach, actor)) {
-    return `SELECT ${selection} FROM ${reach.table} ${reach.alias} WHERE ${filter} ${suffix}`;
-  }
-  return listActorTies(reach, actor)
-    .map(
-      (tie) => `SELECT * FROM (
-        SELECT DISTINCT ${selection} FROM ${joinFromUser(reach, tie)} AND ${filter} ${suffix})`,
-    )
-    .join(" UNION ");
+  const selectRows = `SELECT ${selection} FROM ${nameTable(reach)} WHERE ${filter}`;
+  if (hasFullReach(reach, actor)) return `${selectRows} ${suffix}`;
+
+  const ties = listActorTies(reach, actor);
+  if (isSelective) return `${selectRows} AND (${ties.map(buildTieTest).join(" OR ")}) ${suffix}`;
+
+  const tieSelects = ties.map(
+    (tie) =>
+      `SELECT DISTINCT ${selection} FROM ${joinFromUser(reach, tie)} AND ${filter} ${suffix}`,
+  );
+  if (tieSelects.length === 1) return tieSelects[0];
+  // UNION would sort the rows of each tie before merging them.
+  const allRows = tieSelects.map((select) => `SELECT * FROM (${select})`).join(" UNION ALL ");
+  return `SELECT DISTINCT * FROM (${allRows})`;
 };
+
+/**
+ * SQL for whether a row of `reach` matches `@q` in the FTS5 table `searchTable`. Within a tie, the
+ * unary plus stops the planner from looping over every match for each row that the tie passes.
+ */
+export const buildSearchCondition = (reach, actor, searchTable) =>
+  `${hasFullReach(reach, actor) ? "" : "+"}${reach.alias}.seq IN (
+     SELECT rowid FROM ${searchTable} WHERE ${searchTable} MATCH @q)`;
 
 /** Whether the row `id` exists and is in `actor`'s reach. It does not check permissions. */
 export const isInReach = (db, actor, reach, id) => {
   const reachableSql = buildReachableSql(reach, actor, {
     conditions: [`${reach.alias}.id = @id`],
-    suffix: "LIMIT 1",
+    isSelective: true,
   });
   return db.getValue(reachableSql, { id, actorId: actor.id }) !== undefined;
 };
@@ -89,7 +124,7 @@ export const listTiedUserIds = (db, reach, id, options = {}) => {
       (tie) => `SELECT ${tie.userColumn} AS userId, ${tie.isStaffTie ? 1 : 0} AS isStaffTie
         FROM ${joinFromRow(reach, tie)}`,
     )
-    .join(" UNION ");
+    .join(" UNION ALL ");
   return db.getValues(
     `SELECT DISTINCT account.id
      FROM (${tiedSql}) tied

@@ -28,8 +28,8 @@ export const createManagerTie = (projectColumn) => ({
 /** Ties everyone who owns a unit in the project. */
 export const createProjectClientTie = (projectColumn) => ({
   userColumn: "ownership.userId",
-  through: ["unitOwners ownership", "units ownedUnit"],
-  condition: `ownedUnit.id = ownership.unitId AND ${projectColumn} = ownedUnit.projectId`,
+  through: ["unitOwners ownership"],
+  condition: `${projectColumn} = ownership.projectId`,
 });
 
 /** The ties to a project and to its shared content: phases, slots, news and manuals. */
@@ -38,10 +38,10 @@ export const createProjectTies = (projectColumn) => [
   createManagerTie(projectColumn),
   {
     isStaffTie: true,
-    userColumn: "represented.repUserId",
-    through: ["users represented", "unitOwners ownership", "units ownedUnit"],
-    condition: `ownership.userId = represented.id AND ownedUnit.id = ownership.unitId
-      AND ${projectColumn} = ownedUnit.projectId`,
+    userColumn: "ownership.repUserId",
+    through: ["unitOwners ownership"],
+    condition: `${projectColumn} = ownership.projectId`,
+    repeatedColumn: "ownership.projectId",
   },
 ];
 
@@ -49,16 +49,12 @@ export const createProjectTies = (projectColumn) => [
 export const createUnitTies = (unitColumn, projectColumn) => [
   createOwnerTie(unitColumn),
   createManagerTie(projectColumn),
-  {
-    isStaffTie: true,
-    userColumn: "represented.repUserId",
-    through: ["users represented", "unitOwners ownership"],
-    condition: `ownership.userId = represented.id AND ${unitColumn} = ownership.unitId`,
-  },
+  { ...createOwnerTie(unitColumn), isStaffTie: true, userColumn: "ownership.repUserId" },
   {
     isStaffTie: true,
     userColumn: "assigned.assigneeId",
     through: ["cases assigned"],
     condition: `${unitColumn} = assigned.unitId`,
+    repeatedColumn: "assigned.unitId",
   },
 ];

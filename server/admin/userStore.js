@@ -1,6 +1,6 @@
 import { STAFF_PERMISSIONS } from "../../rules/permissions.js";
 import { buildSortKey } from "../../rules/text.js";
-import { buildReachableSql, PERMITTED_ROLES_SQL } from "../access/reach.js";
+import { buildReachableSql, buildSearchCondition, PERMITTED_ROLES_SQL } from "../access/reach.js";
 import { createId } from "../db/ids.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildFilter, buildSearchQuery } from "../db/sql.js";
@@ -16,15 +16,15 @@ export const USER_REACH = {
     {
       isStaffTie: true,
       userColumn: "management.userId",
-      through: ["projectManagers management", "units managedUnit", "unitOwners ownership"],
-      condition: `managedUnit.projectId = management.projectId
-        AND ownership.unitId = managedUnit.id AND u.id = ownership.userId`,
+      through: ["projectManagers management", "unitOwners ownership"],
+      condition: "ownership.projectId = management.projectId AND u.id = ownership.userId",
     },
     {
       isStaffTie: true,
       userColumn: "assigned.assigneeId",
       through: ["cases assigned"],
       condition: "u.id = assigned.clientId",
+      repeatedColumn: "assigned.clientId",
     },
   ],
 };
@@ -54,7 +54,6 @@ const USER_VIEW = {
 };
 
 const USER_FILTERS = {
-  q: "u.seq IN (SELECT rowid FROM userSearch WHERE userSearch MATCH @q)",
   roleId: "u.roleId = @roleId",
   active: "u.active = @active",
   isStaff: "u.roleId IN (SELECT id FROM roles WHERE isStaff = @isStaff)",
@@ -63,18 +62,20 @@ const USER_FILTERS = {
     SELECT 1 FROM users representative JOIN roles ON roles.id = representative.roleId
     WHERE representative.id = u.repUserId AND representative.active AND roles.isStaff)`,
   unitId: "u.id IN (SELECT userId FROM unitOwners WHERE unitId = @unitId)",
-  projectId: `u.id IN (
-    SELECT userId FROM units JOIN unitOwners ON unitId = units.id WHERE projectId = @projectId)`,
+  projectId: "u.id IN (SELECT userId FROM unitOwners WHERE projectId = @projectId)",
 };
 
-const buildUserFilter = (query) =>
-  buildFilter(USER_FILTERS, { ...query, q: buildSearchQuery(query.q) });
+const buildUserFilter = (actor, query) =>
+  buildFilter(
+    { ...USER_FILTERS, q: buildSearchCondition(USER_REACH, actor, "userSearch") },
+    { ...query, q: buildSearchQuery(query.q) },
+  );
 
 /** Returns the SQL and parameters that select `columns` of every matching user in reach. */
 const buildUserSelection = (actor, query, columns) => {
-  const { conditions, params } = buildUserFilter(query);
+  const { params, ...filter } = buildUserFilter(actor, query);
   return {
-    sql: buildReachableSql(USER_REACH, actor, { conditions, columns }),
+    sql: buildReachableSql(USER_REACH, actor, { ...filter, columns }),
     params: { ...params, actorId: actor.id },
   };
 };
@@ -82,7 +83,7 @@ const buildUserSelection = (actor, query, columns) => {
 export const listUsers = (db, actor, query) =>
   selectPage(db, actor, {
     view: USER_VIEW,
-    filter: buildUserFilter(query),
+    filter: buildUserFilter(actor, query),
     order: { columns: ["u.sortKey", "u.seq"], direction: "ASC" },
     query,
   });

@@ -1,5 +1,5 @@
 import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
-import { buildReachableSql } from "../access/reach.js";
+import { buildReachableSql, buildSearchCondition } from "../access/reach.js";
 import { createHouseholdTie, createManagerTie } from "../access/ties.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildFilter, buildSearchQuery } from "../db/sql.js";
@@ -54,7 +54,6 @@ const CASE_FILTERS = {
   dayEnds: `c.dueAt < json_extract(@dayEnds, '$."' || c.projectId || '"')`,
   unassigned: `c.assigneeId IS NULL OR c.assigneeId NOT IN (
     SELECT assignee.id FROM users assignee WHERE ${ASSIGNEE_IS_AVAILABLE_SQL})`,
-  q: "c.seq IN (SELECT rowid FROM caseSearch WHERE caseSearch MATCH @q)",
 };
 
 const CASE_ORDERS = {
@@ -70,20 +69,23 @@ const buildCaseSearchQuery = (text) => {
   return `"${prefix} ${digits}" OR "${prefix} ${digits.replace(/^0+/, "")}"`;
 };
 
-const buildCaseFilter = (query) =>
-  buildFilter(CASE_FILTERS, { ...query, q: buildCaseSearchQuery(query.q) });
+const buildCaseFilter = (actor, query) =>
+  buildFilter(
+    { ...CASE_FILTERS, q: buildSearchCondition(CASE_REACH, actor, "caseSearch") },
+    { ...query, q: buildCaseSearchQuery(query.q) },
+  );
 
 export const listCases = (db, actor, query) =>
   selectPage(db, actor, {
     view: CASE_VIEW,
-    filter: buildCaseFilter(query),
+    filter: buildCaseFilter(actor, query),
     order: CASE_ORDERS[query.sort ?? "newest"],
     query,
   });
 
 export const countCases = (db, actor, query) => {
-  const { conditions, params } = buildCaseFilter(query);
-  const reachableSql = buildReachableSql(CASE_REACH, actor, { conditions });
+  const { params, ...filter } = buildCaseFilter(actor, query);
+  const reachableSql = buildReachableSql(CASE_REACH, actor, filter);
   return db.getValue(`SELECT count(*) FROM (${reachableSql})`, { ...params, actorId: actor.id });
 };
 

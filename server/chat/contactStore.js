@@ -1,4 +1,4 @@
-import { buildReachableSql, PERMITTED_ROLES_SQL } from "../access/reach.js";
+import { buildReachableSql, buildSearchCondition, PERMITTED_ROLES_SQL } from "../access/reach.js";
 import { USER_REACH } from "../admin/userStore.js";
 import { selectPage } from "../db/paging.js";
 import { buildFilter, buildSearchQuery } from "../db/sql.js";
@@ -12,9 +12,8 @@ const TEAM_REACH = {
     { userColumn: "client.id", through: ["users client"], condition: "u.id = client.repUserId" },
     {
       userColumn: "ownership.userId",
-      through: ["unitOwners ownership", "units ownedUnit", "projectManagers management"],
-      condition: `ownedUnit.id = ownership.unitId
-        AND management.projectId = ownedUnit.projectId AND u.id = management.userId`,
+      through: ["unitOwners ownership", "projectManagers management"],
+      condition: "management.projectId = ownership.projectId AND u.id = management.userId",
     },
   ],
 };
@@ -33,18 +32,17 @@ export const CONTACT_JSON_SQL = `json_object(
 
 const CONTACT_FILTERS = {
   id: "u.id = @id",
-  q: "u.seq IN (SELECT rowid FROM userSearch WHERE userSearch MATCH @q)",
   isStaff: `u.active AND u.roleId IN (${PERMITTED_ROLES_SQL} AND roles.isStaff = @isStaff)`,
 };
 
 const getContactReach = (actor) => (actor.isStaff ? USER_REACH : TEAM_REACH);
 
 const buildContactFilter = (actor, query) => {
-  const { conditions, params } = buildFilter(CONTACT_FILTERS, {
-    ...query,
-    isStaff: !actor.isStaff,
-  });
-  return { conditions, params: { ...params, permissions: JSON.stringify(["chat.use"]) } };
+  const filter = buildFilter(
+    { ...CONTACT_FILTERS, q: buildSearchCondition(getContactReach(actor), actor, "userSearch") },
+    { ...query, isStaff: !actor.isStaff },
+  );
+  return { ...filter, params: { ...filter.params, permissions: JSON.stringify(["chat.use"]) } };
 };
 
 /** Lists the users with whom `actor` may start a conversation. */
@@ -62,7 +60,7 @@ export const listContacts = (db, actor, query) =>
   });
 
 export const isContact = (db, actor, id) => {
-  const { conditions, params } = buildContactFilter(actor, { id });
-  const sql = buildReachableSql(getContactReach(actor), actor, { conditions, suffix: "LIMIT 1" });
+  const { params, ...filter } = buildContactFilter(actor, { id });
+  const sql = buildReachableSql(getContactReach(actor), actor, filter);
   return db.getValue(sql, { ...params, actorId: actor.id }) !== undefined;
 };

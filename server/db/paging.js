@@ -2,6 +2,12 @@ import { DEFAULT_PAGE_SIZE } from "../../rules/validation.js";
 import { buildReachableSql } from "../access/reach.js";
 import { ApiError } from "../http/errors.js";
 
+// The unary plus stops SQLite from recompiling the statement each time @rowLimit is bound.
+const LIMIT_SQL = "LIMIT +@rowLimit";
+
+const buildOrderBy = (columns, direction) =>
+  `ORDER BY ${columns.map((column) => `${column} ${direction}`)}`;
+
 const isSortValue = (value) => typeof value === "string" || Number.isFinite(value);
 
 const decodeCursor = (cursor, columnCount) => {
@@ -40,7 +46,7 @@ const buildCursorFilter = (order, cursor) => {
  * Returns one keyset page, `{items, next}`, of the rows in `actor`'s reach.
  *
  * @param options.view `{reach, columns, joins?, parseRow?}`: the table and the shape of its items
- * @param options.filter `{conditions, params}`, over the view's own table only
+ * @param options.filter `{conditions, params, isSelective?}`, over the view's own table only
  * @param options.order `{columns, direction}`: non-null columns of that table, unique together
  * @param options.query the validated query, with `cursor` and `limit`
  */
@@ -48,19 +54,21 @@ export const selectPage = (db, actor, { view, filter, order, query }) => {
   const { reach, columns, joins = "", parseRow } = view;
   const { limit = DEFAULT_PAGE_SIZE, cursor } = query;
   const cursorFilter = buildCursorFilter(order, cursor);
-  // The unary plus stops SQLite from recompiling the statement each time @rowLimit is bound.
-  const suffix = `ORDER BY ${order.columns.map((column) => `${column} ${order.direction}`)}
-    LIMIT +@rowLimit`;
+  const sortAliases = order.columns.map((_column, index) => `sortValue${index}`);
   const reachableSql = buildReachableSql(reach, actor, {
     conditions: [...(filter?.conditions ?? []), ...cursorFilter.conditions],
-    suffix,
+    columns: order.columns.map((column, index) => `${column} AS ${sortAliases[index]}`),
+    suffix: `${buildOrderBy(order.columns, order.direction)} ${LIMIT_SQL}`,
+    isSelective: filter?.isSelective,
   });
 
+  // The page is chosen from keys alone, so only its own rows are read and joined.
+  const orderBy = buildOrderBy(sortAliases, order.direction);
   const rows = db.getRows(
     `SELECT ${columns}
-     FROM (${reachableSql}) reachable
-     CROSS JOIN ${reach.table} ${reach.alias} ON ${reach.alias}.rowid = reachable.rowKey
-     ${joins} ${suffix}`,
+     FROM (SELECT * FROM (${reachableSql}) ${orderBy} ${LIMIT_SQL}) page
+     CROSS JOIN ${reach.table} ${reach.alias} ON ${reach.alias}.rowid = page.rowKey
+     ${joins} ${orderBy}`,
     { ...filter?.params, ...cursorFilter.params, actorId: actor.id, rowLimit: limit + 1 },
   );
 

@@ -1,5 +1,8 @@
 const MAX_SEARCH_TERMS = 8;
 
+/** In every table, these filters match a few rows through an index. */
+const SELECTIVE_FILTERS = ["id", "unitId", "clientId", "ownerId", "slotId"];
+
 export const joinConditions = (conditions) =>
   conditions.length === 0 ? "TRUE" : conditions.map((condition) => `(${condition})`).join(" AND ");
 
@@ -16,7 +19,7 @@ export const buildFilter = (filterConditions, query) => {
     conditions.push(condition);
     params[name] = typeof value === "boolean" ? Number(value) : value;
   }
-  return { conditions, params };
+  return { conditions, params, isSelective: SELECTIVE_FILTERS.some((name) => name in params) };
 };
 
 /** Converts user input to an FTS5 query in which each term is a quoted prefix, never an operator. */

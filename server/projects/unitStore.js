@@ -39,8 +39,8 @@ const UNIT_FILTERS = {
 };
 
 const buildUnitFilter = (query) => {
-  const { conditions, params } = buildFilter(UNIT_FILTERS, query);
-  return { conditions, params: { ...params, ownerSearch: buildSearchQuery(query.q) } };
+  const filter = buildFilter(UNIT_FILTERS, query);
+  return { ...filter, params: { ...filter.params, ownerSearch: buildSearchQuery(query.q) } };
 };
 
 export const listUnits = (db, actor, query) =>
@@ -84,7 +84,12 @@ export const listOwnedUnitIds = (db, userId) =>
   db.getValues("SELECT unitId FROM unitOwners WHERE userId = @userId", { userId });
 
 export const insertOwnership = (db, ownership) =>
-  db.run("INSERT INTO unitOwners (unitId, userId) VALUES (@unitId, @userId)", ownership);
+  db.run(
+    `INSERT INTO unitOwners (unitId, userId, projectId, repUserId)
+     VALUES (@unitId, @userId, (SELECT projectId FROM units WHERE id = @unitId),
+       (SELECT repUserId FROM users WHERE id = @userId))`,
+    ownership,
+  );
 
 export const deleteOwnership = (db, ownership) =>
   db.run("DELETE FROM unitOwners WHERE unitId = @unitId AND userId = @userId", ownership);

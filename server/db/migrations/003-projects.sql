@@ -29,9 +29,18 @@ CREATE INDEX unitsByCode ON units (sortKey);
 CREATE TABLE unitOwners (
   unitId TEXT NOT NULL REFERENCES units (id),
   userId TEXT NOT NULL REFERENCES users (id),
+  -- Copies of units.projectId and users.repUserId, so that each tie is one index range.
+  projectId TEXT NOT NULL,
+  repUserId TEXT,
   PRIMARY KEY (unitId, userId)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX unitOwnersByUser ON unitOwners (userId);
+CREATE INDEX unitOwnersByUser ON unitOwners (userId, projectId);
+CREATE INDEX unitOwnersByProject ON unitOwners (projectId, repUserId);
+CREATE INDEX unitOwnersByRepresentative ON unitOwners (repUserId, projectId);
+
+CREATE TRIGGER copyRepresentativeToUnitOwners AFTER UPDATE OF repUserId ON users BEGIN
+  UPDATE unitOwners SET repUserId = new.repUserId WHERE userId = new.id;
+END;
 
 CREATE TABLE phases (
   id TEXT PRIMARY KEY,

@@ -40,13 +40,17 @@ CREATE TABLE cases (
 ) STRICT;
 CREATE INDEX casesByUnit ON cases (unitId);
 CREATE INDEX casesByClient ON cases (clientId);
-CREATE INDEX casesByProject ON cases (projectId);
-CREATE INDEX casesByRepresentative ON cases (repUserId);
-CREATE INDEX casesByAssignee ON cases (assigneeId);
+CREATE INDEX assignedUnits ON cases (assigneeId, unitId);
+CREATE INDEX assignedClients ON cases (assigneeId, clientId);
 CREATE INDEX casesByDueAt ON cases (active, dueAt);
-CREATE INDEX caseQueue ON cases (active, priority, dueAt);
-CREATE INDEX caseQueueByProject ON cases (projectId, active, priority, dueAt);
-CREATE INDEX caseQueueByRepresentative ON cases (repUserId, active, priority, dueAt);
+-- The columns after seq let a filter skip a case without reading its row.
+CREATE INDEX casesByProject ON cases (projectId, seq, status, type);
+CREATE INDEX casesByRepresentative ON cases (repUserId, seq, status, type);
+CREATE INDEX casesByAssignee ON cases (assigneeId, seq, status, type);
+CREATE INDEX caseQueue ON cases (active, priority, dueAt, seq, assigneeId);
+CREATE INDEX caseQueueByProject ON cases (projectId, active, priority, dueAt, seq, assigneeId);
+CREATE INDEX caseQueueByRepresentative
+  ON cases (repUserId, active, priority, dueAt, seq, assigneeId);
 CREATE INDEX caseQueueByAssignee ON cases (assigneeId, active, priority, dueAt);
 CREATE INDEX caseQueueByUnit ON cases (unitId, active, priority, dueAt);
 

@@ -7,6 +7,7 @@ import { AREAS } from "./areas.js";
 import { createBrowserAppRouter } from "./http/browserApp.js";
 import { createErrorHandler } from "./http/errorHandler.js";
 import { ApiError } from "./http/errors.js";
+import { closeGracefully } from "./http/gracefulClose.js";
 import { mountRoutes } from "./http/router.js";
 import { setApiHeaders } from "./http/securityHeaders.js";
 import { createLimiter } from "./limits/limiter.js";
@@ -19,6 +20,7 @@ const ROOT_DIRECTORY = path.join(import.meta.dirname, "..");
 // Longer than the idle timeout of clients and proxies. With Node's default of 5 s, they can reuse
 // a connection that the server is closing, and get ECONNRESET.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const SHUTDOWN_TIMEOUT_MS = 30_000;
 
 const createExpressApp = (context, middleware) => {
   const app = express();
@@ -89,7 +91,7 @@ export const createApp = async ({ middleware = [], limits, ...adapters }) => {
     /** Finishes the requests and jobs in flight, then releases every resource. */
     async close() {
       context.sockets.close();
-      await once(httpServer.close(), "close");
+      await closeGracefully(httpServer, SHUTDOWN_TIMEOUT_MS);
       await context.scheduler.stop();
       await context.workers.close();
       db.close();

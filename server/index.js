@@ -5,6 +5,18 @@ import { createSmtpMailer } from "./mail/smtpMailer.js";
 import { readSettings } from "./settings.js";
 import { openStorage } from "./storage.js";
 
+const closeOnSignal = (app, logger) => {
+  let isClosing = false;
+  // The listener stays registered, because npm forwards a signal that the process group also got.
+  const handleSignal = async (signal) => {
+    if (isClosing) return;
+    isClosing = true;
+    logger.info({ signal }, "Lintel is stopping");
+    await app.close();
+  };
+  process.on("SIGINT", handleSignal).on("SIGTERM", handleSignal);
+};
+
 const startServer = async () => {
   const settings = readSettings(process.env);
   const logger = pino();
@@ -16,7 +28,7 @@ const startServer = async () => {
     settings,
   });
   const port = await app.listen(settings.port, settings.host);
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, app.close);
+  closeOnSignal(app, logger);
   logger.info({ host: settings.host, port }, `Lintel is serving ${settings.publicUrl}`);
 };
 

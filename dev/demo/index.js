@@ -9,6 +9,7 @@ import { seedHandover } from "./handover.js";
 import { seedManuals } from "./manuals.js";
 import { seedOrganization } from "./organization.js";
 import { seedNews } from "./news.js";
+import { seedPrivacy } from "./privacy.js";
 import { seedProjects } from "./projects.js";
 import { seedReminders } from "./reminders.js";
 import { seedUsers } from "./users.js";
@@ -29,6 +30,7 @@ const SEEDERS = [
   seedCasework,
   seedNews,
   seedChat,
+  seedPrivacy,
   seedReminders,
 ];
 

@@ -8,6 +8,7 @@ import imports from "./imports.js";
 import manuals from "./manuals.js";
 import news from "./news.js";
 import notifications from "./notifications.js";
+import privacy from "./privacy.js";
 import projects from "./projects.js";
 import reports from "./reports.js";
 import warranties from "./warranties.js";
@@ -38,4 +39,5 @@ export const DESTINATIONS = [
   imports,
   reports,
   handover,
+  privacy,
 ].flat();

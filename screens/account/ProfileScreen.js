@@ -5,9 +5,11 @@ import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
 import ChoiceField from "../../components/common/ChoiceField.js";
 import DetailRow from "../../components/common/DetailRow.js";
+import RowCard from "../../components/common/RowCard.js";
 import Text from "../../components/common/Text.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import ConfirmModal from "../../components/modals/ConfirmModal.js";
+import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useOutboxItems } from "../../context/SyncContext.js";
 import { useModal } from "../../hooks/useModal.js";
@@ -20,6 +22,7 @@ import { buildEnumOptions } from "../../utils/lists.js";
 const ProfileScreen = () => {
   const { t, i18n } = useTranslation();
   const { user } = useSession();
+  const { openLink } = useRouter();
   const changeLanguage = useChangeLanguage();
   const signOut = useSignOut();
   const signOutModal = useModal();
@@ -54,6 +57,14 @@ const ProfileScreen = () => {
           onChange={changeLanguage.mutate}
         />
       </Card>
+      {!user.isStaff && (
+        <RowCard
+          icon="shield-checkmark-outline"
+          title={t("privacy.title")}
+          subtitle={t("privacy.menuHint")}
+          onPress={() => openLink("/profile/privacy")}
+        />
+      )}
       <Button
         title={t("profile.signOut")}
         icon="log-out-outline"

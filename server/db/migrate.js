@@ -21,7 +21,11 @@ export const migrateDatabase = (connection, directory = MIGRATIONS_DIRECTORY) =>
   connection.transaction(() => {
     for (const { filename, version } of migrations) {
       if (version <= currentVersion) continue;
-      connection.exec(readFileSync(path.join(directory, filename), "utf8"));
+      try {
+        connection.exec(readFileSync(path.join(directory, filename), "utf8"));
+      } catch (error) {
+        throw new Error(`Migration ${filename} failed: ${error.message}`, { cause: error });
+      }
       connection.pragma(`user_version = ${version}`);
     }
   })();

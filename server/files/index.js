@@ -1,3 +1,4 @@
 import { fileRoutes } from "./routes.js";
+import { sweepJob } from "./sweep.js";
 
-export default { routes: fileRoutes };
+export default { routes: fileRoutes, jobs: [sweepJob] };

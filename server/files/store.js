@@ -33,3 +33,27 @@ export const listAttachments = (db, ownerType, ownerId) =>
      WHERE a.ownerId = @ownerId AND a.ownerType = @ownerType ORDER BY a.seq`,
     { ownerType, ownerId },
   );
+
+export const listAllFiles = (db) => db.getRows("SELECT fileKey, mime FROM files");
+
+const IS_UNATTACHED_SQL =
+  "NOT EXISTS (SELECT 1 FROM attachments a WHERE a.fileKey = files.fileKey)";
+
+/** Returns those of `fileKeys` that have no row. */
+export const listUnrecordedKeys = (db, fileKeys) =>
+  db.getValues(
+    `SELECT value FROM json_each(@fileKeys)
+     WHERE NOT EXISTS (SELECT 1 FROM files WHERE fileKey = value)`,
+    { fileKeys: JSON.stringify(fileKeys) },
+  );
+
+export const listUnattachedKeys = (db, fileKeys, createdBefore) =>
+  db.getValues(
+    `SELECT fileKey FROM json_each(@fileKeys) CROSS JOIN files ON fileKey = value
+     WHERE ${IS_UNATTACHED_SQL} AND createdAt < @createdBefore`,
+    { fileKeys: JSON.stringify(fileKeys), createdBefore },
+  );
+
+/** Has no effect if the file was attached after it was listed. */
+export const deleteUnattachedFile = (db, fileKey) =>
+  db.run(`DELETE FROM files WHERE fileKey = @fileKey AND ${IS_UNATTACHED_SQL}`, { fileKey });

@@ -15,6 +15,10 @@ export const startSmtpServer = async (options) => {
     },
     ...options,
   });
+  // A server process that is killed resets its SMTP connections.
+  smtpServer.on("error", (error) => {
+    if (!["ECONNRESET", "EPIPE"].includes(error.code)) throw error;
+  });
   const listener = smtpServer.listen(0, "127.0.0.1");
   await once(listener, "listening");
   return {

@@ -1,0 +1,19 @@
+import DeletionRequestsScreen from "../../screens/privacy/DeletionRequestsScreen.js";
+import PrivacyScreen from "../../screens/privacy/PrivacyScreen.js";
+
+export default [
+  { name: "Privacy", path: "/profile/privacy", component: PrivacyScreen },
+  {
+    name: "DeletionRequests",
+    path: "/admin/deletion-requests",
+    component: DeletionRequestsScreen,
+    permission: "admin.users",
+    menu: {
+      section: "admin",
+      order: 240,
+      icon: "person-remove-outline",
+      labelKey: "deletionRequests.title",
+      hintKey: "deletionRequests.menuHint",
+    },
+  },
+];

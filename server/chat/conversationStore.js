@@ -33,8 +33,8 @@ const CONVERSATION_VIEW = {
 const CONVERSATION_FILTERS = {
   id: "c.id = @id",
   listedForId: "c.lastMessageSeq > 0 OR c.creatorId = @listedForId",
-  q: `${CONTACT_ID_SQL} IN (
-    SELECT id FROM users WHERE seq IN (SELECT rowid FROM userSearch WHERE userSearch MATCH @q))`,
+  q: `(SELECT seq FROM users WHERE id = ${CONTACT_ID_SQL}) IN (
+    SELECT rowid FROM userSearch WHERE userSearch MATCH @q)`,
 };
 
 const selectConversations = (db, actor, query) =>

@@ -40,11 +40,12 @@ CREATE TABLE cases (
 ) STRICT;
 CREATE INDEX casesByUnit ON cases (unitId);
 CREATE INDEX casesByClient ON cases (clientId);
+-- In a join the planner takes the narrowest index on projectId, whatever the ORDER BY.
+CREATE INDEX casesByProject ON cases (projectId);
 CREATE INDEX assignedUnits ON cases (assigneeId, unitId);
 CREATE INDEX assignedClients ON cases (assigneeId, clientId);
 CREATE INDEX casesByDueAt ON cases (active, dueAt);
 -- The columns after seq let a filter skip a case without reading its row.
-CREATE INDEX casesByProject ON cases (projectId, seq, status, type);
 CREATE INDEX casesByRepresentative ON cases (repUserId, seq, status, type);
 CREATE INDEX casesByAssignee ON cases (assigneeId, seq, status, type);
 CREATE INDEX caseQueue ON cases (active, priority, dueAt, seq, assigneeId);

@@ -16,7 +16,9 @@ export const REQUIRED = createMessage("required");
 const INVALID = createMessage("invalid");
 
 // yup's own coercion calls toString() on objects and accepts [5] as 5.
-const disableCoercion = (schema) => schema.clone({ coerce: false }).typeError(INVALID);
+// Its transforms read the option from the schema that was constructed, so that one is mutated.
+const disableCoercion = (schema) =>
+  schema.withMutation(() => schema.clone({ coerce: false })).typeError(INVALID);
 
 /** Trimmed text. Blank text becomes null, which is valid only after `.nullable()`. */
 const createStringField = () =>

@@ -53,7 +53,8 @@ export default {
     languageHint: "Also used for your notifications and e-mails.",
     signOut: "Sign out",
     signOutTitle: "Sign out?",
-    signOutMessage: "What Lintel saved for you on this device will be removed.",
+    signOutMessage:
+      "What Lintel saved for you on this device will be removed, including anything you started and have not sent.",
     signOutUnsent_one:
       "{{count}} item has not reached the office. It will be lost if you sign out now.",
     signOutUnsent_other:

@@ -53,7 +53,8 @@ export default {
     languageHint: "También se usa en tus notificaciones y correos.",
     signOut: "Cerrar sesión",
     signOutTitle: "¿Cerrar sesión?",
-    signOutMessage: "Se borrará lo que Lintel guardó para ti en este dispositivo.",
+    signOutMessage:
+      "Se borrará lo que Lintel guardó para ti en este dispositivo, incluido lo que empezaste y no has enviado.",
     signOutUnsent_one:
       "{{count}} elemento no ha llegado a la oficina. Se perderá si cierras sesión ahora.",
     signOutUnsent_other:

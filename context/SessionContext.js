@@ -69,12 +69,17 @@ export const SessionProvider = ({ i18n, children }) => {
     [device],
   );
 
+  const updateSession = useCallback(
+    (changes) => setSession((current) => current && { ...current, ...changes }),
+    [],
+  );
+
   const updateAccount = useCallback(
     (account) => {
-      setSession((current) => current && { ...current, ...account });
+      updateSession(account);
       return updateStoredAccount(device, token, account);
     },
-    [device, token],
+    [device, token, updateSession],
   );
 
   const value = useMemo(() => {
@@ -88,9 +93,19 @@ export const SessionProvider = ({ i18n, children }) => {
       hasPermission: (required) => hasPermission(permissions, required),
       signIn,
       endSession,
+      updateSession,
       updateAccount,
     };
-  }, [session, isRestored, isSigningIn, signInError, signIn, endSession, updateAccount]);
+  }, [
+    session,
+    isRestored,
+    isSigningIn,
+    signInError,
+    signIn,
+    endSession,
+    updateSession,
+    updateAccount,
+  ]);
 
   return <SessionContext value={value}>{children}</SessionContext>;
 };

@@ -51,7 +51,12 @@ const AppNavigator = () => {
 
   return (
     <RouterContext value={router}>
-      <NavigationContainer ref={navigationRef} linking={linking} documentTitle={DOCUMENT_TITLE}>
+      <NavigationContainer
+        ref={navigationRef}
+        linking={linking}
+        onReady={device.hideSplashScreen}
+        documentTitle={DOCUMENT_TITLE}
+      >
         <Stack.Navigator
           layout={renderLayout}
           screenLayout={renderStackEntry}

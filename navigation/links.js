@@ -23,8 +23,8 @@ export const buildLink = (state) => {
 };
 
 /** A destination has one link, whether the current layout shows it as a tab or on the stack. */
-export const createLinking = ({ linkPrefixes, basePath }, tabNames) => ({
-  prefixes: linkPrefixes,
+export const createLinking = ({ links, basePath }, tabNames) => ({
+  ...links,
   config: { initialRouteName: TABS_ROUTE, screens: {} },
   getPathFromState: (state) => basePath + buildLink(state),
   getStateFromPath: (fullPath) => {

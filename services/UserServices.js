@@ -9,6 +9,10 @@ import { sweepLocalFiles } from "./FileSweepService.js";
 import { createOutbox } from "./OutboxService.js";
 import { createQueryClient, refreshUntilCurrent } from "./QueryService.js";
 
+/** Deletes what came from the server. The outbox and drafts wait for this user's next sign-in. */
+export const deleteServerData = (storage) =>
+  Promise.allSettled([storage.deleteDocument(CACHE_DOCUMENT_NAME), storage.clearImages()]);
+
 /** Builds and connects the services of one session. */
 export const createUserServices = ({ device, i18n, session }) => {
   let isSessionActive = true;
@@ -61,11 +65,10 @@ export const createUserServices = ({ device, i18n, session }) => {
     await session.endSession(reason);
   };
 
-  /** Deletes what came from the server. The outbox and drafts wait for this user's next sign-in. */
   const expireSession = async () => {
     if (!isSessionActive) return;
     await closeSession(new AppError("unauthorized"));
-    await Promise.allSettled([storage.deleteDocument(CACHE_DOCUMENT_NAME), storage.clearImages()]);
+    await deleteServerData(storage);
   };
 
   return {

@@ -33,6 +33,8 @@ export const sizes = {
 };
 
 export const shadows = { card: `0 0 6px ${PALETTE.ink}24` };
+/** Longer than UIKit's animation for closing a modal or a picker. */
+export const IOS_DISMISSAL_MS = 600;
 export const ANIMATION_DURATION_MS = 250;
 export const fonts = { medium: "Jost-Medium", bold: "Jost-Bold" };
 

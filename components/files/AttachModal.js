@@ -85,7 +85,7 @@ const AttachModal = ({
   };
 
   return (
-    <SheetModal visible={visible} title={t("files.attach")} onClose={handleClose}>
+    <SheetModal opensSystemPicker visible={visible} title={t("files.attach")} onClose={handleClose}>
       <ErrorBanner message={failure?.message ?? (visible && freeCount <= 0 && limitMessage)} />
       {failure?.isDenied && (
         <Button

@@ -1,11 +1,12 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFormat } from "../../hooks/useFormat.js";
 import { colors, layout, spacing } from "../../styles/index.js";
 import IconButton from "../common/IconButton.js";
 import Text from "../common/Text.js";
+import BaseModal from "../modals/BaseModal.js";
 import RemoteImage from "./RemoteImage.js";
 
 /** A full-screen pager over `photos`, `{fileKey, caption?, takenAt?}`. Mount it to open it. */
@@ -23,13 +24,7 @@ const GalleryModal = ({ photos, initialIndex, onClose }) => {
     pagerRef.current.scrollTo({ x: targetIndex * width, animated: false });
 
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={position}
-      onRequestClose={onClose}
-    >
+    <BaseModal aria-label={position} onRequestClose={onClose}>
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={[layout.row, styles.bar]}>
           <Text variant="strong" color={colors.onInk} style={layout.fill}>
@@ -95,7 +90,7 @@ const GalleryModal = ({ photos, initialIndex, onClose }) => {
           />
         </View>
       </View>
-    </Modal>
+    </BaseModal>
   );
 };
 

@@ -23,7 +23,12 @@ const Header = ({ title, subtitle, overline, leading, actions, isBusy, columnSty
   const hasBackButton = useHasBackButton();
 
   return (
-    <View style={{ paddingTop: insets.top, backgroundColor: headerColors.background }}>
+    <View
+      style={[
+        styles.header,
+        { borderTopWidth: insets.top, backgroundColor: headerColors.background },
+      ]}
+    >
       <View style={[layout.tightRow, styles.row, columnStyle]}>
         {hasBackButton && (
           <IconButton
@@ -63,6 +68,8 @@ const Header = ({ title, subtitle, overline, leading, actions, isBusy, columnSty
 };
 
 const styles = StyleSheet.create({
+  // The status bar has light text, so it needs ink behind it on a tablet too.
+  header: { borderTopColor: colors.ink },
   row: { minHeight: 68, paddingVertical: spacing.md },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.xs },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useHardwareBack } from "../../hooks/useHardwareBack.js";
 import { colors, layout } from "../../styles/index.js";
 import IconButton from "../common/IconButton.js";
 import Text from "../common/Text.js";
@@ -7,6 +8,7 @@ import Text from "../common/Text.js";
 /** The content of an ink footer: a back button, a summary, and the next action as its child. */
 const StepFooter = ({ title, detail, onBack, children }) => {
   const { t } = useTranslation();
+  useHardwareBack(onBack);
   return (
     <View style={layout.row}>
       {onBack && (

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -14,6 +13,7 @@ import { useIsWide } from "../../hooks/useIsWide.js";
 import { colors, layout, radii, sizes, spacing } from "../../styles/index.js";
 import IconButton from "../common/IconButton.js";
 import Text from "../common/Text.js";
+import BaseModal from "./BaseModal.js";
 
 const SheetPanel = ({ title, header, footer, onClose, children }) => {
   const { t } = useTranslation();
@@ -51,17 +51,15 @@ const SheetPanel = ({ title, header, footer, onClose, children }) => {
 };
 
 /** A floating sheet. Its children scroll between the fixed `header` and `footer`. */
-const SheetModal = ({ visible, ...panelProps }) => {
+const SheetModal = ({ visible, opensSystemPicker, ...panelProps }) => {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const { title, onClose } = panelProps;
   return (
-    <Modal
+    <BaseModal
       visible={visible}
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
+      opensSystemPicker={opensSystemPicker}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -82,7 +80,7 @@ const SheetModal = ({ visible, ...panelProps }) => {
           />
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </BaseModal>
   );
 };
 

@@ -3,6 +3,9 @@ export default {
     not_registered: "Your account is not registered; contact the project office.",
     disabled: "Account disabled.",
     invalid_grant: "That sign-in has expired. Sign in again.",
+    biometrics_cancelled: "The check was cancelled.",
+    biometrics_failed: "Your face or fingerprint could not be checked.",
+    biometrics_changed: "The faces or fingerprints on this device changed. Sign in again.",
   },
   signIn: {
     action: "Sign in",
@@ -59,5 +62,14 @@ export default {
       "{{count}} item has not reached the office. It will be lost if you sign out now.",
     signOutUnsent_other:
       "{{count}} items have not reached the office. They will be lost if you sign out now.",
+  },
+  unlock: {
+    setting: "Unlock with face or fingerprint",
+    settingHint: "Asked when Lintel starts, and after {{minutes}} minutes away.",
+    prompt: "Unlock Lintel",
+    headline: "Lintel is locked",
+    intro: "Use your face or fingerprint to continue as {{name}}.",
+    action: "Unlock",
+    useEmail: "Sign in by e-mail instead",
   },
 };

@@ -31,6 +31,8 @@ export default {
     rate_limited: "Too many requests. Wait a few seconds and try again.",
     upload_limit: "You have reached the daily limit for uploads. Try again tomorrow.",
     import_busy: "Other imports are running. Try again in a minute.",
+    camera_failed: "The camera could not be opened. Choose from the gallery instead.",
+    picker_failed: "That could not be opened. Try again, or choose something else.",
   },
   validation: {
     required: "This is required.",

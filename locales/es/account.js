@@ -3,6 +3,10 @@ export default {
     not_registered: "Tu cuenta no está registrada; comunícate con la oficina del proyecto.",
     disabled: "Cuenta desactivada.",
     invalid_grant: "Ese inicio de sesión venció. Inicia sesión de nuevo.",
+    biometrics_cancelled: "Se canceló la verificación.",
+    biometrics_failed: "No se pudo verificar tu rostro o tu huella.",
+    biometrics_changed:
+      "Los rostros o las huellas de este dispositivo cambiaron. Inicia sesión de nuevo.",
   },
   signIn: {
     action: "Iniciar sesión",
@@ -59,5 +63,14 @@ export default {
       "{{count}} elemento no ha llegado a la oficina. Se perderá si cierras sesión ahora.",
     signOutUnsent_other:
       "{{count}} elementos no han llegado a la oficina. Se perderán si cierras sesión ahora.",
+  },
+  unlock: {
+    setting: "Desbloquear con rostro o huella",
+    settingHint: "Se pide al abrir Lintel y después de {{minutes}} minutos sin usarlo.",
+    prompt: "Desbloquear Lintel",
+    headline: "Lintel está bloqueado",
+    intro: "Usa tu rostro o tu huella para continuar como {{name}}.",
+    action: "Desbloquear",
+    useEmail: "Iniciar sesión por correo",
   },
 };

@@ -32,6 +32,8 @@ export default {
     rate_limited: "Hay demasiadas solicitudes. Espera unos segundos e inténtalo de nuevo.",
     upload_limit: "Llegaste al límite diario de archivos. Inténtalo de nuevo mañana.",
     import_busy: "Hay otras importaciones en curso. Inténtalo de nuevo en un minuto.",
+    camera_failed: "No se pudo abrir la cámara. Elige de la galería.",
+    picker_failed: "No se pudo abrir. Intenta de nuevo o elige otro archivo.",
   },
   validation: {
     required: "Este dato es obligatorio.",

@@ -18,6 +18,7 @@ import { useChangeLanguage, useSignOut } from "../../services/queries/account.js
 import { layout } from "../../styles/index.js";
 import { formatRoleName, joinDetails } from "../../utils/format.js";
 import { buildEnumOptions } from "../../utils/lists.js";
+import BiometricLockCard from "./BiometricLockCard.js";
 
 const ProfileScreen = () => {
   const { t, i18n } = useTranslation();
@@ -57,6 +58,7 @@ const ProfileScreen = () => {
           onChange={changeLanguage.mutate}
         />
       </Card>
+      <BiometricLockCard />
       {!user.isStaff && (
         <RowCard
           icon="shield-checkmark-outline"

@@ -1,24 +1,33 @@
+import { useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import Card from "../../components/common/Card.js";
 import Logo from "../../components/icons/Logo.js";
 import Skyline from "../../components/icons/Skyline.js";
+import { useDevice } from "../../context/DeviceContext.js";
 import { layout, sizes, spacing } from "../../styles/index.js";
 
 /** The logo and illustration over one card, for screens shown outside a session. */
-const WelcomeLayout = ({ children }) => (
-  <SafeAreaView role="main" style={layout.fill}>
-    <ScrollView contentContainerStyle={styles.content}>
-      <View style={layout.center}>
-        <Logo />
-      </View>
-      <View style={styles.illustration}>
-        <Skyline />
-      </View>
-      <Card style={styles.card}>{children}</Card>
-    </ScrollView>
-  </SafeAreaView>
-);
+const WelcomeLayout = ({ children }) => {
+  const { hideSplashScreen } = useDevice();
+  useEffect(() => {
+    hideSplashScreen?.();
+  }, [hideSplashScreen]);
+
+  return (
+    <SafeAreaView role="main" style={layout.fill}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={layout.center}>
+          <Logo />
+        </View>
+        <View style={styles.illustration}>
+          <Skyline />
+        </View>
+        <Card style={styles.card}>{children}</Card>
+      </ScrollView>
+    </SafeAreaView>
+  );
+};
 
 const styles = StyleSheet.create({
   content: {

@@ -7,6 +7,7 @@ import CheckRow from "../../components/common/CheckRow.js";
 import Text from "../../components/common/Text.js";
 import SelectModal from "../../components/modals/SelectModal.js";
 import SheetModal from "../../components/modals/SheetModal.js";
+import { useHardwareBack } from "../../hooks/useHardwareBack.js";
 import { useModal } from "../../hooks/useModal.js";
 import { CASE_STATUSES, MAX_BULK_CASES, STAFF_TRANSITIONS } from "../../rules/cases.js";
 import { useAssignCases, useMoveCases } from "../../services/queries/cases.js";
@@ -35,6 +36,7 @@ const BulkActions = ({ selection }) => {
   const assignCases = useAssignCases();
   const moveCases = useMoveCases();
   const [moveToConfirm, setMoveToConfirm] = useState(null);
+  useHardwareBack(selection.end);
   const { selectedCases } = selection;
   const count = selectedCases.length;
   const moves = listMoves(selectedCases);

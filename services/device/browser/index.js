@@ -17,7 +17,7 @@ export const createDevice = (apiUrl) => {
   return {
     ...commonAdapters,
     apiUrl: new URL(apiUrl || location.origin).origin,
-    linkPrefixes: [],
+    links: { prefixes: [] },
     basePath: BASE_PATH,
     preferences: AsyncStorage,
     subscribeToPreference,

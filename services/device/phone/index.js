@@ -1,31 +1,38 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Linking from "expo-linking";
-import * as SecureStore from "expo-secure-store";
+import * as SplashScreen from "expo-splash-screen";
+import { BackHandler } from "react-native";
 import { commonAdapters } from "../common.js";
 import { calendar } from "./calendar.js";
 import DateTimeInput from "./DateTimeInput.js";
 import { downloadFile, shareDownload, shareFile } from "./downloads.js";
+import { createLinks } from "./links.js";
 import { subscribeToNetwork } from "./network.js";
 import { createNotifications } from "./notifications.js";
 import PdfView from "./PdfView.js";
+import { biometricStorage, secureStorage } from "./secureStorage.js";
 import { createSignInBrowser } from "./signInBrowser.js";
 import { createUserStorage } from "./userStorage.js";
 
+/** `listener` returns whether it handled the press of Android's back button. */
+const subscribeToBackButton = (listener) => {
+  const subscription = BackHandler.addEventListener("hardwareBackPress", listener);
+  return () => subscription.remove();
+};
+
 export const createDevice = (apiUrl) => {
   if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the phone app is built");
+  SplashScreen.preventAutoHideAsync();
+  const signInBrowser = createSignInBrowser();
   return {
     ...commonAdapters,
     apiUrl: apiUrl.replace(/\/$/, ""),
-    linkPrefixes: [Linking.createURL("")],
+    links: createLinks(signInBrowser.redirectUri),
     basePath: "",
     preferences: AsyncStorage,
-    secureStorage: {
-      // A keychain or keystore entry that cannot be decrypted is the same as none.
-      getItem: (key) => SecureStore.getItemAsync(key).catch(() => null),
-      setItem: (key, value) => SecureStore.setItemAsync(key, value),
-      removeItem: (key) => SecureStore.deleteItemAsync(key),
-    },
-    signInBrowser: createSignInBrowser(),
+    secureStorage,
+    biometricStorage,
+    signInBrowser,
     createUserStorage,
     subscribeToNetwork,
     notifications: createNotifications(),
@@ -34,6 +41,8 @@ export const createDevice = (apiUrl) => {
     shareFile,
     openVideoSource: async (source) => ({ source }),
     openSettings: () => Linking.openSettings(),
+    hideSplashScreen: () => SplashScreen.hide(),
+    subscribeToBackButton,
     calendar,
     DateTimeInput,
     PdfView,

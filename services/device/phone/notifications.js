@@ -48,6 +48,8 @@ const subscribeToPushToken = (listener) => {
 const showBanner = async ({ id, userId, title, body, link, isPushed }) => {
   // In the background the system shows the remote push.
   if (isPushed && AppState.currentState === "background") return;
+  // Without the permission, iOS can reject the request.
+  if (!(await Notifications.getPermissionsAsync()).granted) return;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data: { id, userId, link } },

@@ -10,8 +10,8 @@ const createWebSocket = (url) => new WebSocket(url).on("error", () => {});
 
 /** Mounts the whole app with the phone adapters, opened by a link to `path`. `user` may be null. */
 export const renderApp = async (demo, user, path = "/") => {
+  Linking.getInitialURL.mockResolvedValue(`lintel:/${path}`);
   const device = { ...createDevice(demo.url), createWebSocket };
   if (user) await saveSession(device, { ...(await user.api.get("/me")), token: user.token });
-  Linking.getInitialURL.mockResolvedValue(`lintel:/${path}`);
   return { ...render(<App device={device} />), device };
 };

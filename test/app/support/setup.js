@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 import { resetFileSystem } from "../fakes/fileSystem.js";
 import { resetNotificationSystem } from "../fakes/notifications.js";
-import { secureEntries } from "../fakes/secureStore.js";
+import { resetSecureStore } from "../fakes/secureStore.js";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -29,8 +29,10 @@ jest.mock("expo-constants", () => ({
 }));
 jest.mock("expo-crypto", () => require("../fakes/crypto.js"));
 jest.mock("expo-file-system", () => require("../fakes/fileSystem.js"));
+jest.mock("expo-local-authentication", () => require("../fakes/secureStore.js"));
 jest.mock("expo-notifications", () => require("../fakes/notifications.js"));
 jest.mock("expo-secure-store", () => require("../fakes/secureStore.js"));
+jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock("expo-video", () => ({
   VideoView: "VideoView",
   useVideoPlayer: () => ({ play: jest.fn() }),
@@ -43,6 +45,6 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetFileSystem();
   resetNotificationSystem();
-  secureEntries.clear();
+  resetSecureStore();
   await AsyncStorage.clear();
 });

@@ -15,7 +15,8 @@ export const createMessage = (name, values) => ({ key: `validation.${name}`, val
 export const REQUIRED = createMessage("required");
 const INVALID = createMessage("invalid");
 
-// yup's own coercion calls toString() on objects and accepts [5] as 5.
+// yup's own coercion calls toString() on objects and accepts [5] as 5. It reads `coerce` from the
+// schema that the factory returned, so setting it on a copy has no effect.
 // Its transforms read the option from the schema that was constructed, so that one is mutated.
 const disableCoercion = (schema) =>
   schema.withMutation(() => schema.clone({ coerce: false })).typeError(INVALID);

@@ -1,10 +1,10 @@
 import { promisify } from "node:util";
 import express from "express";
 import { createEmailField, createSchema, createTextField } from "../../rules/validation.js";
+import { getNetworkAddress } from "../http/networkAddress.js";
 import { createDocumentHeaders } from "../http/securityHeaders.js";
 import { getRequestLanguage, getTranslator } from "../i18n.js";
 import { renderTemplate } from "../templates/render.js";
-import { ipKeyGenerator } from "express-rate-limit";
 import { findPendingSignIn, redeemSignInCode, sendSignInCode } from "./signIn.js";
 
 const PHONE_REDIRECT_URI = "lintel://signed-in";
@@ -80,7 +80,7 @@ const submitEmail = async (context, { codeChallenge, request, body, language }) 
     return { step: "email", email: body.email, error: "invalidEmail" };
   }
   const email = emailField.cast(body.email);
-  const networkAddress = ipKeyGenerator(request.ip);
+  const networkAddress = getNetworkAddress(request);
   const { error } = await sendSignInCode(context, {
     email,
     networkAddress,

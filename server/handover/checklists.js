@@ -68,9 +68,12 @@ const buildStandardChecklist = (t) => ({
 });
 
 /** The project's checklist, or the standard one in `actor`'s language if it has saved none. */
+export const loadChecklist = (db, actor, projectId) =>
+  findChecklist(db, projectId) ?? buildStandardChecklist(getTranslator(actor.language));
+
 export const getChecklist = (db, actor, projectId) => {
   assertInReach(db, actor, PROJECT_REACH, projectId);
-  return findChecklist(db, projectId) ?? buildStandardChecklist(getTranslator(actor.language));
+  return loadChecklist(db, actor, projectId);
 };
 
 export const saveChecklist = (db, actor, projectId, checklist) => {

@@ -2,7 +2,7 @@ import { assertInReach, canReadRecord } from "../access/reach.js";
 import { findCase } from "../cases/store.js";
 import { canReadCase } from "../cases/timeline.js";
 import { getUnit } from "../projects/units.js";
-import { getChecklist } from "./checklists.js";
+import { loadChecklist } from "./checklists.js";
 import {
   findAcceptedHandoverId,
   findHandover,
@@ -32,7 +32,7 @@ export const getWalkSetup = (db, actor, unitId) => {
   const unit = getUnit(db, actor, unitId);
   return {
     unit,
-    checklist: getChecklist(db, actor, unit.projectId),
+    checklist: loadChecklist(db, actor, unit.projectId),
     acceptedHandoverId: findAcceptedHandoverId(db, unitId) ?? null,
   };
 };

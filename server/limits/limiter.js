@@ -1,7 +1,7 @@
-import { ipKeyGenerator } from "express-rate-limit";
 import { MAX_FILE_BYTES } from "../../rules/files.js";
 import { addDuration, DAY_MS, SECOND_MS } from "../../rules/time.js";
 import { ApiError } from "../http/errors.js";
+import { getNetworkAddress } from "../http/networkAddress.js";
 import { createRateCounter, createReservations } from "./counters.js";
 import { getUploadUsage } from "./store.js";
 
@@ -27,9 +27,7 @@ export const createLimiter = ({ db, clock, limits }) => {
   return {
     /** Counts the request against `actor`, or against its network address without one. */
     countRequest(actor, request, response) {
-      const isAdmitted = actor
-        ? admitUser(actor.id)
-        : admitAddress(ipKeyGenerator(request.ip ?? ""));
+      const isAdmitted = actor ? admitUser(actor.id) : admitAddress(getNetworkAddress(request));
       if (isAdmitted) return;
       response.setHeader("Retry-After", Math.ceil(rateWindowMs / SECOND_MS));
       throw new ApiError(429, "rate_limited");

@@ -32,10 +32,14 @@ const getNextAttemptAt = (queuedMail, error, now) => {
   return isRetained ? addDuration(now, REJECTION_RETRY_DELAY_MS) : null;
 };
 
+/** A reply to the DATA command can quote the mail, so only its status code is logged. */
+const describeFailure = (error) =>
+  error.command === "DATA" ? `DATA refused with ${error.responseCode}` : error.message;
+
 const recordFailure = ({ db, clock, logger }, queuedMail, error) => {
   const { seq, content } = queuedMail;
   const nextAttemptAt = getNextAttemptAt(queuedMail, error, clock.now());
-  const details = { to: content.to, reason: error.message, nextAttemptAt };
+  const details = { to: content.to, reason: describeFailure(error), nextAttemptAt };
   if (nextAttemptAt) {
     logger.warn(details, "Mail delivery failed");
     postponeQueuedMail(db, seq, nextAttemptAt);

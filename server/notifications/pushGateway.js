@@ -19,6 +19,9 @@ import { countNotificationBadges } from "./inbox.js";
 
 const JOB_NAME = "syncDevices";
 
+/** A gateway's error message can quote a device token or a notification, so it is not logged. */
+const describeFailure = (error) => error.code ?? error.name;
+
 const registerDevice = async ({ db, push }, device) => {
   await push.register(device.userId, device.token, device.platform);
   await db.write(() => markDeviceRegistered(db, device));
@@ -36,7 +39,10 @@ const syncDevices = async (context, signal) => {
     for (const device of devices) {
       if (signal.aborted) return;
       await operation(context, device).catch((error) =>
-        logger.warn({ reason: error.message, userId: device.userId }, "Push token sync failed"),
+        logger.warn(
+          { reason: describeFailure(error), userId: device.userId },
+          "Push token sync failed",
+        ),
       );
     }
   };
@@ -60,7 +66,7 @@ export const sendPush = ({ db, push, logger }, notification) => {
     try {
       await push.send({ notification, devices, badgeCount });
     } catch (error) {
-      logger.warn({ reason: error.message, userId }, "Push failed");
+      logger.warn({ reason: describeFailure(error), userId }, "Push failed");
     }
   });
   return devices.length;

@@ -12,11 +12,13 @@ const rejectUnreadableImage = () => {
 };
 
 /**
- * Resolves to `{thumbnail, sanitized}` as buffers. `sanitized` is the image without its EXIF and
- * XMP metadata, which can hold a GPS position, or null when it has none.
+ * Resolves to `{thumbnail, sanitized}` as buffers. `sanitized` is the image without its EXIF,
+ * XMP and IPTC metadata, which can hold a GPS position, or null when it has none.
  */
 export const processImage = async (imagePath) => {
-  const { width, height, exif, xmp } = await sharp(imagePath, { limitInputPixels: false })
+  const { width, height, format, exif, xmp, iptc } = await sharp(imagePath, {
+    limitInputPixels: false,
+  })
     .metadata()
     .catch(rejectUnreadableImage);
   if (width * height > MAX_MEGAPIXELS * 1_000_000) {
@@ -29,6 +31,10 @@ export const processImage = async (imagePath) => {
     .webp()
     .toBuffer()
     .catch(rejectUnreadableImage);
-  const sanitized = exif || xmp ? await openImage().toBuffer().catch(rejectUnreadableImage) : null;
+  // `metadata` reads only the header, and a PNG can have metadata after its pixels.
+  const mayHaveMetadata = exif || xmp || iptc || format === "png";
+  const sanitized = mayHaveMetadata
+    ? await openImage().toBuffer().catch(rejectUnreadableImage)
+    : null;
   return { thumbnail, sanitized };
 };

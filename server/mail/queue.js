@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { addDuration, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../../rules/time.js";
 import { findActor } from "../access/store.js";
 import { findFile } from "../files/store.js";
@@ -64,8 +65,21 @@ const isStillAuthorized = (db, { to, recipientId, notice }) => {
   return active && email === to && (!notice || canOpenNotice(db, recipientId, notice));
 };
 
+/** Retries until the delete commits. On a full disk, every run would otherwise resend the mail. */
+const recordDelivery = async ({ db, logger }, queuedMail, signal) => {
+  do {
+    try {
+      await db.write(() => deleteQueuedMail(db, queuedMail.seq));
+      return;
+    } catch (error) {
+      logger.error({ err: error }, "Recording a delivered mail failed");
+      await sleep(FIRST_RETRY_DELAY_MS);
+    }
+  } while (!signal.aborted);
+};
+
 /** Resolves to whether the SMTP server is available. */
-const attemptDelivery = async (context, queuedMail) => {
+const attemptDelivery = async (context, queuedMail, signal) => {
   const { db, mailer } = context;
   try {
     if (isStillAuthorized(db, queuedMail.content)) {
@@ -75,14 +89,16 @@ const attemptDelivery = async (context, queuedMail) => {
     await db.write(() => recordFailure(context, queuedMail, error));
     return isMailRefusal(error);
   }
-  await db.write(() => deleteQueuedMail(db, queuedMail.seq));
+  await recordDelivery(context, queuedMail, signal);
   return true;
 };
 
 const deliverDueMail = async (context, signal) => {
   while (!signal.aborted) {
     const batch = listDueMail(context.db, context.clock.now(), BATCH_SIZE);
-    const availabilities = await Promise.all(batch.map((mail) => attemptDelivery(context, mail)));
+    const availabilities = await Promise.all(
+      batch.map((mail) => attemptDelivery(context, mail, signal)),
+    );
     if (!availabilities.includes(true)) return;
   }
 };

@@ -5,6 +5,7 @@ import { readdir } from "node:fs/promises";
 import { test } from "node:test";
 import { pino } from "pino";
 import { createFileForm } from "../../dev/httpClient.js";
+import { queueMail } from "../../server/mail/queue.js";
 import { summarizeError } from "../support/admin.js";
 import { buildCaseInput, startScenario } from "../support/scenario.js";
 import { openSocketProbe } from "../support/socketProbe.js";
@@ -50,6 +51,20 @@ test("case numbers continue without a gap once the database has space", async (t
   scenario.server.db.connection.pragma("max_page_count = 100000");
   const { number } = await scenario.client.postBody("/cases", buildCaseInput(scenario.unit));
   assert.equal(Number(number.split("-").at(-1)), caseCount + 1);
+});
+
+test("a mail is not resent when a full disk delays recording its delivery", async (t) => {
+  const { context, db, mailer, scheduler } = (await startScenario(t, SERVER_OPTIONS)).server;
+  const write = t.mock.method(db, "write");
+  const sendMail = t.mock.method(mailer, "sendMail");
+  sendMail.mock.mockImplementationOnce(() =>
+    write.mock.mockImplementationOnce(() => Promise.reject(new Error("database or disk is full"))),
+  );
+  const mail = { to: "owner@example.com", subject: "Hello", heading: "Hello", paragraphs: [] };
+  await db.write(() => queueMail(context, mail));
+  await scheduler.runJob("deliverMail");
+  await scheduler.runJob("deliverMail");
+  assert.equal(sendMail.mock.callCount(), 1);
 });
 
 test("a full disk refuses an upload with 507 and keeps no part of it", async (t) => {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { SWEEP_GRACE_PERIOD_MS } from "../../server/files/sweep.js";
 import { MAX_OUTBOX_ITEMS } from "../../services/OutboxService.js";
 import { createMemoryStorage } from "../support/memoryStorage.js";
 import { buildCaseItem, drainOnce, startOutboxScenario, storeFile } from "./outboxScenario.js";
@@ -50,7 +51,9 @@ test("a file that the server has swept is uploaded again", async (t) => {
   faults.selectFault = ({ path }) => path === "/cases" && "lostRequest";
   await submitCase("Leak", [storeFile(storage)]);
   const [{ id }] = outbox.getItems();
-  await server.db.write(() => server.db.run("DELETE FROM files"));
+  server.clock.advanceBy(2 * SWEEP_GRACE_PERIOD_MS);
+  await server.scheduler.runJob("sweepFiles");
+  assert.equal(server.db.getValue("SELECT count(*) FROM files"), 0);
   faults.selectFault = () => null;
   await drainOnce(outbox);
   assert.equal((await client.getBody(`/cases/${id}`)).attachments.length, 1);

@@ -7,6 +7,7 @@ import {
   useState,
   useSyncExternalStore,
 } from "react";
+import { createEmitter } from "../services/emitter.js";
 import { refreshQueries } from "../services/QueryService.js";
 import { connectSocket } from "../services/SocketService.js";
 import { useDevice } from "./DeviceContext.js";
@@ -20,7 +21,7 @@ export const SyncProvider = ({ children }) => {
   const device = useDevice();
   const { token } = useSession();
   const { queryClient, cachePersister, connectivity, outbox, expireSession } = useServices();
-  const [eventListeners] = useState(() => new Set());
+  const [socketEvents] = useState(createEmitter);
 
   useEffect(() => {
     const socketUrl = `${device.apiUrl.replace(/^http/, "ws")}/ws?token=${token}`;
@@ -30,7 +31,7 @@ export const SyncProvider = ({ children }) => {
         refreshQueries(queryClient);
         outbox.drainAll();
       },
-      onEvent: (event, data) => eventListeners.forEach((listener) => listener(event, data)),
+      onEvent: socketEvents.notifyListeners,
       onConnectionLost: connectivity.checkServer,
       onSessionEnded: expireSession,
     });
@@ -60,21 +61,20 @@ export const SyncProvider = ({ children }) => {
     connectivity,
     outbox,
     expireSession,
-    eventListeners,
+    socketEvents,
   ]);
 
-  return <SyncContext value={eventListeners}>{children}</SyncContext>;
+  return <SyncContext value={socketEvents}>{children}</SyncContext>;
 };
 
 /** Calls `onEvent(event, data)` for every socket event while the component is mounted. */
 export const useSocketEvents = (onEvent) => {
-  const eventListeners = useContext(SyncContext);
+  const socketEvents = useContext(SyncContext);
   const handleEvent = useEffectEvent(onEvent);
-  useEffect(() => {
-    const listener = (event, data) => handleEvent(event, data);
-    eventListeners.add(listener);
-    return () => eventListeners.delete(listener);
-  }, [eventListeners]);
+  useEffect(
+    () => socketEvents.subscribe((event, data) => handleEvent(event, data)),
+    [socketEvents],
+  );
 };
 
 export const useIsOnline = () =>

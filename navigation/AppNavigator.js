@@ -11,7 +11,6 @@ import BackgroundSync from "./BackgroundSync.js";
 import { DESTINATIONS } from "./destinations/index.js";
 import DestinationScreen from "./DestinationScreen.js";
 import { buildLink, createLinking, TABS_ROUTE } from "./links.js";
-import NotificationSync from "./NotificationSync.js";
 import { createRouter, navigationRef } from "./router.js";
 import SideRail from "./SideRail.js";
 import StackEntry from "./StackEntry.js";
@@ -68,7 +67,6 @@ const AppNavigator = () => {
           ))}
         </Stack.Navigator>
         <BackgroundSync />
-        <NotificationSync />
       </NavigationContainer>
     </RouterContext>
   );

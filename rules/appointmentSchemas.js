@@ -11,7 +11,7 @@ import {
   REQUIRED,
 } from "./validation.js";
 
-export const MAX_NOTE_LENGTH = 1000;
+const MAX_NOTE_LENGTH = 1000;
 const MAX_VISIT_CASES = 200;
 
 const createNoteField = () => createTextField(MAX_NOTE_LENGTH).nullable();

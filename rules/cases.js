@@ -1,3 +1,4 @@
+import { isAfter } from "date-fns/isAfter";
 import { addDuration, DAY_MS } from "./time.js";
 
 export const CASE_TYPES = ["request", "complaint", "recommendation", "technical"];
@@ -60,7 +61,7 @@ export const calculateDueAt = (type, createdAt) =>
 export const isCaseActive = ({ status }) => ACTIVE_STATUSES.includes(status);
 
 export const isCaseOverdue = (caseRecord, now) =>
-  isCaseActive(caseRecord) && now > caseRecord.dueAt;
+  isCaseActive(caseRecord) && isAfter(now, caseRecord.dueAt);
 
 export const isReopening = (fromStatus, toStatus) =>
   fromStatus === "resolved" && toStatus === "in_progress";

@@ -1,3 +1,4 @@
+import { APPOINTMENT_PERMISSIONS } from "./appointments.js";
 import { CASE_READ_PERMISSIONS } from "./cases.js";
 import { createBooleanField, createIdField, createListField, createSchema } from "./validation.js";
 
@@ -6,7 +7,7 @@ const MAX_RECIPIENT_ROLES = 1000;
 const CASE_EVENT = { badge: "cases", permission: CASE_READ_PERMISSIONS, emailByDefault: true };
 const BOOKING_EVENT = {
   badge: "appointments",
-  permission: ["appointment.book", "appointment.manage"],
+  permission: APPOINTMENT_PERMISSIONS,
   emailByDefault: true,
 };
 

@@ -16,10 +16,10 @@ import {
 
 /** A category and location repeat once they are reported in this many units of one project. */
 export const MIN_REPEATING_UNITS = 2;
-export const MAX_REPORT_MONTHS = 60;
+const MAX_REPORT_MONTHS = 60;
 
 /** The sets of cases behind the figures. "resolvedInRange" dates by resolution, not by opening. */
-export const CASE_SUBSETS = [
+const CASE_SUBSETS = [
   "resolved",
   "resolvedInRange",
   "overdue",

@@ -1,6 +1,6 @@
 import { getISODay } from "date-fns/getISODay";
 import { parseISO } from "date-fns/parseISO";
-import { addCalendarDays, DAY_MS } from "./time.js";
+import { addCalendarDays, countWholeDays } from "./time.js";
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const MAX_RANGE_SLOTS = 2000;
@@ -16,8 +16,7 @@ export const countMinutes = (startTime, endTime) =>
   parseMinuteOfDay(endTime) - parseMinuteOfDay(startTime);
 
 /** The count includes both dates. */
-export const countRangeDays = (firstDate, lastDate) =>
-  (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS + 1;
+export const countRangeDays = (firstDate, lastDate) => countWholeDays(firstDate, lastDate) + 1;
 
 /** The start (HH:mm) of every whole slot of `minutes` that fits between the two times. */
 export const listStartTimes = ({ startTime, endTime, minutes }) =>

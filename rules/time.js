@@ -10,3 +10,7 @@ export const addDuration = (instant, durationMs) =>
 /** Returns the calendar date (YYYY-MM-DD) `dayCount` days after `date`. */
 export const addCalendarDays = (date, dayCount) =>
   addDuration(date, dayCount * DAY_MS).slice(0, 10);
+
+/** The whole 24-hour periods between two instants, or the days between two calendar dates. */
+export const countWholeDays = (from, to) =>
+  Math.floor((Date.parse(to) - Date.parse(from)) / DAY_MS);

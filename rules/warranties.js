@@ -1,4 +1,6 @@
-import { DAY_MS } from "./time.js";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { parseISO } from "date-fns/parseISO";
+import { countWholeDays } from "./time.js";
 import {
   createDateField,
   createIdField,
@@ -24,7 +26,10 @@ export const STANDARD_WARRANTY_MONTHS = {
 const MAX_WARRANTY_MONTHS = 600;
 const ENDING_SOON_DAYS = 30;
 
-/** Returns the first date without cover. The day of the month is clamped to the month's end. */
+/**
+ * Returns the first date without cover. The day of the month is clamped to the month's end.
+ * An import calls this for every item under the write lock, so it avoids date-fns parsing.
+ */
 export const calculateEndDate = (startDate, months) => {
   const [year, month, day] = startDate.split("-").map(Number);
   // Day 0 of a month is the last day of the month before it.
@@ -33,10 +38,8 @@ export const calculateEndDate = (startDate, months) => {
   return endDate.toISOString().slice(0, 10);
 };
 
-const countWholeDays = (from, to) => Math.floor((Date.parse(to) - Date.parse(from)) / DAY_MS);
-
 export const calculateRemainingDays = (endDate, today) =>
-  Math.max(0, countWholeDays(today, endDate));
+  Math.max(0, differenceInCalendarDays(parseISO(endDate), parseISO(today)));
 
 /**
  * The state at `now` of an item read from the API, which may have been cached days ago.

@@ -1,4 +1,6 @@
 import { buildCalendarEvent, isUpcoming } from "../rules/appointments.js";
+import { createEmitter } from "./emitter.js";
+import { createTaskQueue } from "./taskQueue.js";
 
 /**
  * Keeps the device calendar's events in step with their appointments. An event id is valid only on
@@ -8,13 +10,13 @@ import { buildCalendarEvent, isUpcoming } from "../rules/appointments.js";
  */
 export const createCalendarSync = ({ api, device: { calendar, preferences }, userId, t }) => {
   const storageKey = `calendar-links-${userId}`;
-  const listeners = new Set();
+  const emitter = createEmitter();
+  const enqueueTask = createTaskQueue();
   let links = {};
-  let lastOperation = Promise.resolve();
 
   const setLinks = (nextLinks) => {
     links = nextLinks;
-    for (const listener of listeners) listener();
+    emitter.notifyListeners();
   };
 
   const saveLinks = (nextLinks) => {
@@ -31,14 +33,11 @@ export const createCalendarSync = ({ api, device: { calendar, preferences }, use
   };
 
   /** Runs operations one at a time on the stored links, so that a double tap adds one event. */
-  const enqueueOperation = (operation) => {
-    const result = lastOperation.then(async () => {
+  const enqueueOperation = (operation) =>
+    enqueueTask(async () => {
       setLinks(JSON.parse(await preferences.getItem(storageKey)) ?? {});
       await operation();
     });
-    lastOperation = result.catch(() => {});
-    return result;
-  };
 
   /** Resolves to null for an appointment that has left the user's reach, as after a resale. */
   const fetchAppointment = (id) =>
@@ -68,10 +67,7 @@ export const createCalendarSync = ({ api, device: { calendar, preferences }, use
   return {
     getLinks: () => links,
 
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
 
     addAppointment: (appointment) =>
       enqueueOperation(async () => {

@@ -1,14 +1,17 @@
+import { createEmitter } from "./emitter.js";
+import { createTaskQueue } from "./taskQueue.js";
+
 const DOCUMENT_PREFIX = "draft-";
 
 /** One draft, stored as `{version, value}`. A `value` of null means that there is no draft. */
 const createDraftStore = (storage, documentName, version) => {
   let state = { isLoaded: false, value: null, hasWriteFailed: false };
-  let lastWrite = Promise.resolve();
-  const listeners = new Set();
+  const emitter = createEmitter();
+  const enqueueTask = createTaskQueue();
 
   const updateState = (fields) => {
     state = { ...state, ...fields };
-    for (const listener of listeners) listener();
+    emitter.notifyListeners();
   };
 
   const writeValue = async (value) => {
@@ -25,10 +28,7 @@ const createDraftStore = (storage, documentName, version) => {
   return {
     getState: () => state,
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
 
     async loadValue() {
       if (state.isLoaded) return;
@@ -40,8 +40,7 @@ const createDraftStore = (storage, documentName, version) => {
 
     saveValue(value) {
       updateState({ isLoaded: true, value });
-      lastWrite = lastWrite.then(() => writeValue(state.value));
-      return lastWrite;
+      return enqueueTask(() => writeValue(state.value));
     },
   };
 };

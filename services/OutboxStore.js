@@ -1,3 +1,6 @@
+import { createEmitter } from "./emitter.js";
+import { createTaskQueue } from "./taskQueue.js";
+
 const DOCUMENT_NAME = "outbox";
 const FORMAT_VERSION = 1;
 
@@ -16,24 +19,21 @@ const parseItems = (stored) => {
 export const createOutboxStore = (storage) => {
   let storedItems = [];
   let items = [];
-  let lastOperation = Promise.resolve();
   const transientFieldsById = new Map();
-  const listeners = new Set();
+  const emitter = createEmitter();
+  const enqueueTask = createTaskQueue();
 
   const publishItems = () => {
     items = storedItems.map((item) => ({ ...item, ...transientFieldsById.get(item.id) }));
-    for (const listener of listeners) listener();
+    emitter.notifyListeners();
   };
 
   /** Publishes the document that `operation` resolves to. Operations run one at a time. */
-  const runOperation = (operation) => {
-    const result = lastOperation.then(async () => {
+  const runOperation = (operation) =>
+    enqueueTask(async () => {
       storedItems = parseItems(await operation());
       publishItems();
     });
-    lastOperation = result.catch(() => {});
-    return result;
-  };
 
   const updateItems = (update) =>
     runOperation(() =>
@@ -58,10 +58,7 @@ export const createOutboxStore = (storage) => {
     reloadItems,
     followOtherTabs: () => storage.subscribeToDocument(DOCUMENT_NAME, reloadItems),
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
 
     /** Appends `item`, replacing any item with its id. */
     putItem(item) {

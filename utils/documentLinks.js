@@ -1,3 +1,5 @@
+import { appendQuery } from "./queryString.js";
+
 /** The link to the PDF viewer. With `shouldKeep` the viewer keeps a copy for offline reading. */
 export const buildDocumentLink = (fileKey, name, { shouldKeep = false } = {}) =>
-  `/documents/${fileKey}?name=${encodeURIComponent(name)}${shouldKeep ? "&keep=true" : ""}`;
+  appendQuery(`/documents/${fileKey}`, { name, keep: shouldKeep ? true : undefined });

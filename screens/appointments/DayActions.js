@@ -3,11 +3,10 @@ import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
-import ConfirmModal from "../../components/modals/ConfirmModal.js";
+import DeleteButton from "../../components/forms/DeleteButton.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useModal } from "../../hooks/useModal.js";
 import { useBlockDay, useClearDay } from "../../services/queries/slots.js";
 import { joinDetails } from "../../utils/format.js";
 
@@ -20,7 +19,6 @@ const DayActions = ({ project, type, date, slots, onAction }) => {
   const day = { projectId: project.id, type, date };
   const blockDay = useBlockDay(day);
   const clearDay = useClearDay(day);
-  const clearModal = useModal();
   const isBlocked = slots.every((slot) => slot.blocked);
   const blockedBookingCount = slots
     .filter((slot) => slot.blocked)
@@ -52,7 +50,11 @@ const DayActions = ({ project, type, date, slots, onAction }) => {
           onPress={handleToggleBlocked}
         />
         {slots.some((slot) => slot.booked === 0) && (
-          <Button title={t("availability.clearDay")} variant="danger" onPress={clearModal.open} />
+          <DeleteButton
+            title={t("availability.clearDay")}
+            message={t("availability.clearDayMessage")}
+            onDelete={handleClear}
+          />
         )}
       </ButtonRow>
       {blockedBookingCount > 0 && (
@@ -66,15 +68,6 @@ const DayActions = ({ project, type, date, slots, onAction }) => {
           )}
         </Banner>
       )}
-      <ConfirmModal
-        visible={clearModal.visible}
-        title={t("availability.clearDay")}
-        message={t("availability.clearDayMessage")}
-        confirmTitle={t("common.delete")}
-        variant="danger"
-        onConfirm={handleClear}
-        onClose={clearModal.close}
-      />
     </>
   );
 };

@@ -1,12 +1,10 @@
 import { useTranslation } from "react-i18next";
-import Button from "../../components/common/Button.js";
 import Text from "../../components/common/Text.js";
 import TextField from "../../components/common/TextField.js";
 import DateTimeField from "../../components/forms/DateTimeField.js";
-import ConfirmModal from "../../components/modals/ConfirmModal.js";
+import DeleteButton from "../../components/forms/DeleteButton.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
-import { useModal } from "../../hooks/useModal.js";
 import { phaseSchema, scheduleSchema } from "../../rules/phases.js";
 import {
   useCreateStandardPhases,
@@ -47,8 +45,7 @@ export const StandardPhasesModal = ({ projectId, onClose }) => {
 export const PhaseModal = ({ phase, onClose }) => {
   const { t } = useTranslation();
   const savePhase = useSavePhase(phase.id);
-  const deletePhase = useDeletePhase();
-  const deleteModal = useModal();
+  const deletePhase = useDeletePhase(phase.id);
   const form = useForm({
     schema: phaseSchema,
     initialValues: { name: "", ...EMPTY_SCHEDULE, ...phase },
@@ -59,17 +56,12 @@ export const PhaseModal = ({ phase, onClose }) => {
       <TextField label={t("common.name")} {...form.getField("name")} />
       <ScheduleFields form={form} />
       {phase.id && (
-        <Button title={t("phases.delete")} variant="danger" onPress={deleteModal.open} />
+        <DeleteButton
+          title={t("phases.delete")}
+          message={t("phases.deleteMessage")}
+          onDelete={() => deletePhase.mutateAsync().then(onClose)}
+        />
       )}
-      <ConfirmModal
-        visible={deleteModal.visible}
-        title={t("phases.delete")}
-        message={t("phases.deleteMessage")}
-        confirmTitle={t("common.delete")}
-        variant="danger"
-        onConfirm={() => deletePhase.mutateAsync(phase.id).then(onClose)}
-        onClose={deleteModal.close}
-      />
     </FormModal>
   );
 };

@@ -30,7 +30,7 @@ const CaptionModal = ({ photo, onClose }) => {
 
 const PublishedPhoto = ({ photo }) => {
   const { t } = useTranslation();
-  const deletePhoto = useDeletePhasePhoto();
+  const deletePhoto = useDeletePhasePhoto(photo);
   const captionModal = useModal();
   const deleteModal = useModal();
   return (
@@ -55,7 +55,7 @@ const PublishedPhoto = ({ photo }) => {
         message={t("phases.deletePhotoMessage")}
         confirmTitle={t("common.delete")}
         variant="danger"
-        onConfirm={() => deletePhoto.mutateAsync(photo)}
+        onConfirm={deletePhoto.mutateAsync}
         onClose={deleteModal.close}
       />
     </View>

@@ -1,9 +1,6 @@
-import { useApiMutation, useFullListQuery, usePagedQuery, useSaveMutation } from "./apiHooks.js";
+import { useDeleteMutation, useFullListQuery, usePagedQuery, useSaveMutation } from "./apiHooks.js";
 
 const ADMIN_PATHS = ["/admin", "/staff", "/clients"];
-
-const useDeleteMutation = (path, id) =>
-  useApiMutation((api) => api.delete(`${path}/${id}`), ADMIN_PATHS);
 
 export const useSaveRole = (id) => useSaveMutation("/admin/roles", id, ADMIN_PATHS);
 export const useDeleteRole = (id) => useDeleteMutation("/admin/roles", id);

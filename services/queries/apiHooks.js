@@ -84,3 +84,7 @@ export const useSaveMutation = (path, id, refreshPaths = [path]) =>
     (api, values) => (id ? api.patch(`${path}/${id}`, values) : api.post(path, values)),
     refreshPaths,
   );
+
+/** Deletes the record `id` of the collection at `path`. */
+export const useDeleteMutation = (path, id, refreshPaths = [path]) =>
+  useApiMutation((api) => api.delete(`${path}/${id}`), refreshPaths);

@@ -70,11 +70,11 @@ const createSelectionMatcher = (selection) => (bannerData) =>
   Object.entries(selection).every(([key, value]) => bannerData[key] === value);
 
 /** Shows and dismisses banners, and opens the link of a pressed one, also after a cold start. */
-export const useNotificationBanners = (getCurrentLink) => {
+export const useNotificationBanners = () => {
   const { notifications } = useDevice();
   const { api } = useServices();
   const { user } = useSession();
-  const { openLink } = useRouter();
+  const { openLink, getCurrentLink } = useRouter();
 
   useSocketEvents((event, data) => {
     if (event === "notification.read") notifications.dismissBanners(createSelectionMatcher(data));

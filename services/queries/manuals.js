@@ -1,7 +1,12 @@
 import { useEffect, useEffectEvent } from "react";
 import { useServices } from "../../context/ServicesContext.js";
 import { uploadLocalFile } from "../UploadService.js";
-import { useApiMutation, useFullListQuery, useSaveMutation } from "./apiHooks.js";
+import {
+  useApiMutation,
+  useDeleteMutation,
+  useFullListQuery,
+  useSaveMutation,
+} from "./apiHooks.js";
 import { useDiscardKeptCopies, useKeptFileKeys } from "./documents.js";
 
 const MANUAL_PATHS = ["/manuals"];
@@ -39,5 +44,4 @@ export const useUploadManual = () => {
 
 export const useRenameManual = (id) => useSaveMutation("/manuals", id);
 
-export const useDeleteManual = (id) =>
-  useApiMutation((api) => api.delete(`/manuals/${id}`), MANUAL_PATHS);
+export const useDeleteManual = (id) => useDeleteMutation("/manuals", id);

@@ -1,15 +1,20 @@
 import { useServices } from "../../context/ServicesContext.js";
 import { uploadLocalFile } from "../UploadService.js";
-import { useApiMutation, useFullListQuery, useRecordQuery, useSaveMutation } from "./apiHooks.js";
+import {
+  useApiMutation,
+  useDeleteMutation,
+  useFullListQuery,
+  useRecordQuery,
+  useSaveMutation,
+} from "./apiHooks.js";
 
 const PHASE_PATHS = ["/phases", "/projects", "/admin/setup"];
 
 /** The phases of every project in reach, in order. */
-export const usePhases = () => useFullListQuery("/phases");
+const usePhases = () => useFullListQuery("/phases");
 export const usePhase = (id) => useRecordQuery("/phases", id);
 export const useSavePhase = (id) => useSaveMutation("/phases", id, PHASE_PATHS);
-export const useDeletePhase = () =>
-  useApiMutation((api, id) => api.delete(`/phases/${id}`), PHASE_PATHS);
+export const useDeletePhase = (id) => useDeleteMutation("/phases", id, PHASE_PATHS);
 
 export const useProjectPhases = (projectId) => {
   const query = usePhases();
@@ -40,8 +45,5 @@ export const useAddPhasePhoto = (phaseId) => {
 export const useEditPhotoCaption = ({ phaseId, id }) =>
   useSaveMutation(`/phases/${phaseId}/photos`, id, PHASE_PATHS);
 
-export const useDeletePhasePhoto = () =>
-  useApiMutation(
-    (api, { phaseId, id }) => api.delete(`/phases/${phaseId}/photos/${id}`),
-    PHASE_PATHS,
-  );
+export const useDeletePhasePhoto = ({ phaseId, id }) =>
+  useDeleteMutation(`/phases/${phaseId}/photos`, id, PHASE_PATHS);

@@ -1,6 +1,6 @@
 import { getMonthRange } from "../../utils/months.js";
 import { buildQueryKey, refreshQueries } from "../QueryService.js";
-import { useApiMutation, useApiQuery, useSaveMutation } from "./apiHooks.js";
+import { useApiMutation, useApiQuery, useDeleteMutation, useSaveMutation } from "./apiHooks.js";
 
 const SLOT_PATHS = ["/slots", "/appointments"];
 
@@ -10,8 +10,7 @@ export const useMonthSlots = ({ projectId, type, month }) =>
 
 export const useCreateSlots = () => useSaveMutation("/slots");
 export const useEditSlot = (id) => useSaveMutation("/slots", id, SLOT_PATHS);
-export const useDeleteSlot = (id) =>
-  useApiMutation((api) => api.delete(`/slots/${id}`), SLOT_PATHS);
+export const useDeleteSlot = (id) => useDeleteMutation("/slots", id, SLOT_PATHS);
 
 export const useBlockDay = (day) =>
   useApiMutation((api, blocked) => api.post("/slots/block-day", { ...day, blocked }), SLOT_PATHS);

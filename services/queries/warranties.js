@@ -1,6 +1,11 @@
 import { useSession } from "../../context/SessionContext.js";
 import { WARRANTY_READ_PERMISSIONS } from "../../rules/warranties.js";
-import { useApiMutation, useFullListQuery, useSaveMutation } from "./apiHooks.js";
+import {
+  useApiMutation,
+  useDeleteMutation,
+  useFullListQuery,
+  useSaveMutation,
+} from "./apiHooks.js";
 
 const WARRANTY_PATHS = ["/warranties"];
 
@@ -21,18 +26,15 @@ export const useWarranties = (unitId) => {
 
 export const useSaveWarranty = (id) => useSaveMutation("/warranties", id);
 
-export const useDeleteWarranty = (id) =>
-  useApiMutation((api) => api.delete(`/warranties/${id}`), WARRANTY_PATHS);
+export const useDeleteWarranty = (id) => useDeleteMutation("/warranties", id);
 
 export const useWarrantyTemplate = (projectId) => useFullListQuery(getTemplatePath(projectId));
 
 export const useSaveTemplateItem = ({ projectId, id }) =>
   useSaveMutation(getTemplatePath(projectId), id);
 
-export const useDeleteTemplateItem = ({ projectId, id }) => {
-  const path = getTemplatePath(projectId);
-  return useApiMutation((api) => api.delete(`${path}/${id}`), [path]);
-};
+export const useDeleteTemplateItem = ({ projectId, id }) =>
+  useDeleteMutation(getTemplatePath(projectId), id);
 
 export const useCreateStandardTemplate = (projectId) => {
   const path = getTemplatePath(projectId);

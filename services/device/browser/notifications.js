@@ -1,4 +1,5 @@
 import { showBannerToast } from "../../../utils/toasts.js";
+import { createEmitter } from "../../emitter.js";
 
 const getPermission = async () => {
   const permission = window.Notification?.permission ?? "denied";
@@ -25,7 +26,7 @@ const createSystemBanner = ({ title, body }, data) => {
  */
 export const createNotifications = () => {
   const baseTitle = document.title;
-  const pressListeners = new Set();
+  const pressEvents = createEmitter();
   const systemBanners = new Map();
 
   const showBanner = async (notification) => {
@@ -33,7 +34,7 @@ export const createNotifications = () => {
     const data = { id, userId, link };
     const handlePress = () => {
       window.focus();
-      pressListeners.forEach((listener) => listener(data));
+      pressEvents.notifyListeners(data);
     };
     const prefersSystemBanner = !document.hasFocus() && (await getPermission()) === "granted";
     const systemBanner = prefersSystemBanner && createSystemBanner(notification, data);
@@ -65,10 +66,7 @@ export const createNotifications = () => {
     requestPermission,
     showBanner,
     dismissBanners,
-    subscribeToBannerPress(listener) {
-      pressListeners.add(listener);
-      return () => pressListeners.delete(listener);
-    },
+    subscribeToBannerPress: pressEvents.subscribe,
     setBadgeCount,
     clearAll: () => Promise.all([dismissBanners(() => true), setBadgeCount(0)]),
   };

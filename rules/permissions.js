@@ -71,3 +71,5 @@ export const canGrantPermissions = (heldPermissions, targetPermissions) =>
   targetPermissions.every(
     (permission) => !STAFF_PERMISSIONS.includes(permission) || heldPermissions.includes(permission),
   );
+
+export const isAdministratorRole = (role) => role.systemKey === "administrator";

@@ -44,6 +44,8 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
 
 export const joinNames = (people) => people.map((person) => person.fullName).join(", ");
 
+export const joinUnitCodes = (units) => units.map((unit) => unit.code).join(", ");
+
 export const getInitials = (name) =>
   name
     .split(/\s+/)

@@ -19,7 +19,12 @@ const PendingCaseCard = ({ item }) => {
         <Tag label={t("sync.pending")} tone="warning" />
       </View>
       <Text variant="cardTitle">{item.body.title}</Text>
-      <OutboxStatus item={item} onEdit={() => openLink(`/cases/new?outboxId=${item.id}`)} />
+      {/* The key stops a recycled row from handing its open sheet to another item. */}
+      <OutboxStatus
+        key={item.id}
+        item={item}
+        onEdit={() => openLink(`/cases/new?outboxId=${item.id}`)}
+      />
     </Card>
   );
 };

@@ -1,15 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useManagesProject } from "../../hooks/useManagesProject.js";
 import { CHECKLIST_PERMISSIONS } from "../../rules/handover.js";
 import Button from "../common/Button.js";
 
 /** Opens the project's checklist editor. It renders nothing for a user who may not edit it. */
 const ChecklistButton = ({ project, ...buttonProps }) => {
   const { t } = useTranslation();
-  const { user, hasPermission } = useSession();
+  const { hasPermission } = useSession();
   const { openLink } = useRouter();
-  const managesProject = hasPermission("reach.all") || project.managerIds.includes(user.id);
+  const managesProject = useManagesProject(project);
   if (!managesProject || !hasPermission(CHECKLIST_PERMISSIONS)) return null;
   return (
     <Button

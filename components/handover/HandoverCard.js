@@ -5,16 +5,9 @@ import { layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 import Card from "../common/Card.js";
 import ProgressBar from "../common/ProgressBar.js";
-import Tag from "../common/Tag.js";
 import Text from "../common/Text.js";
 import PdfLink from "../files/PdfLink.js";
-
-const OUTCOME_TONES = { accepted: "success", accepted_with_defects: "warning", refused: "danger" };
-
-export const OutcomeTag = ({ outcome }) => {
-  const { t } = useTranslation();
-  return <Tag label={t(`handoverOutcomes.${outcome}`)} tone={OUTCOME_TONES[outcome]} />;
-};
+import OutcomeTag from "./OutcomeTag.js";
 
 const RepairProgress = ({ handover: { defectCount, fixedCount, rejectedCount } }) => {
   const { t } = useTranslation();

@@ -29,6 +29,7 @@ const SelectModal = ({
   query,
   search,
   onSelect,
+  onClose,
   ...sheetProps
 }) => {
   const { t } = useTranslation();
@@ -38,15 +39,21 @@ const SelectModal = ({
   const matches = search ? options : options.filter((option) => matchesText(option, localText));
   const isLoaded = !query || hasUsableData(query);
 
+  const handleClose = () => {
+    setLocalText("");
+    onClose();
+  };
+
   const handleSelect = (option) => {
     onSelect(option);
-    if (!multiple) sheetProps.onClose();
+    if (!multiple) handleClose();
   };
 
   return (
     <SheetModal
       header={isSearchable && <SearchField label={t("common.search")} {...searchField} />}
-      footer={multiple && <Button title={t("common.done")} onPress={sheetProps.onClose} />}
+      footer={multiple && <Button title={t("common.done")} onPress={handleClose} />}
+      onClose={handleClose}
       {...sheetProps}
     >
       {!isLoaded && <QueryState query={query} />}

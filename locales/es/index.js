@@ -7,6 +7,9 @@ import caseQueue from "./caseQueue.js";
 import repairs from "./repairs.js";
 import notifications from "./notifications.js";
 import admin from "./admin.js";
+import roles from "./roles.js";
+import activity from "./activity.js";
+import units from "./units.js";
 import appointments from "./appointments.js";
 import chat from "./chat.js";
 import warranties from "./warranties.js";
@@ -28,6 +31,9 @@ export default [
   repairs,
   notifications,
   admin,
+  roles,
+  activity,
+  units,
   appointments,
   chat,
   warranties,

@@ -1,4 +1,5 @@
-import ChatScreen, { ConversationLinkScreen } from "../../screens/chat/ChatScreen.js";
+import ChatScreen from "../../screens/chat/ChatScreen.js";
+import ConversationLinkScreen from "../../screens/chat/ConversationLinkScreen.js";
 
 export default [
   {

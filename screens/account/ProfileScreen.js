@@ -3,21 +3,19 @@ import { View } from "react-native";
 import Avatar from "../../components/common/Avatar.js";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
-import ChoiceField from "../../components/common/ChoiceField.js";
 import DetailRow from "../../components/common/DetailRow.js";
 import RowCard from "../../components/common/RowCard.js";
 import Text from "../../components/common/Text.js";
+import LanguageField from "../../components/forms/LanguageField.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import ConfirmModal from "../../components/modals/ConfirmModal.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useOutboxItems } from "../../context/SyncContext.js";
 import { useModal } from "../../hooks/useModal.js";
-import { LANGUAGES } from "../../rules/users.js";
 import { useChangeLanguage, useSignOut } from "../../services/queries/account.js";
 import { layout } from "../../styles/index.js";
 import { formatRoleName, joinDetails } from "../../utils/format.js";
-import { buildEnumOptions } from "../../utils/lists.js";
 import BiometricLockCard from "./BiometricLockCard.js";
 
 const ProfileScreen = () => {
@@ -50,10 +48,9 @@ const ProfileScreen = () => {
         ))}
       </Card>
       <Card>
-        <ChoiceField
+        <LanguageField
           label={t("profile.language")}
           hint={t("profile.languageHint")}
-          options={buildEnumOptions(t, "languages", LANGUAGES)}
           value={i18n.language}
           onChange={changeLanguage.mutate}
         />

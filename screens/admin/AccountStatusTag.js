@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Tag from "../../components/common/Tag.js";
 import { getAccountStatus } from "../../rules/admin.js";
 
-const TONES = {
+const STATUS_TONES = {
   deactivated: "neutral",
   signedIn: "success",
   invited: "info",
@@ -12,7 +12,7 @@ const TONES = {
 const AccountStatusTag = ({ user }) => {
   const { t } = useTranslation();
   const status = getAccountStatus(user);
-  return <Tag label={t(`accountStatuses.${status}`)} tone={TONES[status]} />;
+  return <Tag label={t(`accountStatuses.${status}`)} tone={STATUS_TONES[status]} />;
 };
 
 export default AccountStatusTag;

@@ -4,7 +4,7 @@ import ConfirmModal from "../../components/modals/ConfirmModal.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useSaveUser } from "../../services/queries/users.js";
-import { useTransferableWorkload } from "./WorkloadBanner.js";
+import { useTransferableWorkload } from "./useTransferableWorkload.js";
 
 const ActivationButton = ({ user }) => {
   const { t } = useTranslation();

@@ -56,7 +56,7 @@ const InvitationsScreen = () => {
       title={t("invitations.title")}
       query={useProjects()}
       header={<Text color={colors.muted}>{t("invitations.intro")}</Text>}
-      renderItem={(project) => <ProjectCard project={project} />}
+      renderItem={(project) => <ProjectCard key={project.id} project={project} />}
       empty={<NoProjects />}
     />
   );

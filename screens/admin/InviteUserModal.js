@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import Text from "../../components/common/Text.js";
+import LanguageField from "../../components/forms/LanguageField.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
 import { invitationSchema } from "../../rules/admin.js";
 import { useSendInvitations } from "../../services/queries/users.js";
 import { colors, layout } from "../../styles/index.js";
 import { showToast } from "../../utils/toasts.js";
-import LanguageField from "./LanguageField.js";
 
 const InviteUserModal = ({ user, onClose }) => {
   const { t, i18n } = useTranslation();

@@ -13,6 +13,7 @@ import { roleSchema } from "../../rules/admin.js";
 import {
   canGrantPermissions,
   hasStaffPermission,
+  isAdministratorRole,
   PERMISSION_GROUPS,
 } from "../../rules/permissions.js";
 import { useDeleteRole, useSaveRole } from "../../services/queries/admin.js";
@@ -89,7 +90,7 @@ const RoleFormScreen = ({ params: { roleId } }) => {
         </ScrollScreen>
       );
     }
-    if (role.systemKey === "administrator")
+    if (isAdministratorRole(role))
       return <ReadOnlyRole role={role} reason={t("errors.administrator_role")} />;
     if (!canGrantPermissions(permissions, role.permissions))
       return <ReadOnlyRole role={role} reason={t("adminRoles.notEditable")} />;

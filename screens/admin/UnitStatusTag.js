@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Tag from "../../components/common/Tag.js";
 
-const TONES = { unsold: "neutral", sold: "info", delivered: "success" };
+const STATUS_TONES = { unsold: "neutral", sold: "info", delivered: "success" };
 
 const getUnitStatus = ({ owners, deliveredAt }) => {
   if (owners.length === 0) return "unsold";
@@ -11,7 +11,7 @@ const getUnitStatus = ({ owners, deliveredAt }) => {
 const UnitStatusTag = ({ unit }) => {
   const { t } = useTranslation();
   const status = getUnitStatus(unit);
-  return <Tag label={t(`unitStatuses.${status}`)} tone={TONES[status]} />;
+  return <Tag label={t(`unitStatuses.${status}`)} tone={STATUS_TONES[status]} />;
 };
 
 export default UnitStatusTag;

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import TextField from "../../components/common/TextField.js";
+import LanguageField from "../../components/forms/LanguageField.js";
 import SelectField from "../../components/forms/SelectField.js";
 import UnitField from "../../components/forms/UnitField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
@@ -10,7 +11,6 @@ import { canGrantPermissions } from "../../rules/permissions.js";
 import { userSchema } from "../../rules/users.js";
 import { useRoles, useSaveUser, useUser } from "../../services/queries/users.js";
 import { showToast } from "../../utils/toasts.js";
-import LanguageField from "./LanguageField.js";
 import OrganizationFields from "./OrganizationFields.js";
 import { buildRoleOptions } from "./roleOptions.js";
 

@@ -2,16 +2,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import { useRouter } from "../../context/RouterContext.js";
-import { useSession } from "../../context/SessionContext.js";
-import { useWorkload } from "../../services/queries/users.js";
-
-/** The user's clients and open cases, if there are any and the signed-in user may transfer them. */
-export const useTransferableWorkload = (userId) => {
-  const { hasPermission } = useSession();
-  const workload = useWorkload(userId).data;
-  const hasWorkload = workload?.clientCount > 0 || workload?.openCaseCount > 0;
-  return hasWorkload && hasPermission("admin.assignments") ? workload : null;
-};
+import { useTransferableWorkload } from "./useTransferableWorkload.js";
 
 const WorkloadBanner = ({ user }) => {
   const { t } = useTranslation();

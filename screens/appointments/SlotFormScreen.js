@@ -24,7 +24,7 @@ const SlotFormScreen = ({ form, selection, summary, submitTitle, isDisabled, ...
     if (form.errorMessage) refetch();
   }, [form.errorMessage, refetch]);
 
-  const getErrorMessage = () => {
+  const getFooterError = () => {
     if (isConfirming(form)) return null;
     if (selection.isSlotTaken) return t("errors.slot_taken");
     return selection.slotId === submittedSlot?.id ? form.errorMessage : null;
@@ -38,7 +38,7 @@ const SlotFormScreen = ({ form, selection, summary, submitTitle, isDisabled, ...
   const footer = (
     <>
       {isOnline ? (
-        <ErrorBanner message={getErrorMessage()} />
+        <ErrorBanner message={getFooterError()} />
       ) : (
         <Banner message={t("appointments.offline")} />
       )}

@@ -5,13 +5,14 @@ import CheckRow from "../../components/common/CheckRow.js";
 import Chip from "../../components/common/Chip.js";
 import ChipRow from "../../components/common/ChipRow.js";
 import Field from "../../components/common/Field.js";
+import FieldRow from "../../components/common/FieldRow.js";
 import Text from "../../components/common/Text.js";
 import TextField from "../../components/common/TextField.js";
 import DateTimeField from "../../components/forms/DateTimeField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useNow } from "../../hooks/useNow.js";
+import { useToday } from "../../hooks/useToday.js";
 import { listRangeDates, listStartTimes, WEEKDAYS } from "../../rules/slotRanges.js";
 import { slotRangeSchema } from "../../rules/slotSchemas.js";
 import { addCalendarDays } from "../../rules/time.js";
@@ -21,7 +22,7 @@ import { joinDetails } from "../../utils/format.js";
 import { toggleItem } from "../../utils/lists.js";
 import { showToast } from "../../utils/toasts.js";
 import ProjectLoader from "./ProjectLoader.js";
-import TimeRangeFields, { FieldRow } from "./TimeRangeFields.js";
+import TimeRangeFields from "./TimeRangeFields.js";
 
 const DEFAULT_VALUES = {
   startTime: "09:00",
@@ -80,9 +81,8 @@ const RangePreview = ({ values }) => {
 
 const SlotRangeForm = ({ project, type }) => {
   const { t } = useTranslation();
-  const { formatPattern } = useFormat();
   const createSlots = useCreateSlots();
-  const tomorrow = addCalendarDays(formatPattern(useNow(), "yyyy-MM-dd"), 1);
+  const tomorrow = addCalendarDays(useToday(), 1);
   const form = useForm({
     schema: slotRangeSchema,
     initialValues: { ...DEFAULT_VALUES, projectId: project.id, type, date: tomorrow },

@@ -1,17 +1,6 @@
-import { Children } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import FieldRow from "../../components/common/FieldRow.js";
 import DateTimeField from "../../components/forms/DateTimeField.js";
-import { spacing } from "../../styles/index.js";
-
-/** Fields side by side, or stacked where a 12-hour time would not fit. */
-export const FieldRow = ({ children }) => (
-  <View style={styles.row}>
-    {Children.map(children, (child) => (
-      <View style={styles.cell}>{child}</View>
-    ))}
-  </View>
-);
 
 const TimeRangeFields = ({ form, dateHint }) => {
   const { t } = useTranslation();
@@ -35,10 +24,5 @@ const TimeRangeFields = ({ form, dateHint }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  cell: { flexGrow: 1, flexBasis: 135 },
-});
 
 export default TimeRangeFields;

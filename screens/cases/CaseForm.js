@@ -14,8 +14,9 @@ import { useSubmitCase } from "../../services/queries/cases.js";
 import { buildEnumOptions } from "../../utils/lists.js";
 import { CASE_DRAFT_VERSION } from "./caseDraft.js";
 import CaseUnitFields from "./CaseUnitFields.js";
-import CaseWarrantyField, { useCaseWarranty } from "./CaseWarrantyField.js";
+import CaseWarrantyField from "./CaseWarrantyField.js";
 import UrgencyField from "./UrgencyField.js";
+import { useCaseWarranty } from "./useCaseWarranty.js";
 
 const buildCaseInput = ({ unit, location, category, ...values }) => ({
   ...values,

@@ -9,8 +9,6 @@ import { useNow } from "../../hooks/useNow.js";
 import { canReopenCase, getReopenDeadline } from "../../rules/cases.js";
 import { statusChangeSchema } from "../../rules/caseSchemas.js";
 
-const PHOTO_KINDS = ["image"];
-
 const CloseWarning = ({ cases }) => {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
@@ -52,7 +50,7 @@ const StatusChangeModal = ({ cases, status, title, acceptsPhotos, onSubmit, onCl
         <AttachmentsField
           label={t(status === "resolved" ? "caseOutcome.afterPhotos" : "caseOutcome.photos")}
           addTitle={t("caseOutcome.addPhoto")}
-          kinds={PHOTO_KINDS}
+          kinds={["image"]}
           {...form.getField("files")}
         />
       )}

@@ -94,12 +94,4 @@ const ChatScreen = ({ params: { conversationId } }) => {
   );
 };
 
-/** The destination of /chat/:conversationId. */
-export const ConversationLinkScreen = ({ params }) =>
-  useIsWide() ? (
-    <ChatScreen params={params} />
-  ) : (
-    <ConversationScreen key={params.conversationId} conversationId={params.conversationId} />
-  );
-
 export default ChatScreen;

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Card from "../../components/common/Card.js";
 import ChoiceField from "../../components/common/ChoiceField.js";
 import Text from "../../components/common/Text.js";
-import { OutcomeTag } from "../../components/handover/HandoverCard.js";
+import OutcomeTag from "../../components/handover/OutcomeTag.js";
 import SignaturePad from "../../components/handover/SignaturePad.js";
 import { useSession } from "../../context/SessionContext.js";
 import { layout } from "../../styles/index.js";

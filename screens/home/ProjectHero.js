@@ -9,11 +9,11 @@ import RemoteImage from "../../components/files/RemoteImage.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useNow } from "../../hooks/useNow.js";
+import { useToday } from "../../hooks/useToday.js";
 import { useProjectPhases } from "../../services/queries/phases.js";
 import { useOwnUnits } from "../../services/queries/projects.js";
 import { colors, layout } from "../../styles/index.js";
-import { joinDetails } from "../../utils/format.js";
+import { joinDetails, joinUnitCodes } from "../../utils/format.js";
 
 /** A client's project: its build progress or, once their units are delivered, the delivery date. */
 const ProjectHero = ({ project }) => {
@@ -21,12 +21,12 @@ const ProjectHero = ({ project }) => {
   const { formatDate, formatPattern } = useFormat();
   const { hasPermission } = useSession();
   const { openLink } = useRouter();
-  const now = useNow();
+  const today = useToday();
   const { data: phases = [] } = useProjectPhases(project.id);
   const units = (useOwnUnits().data ?? []).filter((unit) => unit.projectId === project.id);
 
   const isDelivered =
-    units.length > 0 && units.every((unit) => unit.deliveredAt && unit.deliveredAt <= now);
+    units.length > 0 && units.every((unit) => unit.deliveredAt && unit.deliveredAt <= today);
   const currentPhase = phases.find((phase) => phase.status === "in_progress");
   const coverPhoto = phases.findLast((phase) => phase.photos.length > 0)?.photos[0];
   const plannedEnd =
@@ -46,9 +46,7 @@ const ProjectHero = ({ project }) => {
     <Card style={layout.stack}>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <Text variant="meta">
-            {joinDetails(project.name, units.map((unit) => unit.code).join(", "))}
-          </Text>
+          <Text variant="meta">{joinDetails(project.name, joinUnitCodes(units))}</Text>
           <Text variant="headline" color={colors.teal}>
             {isDelivered
               ? t("home.delivered")

@@ -13,11 +13,12 @@ import { getColumnParam, IMPORT_FIELDS } from "../../rules/imports.js";
 import { useSendImport } from "../../services/queries/imports.js";
 import { colors } from "../../styles/index.js";
 import { getErrorMessage } from "../../utils/errors.js";
+import { showErrorToast } from "../../utils/toasts.js";
 import { ColumnsStep, DateOrderStep, FileStep } from "./ImportQuestions.js";
 import { DoneStep, PreviewStep, ProblemsStep } from "./ImportResults.js";
 
 // Android reports a CSV file under several types. The server checks the content.
-const MIME_TYPES = [
+const SPREADSHEET_MIME_TYPES = [
   "text/*",
   "text/csv",
   "application/csv",
@@ -65,8 +66,15 @@ const ImportScreen = () => {
     });
 
   const handlePickFile = async () => {
-    const [pickedAsset] = await pickers.pickDocuments({ mimeTypes: MIME_TYPES, maxCount: 1 });
-    if (pickedAsset) sendFile({ asset: pickedAsset, options: {} });
+    try {
+      const [pickedAsset] = await pickers.pickDocuments({
+        mimeTypes: SPREADSHEET_MIME_TYPES,
+        maxCount: 1,
+      });
+      if (pickedAsset) sendFile({ asset: pickedAsset, options: {} });
+    } catch (error) {
+      showErrorToast(getErrorMessage(error, t));
+    }
   };
 
   const handleNext = () => {

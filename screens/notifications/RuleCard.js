@@ -6,6 +6,7 @@ import Toggle from "../../components/common/Toggle.js";
 import Touchable from "../../components/common/Touchable.js";
 import Icon from "../../components/icons/Icon.js";
 import { NOTIFICATION_CHANNELS } from "../../rules/notifications.js";
+import { isAdministratorRole } from "../../rules/permissions.js";
 import { useSaveNotificationRule } from "../../services/queries/notifications.js";
 import { colors, layout, sizes, spacing } from "../../styles/index.js";
 import { formatRoleName, joinDetails } from "../../utils/format.js";
@@ -18,9 +19,7 @@ const formatChannels = (t, rule) => {
 
 const formatRecipients = (t, rule, roles) => {
   const isRecipient = (role) => rule.recipientRoleIds.includes(role.id);
-  const isDefault = roles.every(
-    (role) => isRecipient(role) === (role.systemKey !== "administrator"),
-  );
+  const isDefault = roles.every((role) => isRecipient(role) === !isAdministratorRole(role));
   if (isDefault) return t("notificationSettings.everyoneInvolved");
   const names = roles
     .filter(isRecipient)

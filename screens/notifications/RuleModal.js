@@ -10,11 +10,10 @@ import {
   NOTIFICATION_EVENTS,
   notificationRuleSchema,
 } from "../../rules/notifications.js";
+import { isAdministratorRole } from "../../rules/permissions.js";
 import { useSaveNotificationRule } from "../../services/queries/notifications.js";
 import { formatRoleName } from "../../utils/format.js";
 import { toggleItem } from "../../utils/lists.js";
-
-const isAdministratorRole = (role) => role.systemKey === "administrator";
 
 /** Edits the channels and the recipient roles of `rule`. */
 const RuleModal = ({ rule, roles, onClose }) => {

@@ -18,15 +18,14 @@ import { useSession } from "../../context/SessionContext.js";
 import { PHASE_EDIT_PERMISSIONS } from "../../rules/phases.js";
 import { useProjectPhases } from "../../services/queries/phases.js";
 import { colors, layout } from "../../styles/index.js";
-import { joinDetails } from "../../utils/format.js";
+import { joinDetails, joinUnitCodes } from "../../utils/format.js";
 
 const ProjectSummary = ({ project }) => {
   const { t } = useTranslation();
-  const codes = useSession()
-    .user.units.filter((unit) => unit.projectId === project.id)
-    .map((unit) => unit.code);
+  const units = useSession().user.units.filter((unit) => unit.projectId === project.id);
   const unitsText =
-    codes.length > 0 && t("projects.yourUnits", { count: codes.length, codes: codes.join(", ") });
+    units.length > 0 &&
+    t("projects.yourUnits", { count: units.length, codes: joinUnitCodes(units) });
   return (
     <Card>
       <View style={layout.row}>

@@ -15,7 +15,6 @@ import NewPhotoList from "./NewPhotoList.js";
 import PublishedPhotoList from "./PublishedPhotoList.js";
 
 const MAX_NEW_PHOTOS = 20;
-const PHOTO_KINDS = ["image"];
 const PERCENT_RANGES = { not_started: [0, 0], in_progress: [0, 99], done: [100, 100] };
 
 const PhaseEditForm = ({ phase }) => {
@@ -82,7 +81,7 @@ const PhaseEditForm = ({ phase }) => {
       <AttachmentsField
         label={t("phases.newPhotos")}
         addTitle={t("phases.addPhotos")}
-        kinds={PHOTO_KINDS}
+        kinds={["image"]}
         maxCount={MAX_NEW_PHOTOS}
         ListComponent={NewPhotoList}
         {...form.getField("files")}

@@ -8,6 +8,7 @@ import ListScreen from "../../components/layout/ListScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useManagesProject } from "../../hooks/useManagesProject.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { WARRANTY_TEMPLATE_PERMISSIONS } from "../../rules/warranties.js";
 import { useUnits } from "../../services/queries/projects.js";
@@ -17,14 +18,12 @@ import { joinDetails, joinNames } from "../../utils/format.js";
 const WarrantyUnitList = ({ selection, selectedUnitId }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { user, hasPermission } = useSession();
+  const { hasPermission } = useSession();
   const { openLink } = useRouter();
   const search = useSearch();
   const { project } = selection;
   const canEditTemplate =
-    project &&
-    hasPermission(WARRANTY_TEMPLATE_PERMISSIONS) &&
-    (hasPermission("reach.all") || project.managerIds.includes(user.id));
+    useManagesProject(project) && hasPermission(WARRANTY_TEMPLATE_PERMISSIONS);
 
   const renderUnit = (unit) => (
     <RowCard

@@ -7,7 +7,8 @@ import { useIsOnline } from "../../context/SyncContext.js";
 import { evictOlderMessages } from "../ChatCacheService.js";
 import { useApiMutation, usePagedQuery, useRecordQuery } from "./apiHooks.js";
 
-const buildPath = (conversationId) => `/conversations/${encodeURIComponent(conversationId)}`;
+const getConversationPath = (conversationId) =>
+  `/conversations/${encodeURIComponent(conversationId)}`;
 
 export const useConversations = (q) => usePagedQuery("/conversations", { q });
 export const useContacts = (q, options) => usePagedQuery("/conversations/contacts", { q }, options);
@@ -32,7 +33,7 @@ export const useMessages = (conversationId) => {
     () => () => evictOlderMessages(queryClient, conversationId),
     [queryClient, conversationId],
   );
-  return usePagedQuery(`${buildPath(conversationId)}/messages`);
+  return usePagedQuery(`${getConversationPath(conversationId)}/messages`);
 };
 
 /** Returns `({text, files})`, which queues one message per file. The last carries the text. */
@@ -46,7 +47,7 @@ export const useSendDraft = (conversationId) => {
       id,
       kind: "message",
       queueKey: conversationId,
-      path: `${buildPath(conversationId)}/messages`,
+      path: `${getConversationPath(conversationId)}/messages`,
       body: { id, text, fileKey: file?.id },
       files: file ? [file] : [],
     });
@@ -69,6 +70,6 @@ export const useMarkConversationRead = (conversationId, newestUnreadId) => {
   useEffect(() => {
     if (!canMarkRead || !newestUnreadId) return;
     // message.read updates the cache. After a failure, the next message or visit tries again.
-    api.post(`${buildPath(conversationId)}/read`).catch(() => {});
+    api.post(`${getConversationPath(conversationId)}/read`).catch(() => {});
   }, [api, conversationId, canMarkRead, newestUnreadId]);
 };

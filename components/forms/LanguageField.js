@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import ChoiceField from "../../components/common/ChoiceField.js";
 import { LANGUAGES } from "../../rules/users.js";
 import { buildEnumOptions } from "../../utils/lists.js";
+import ChoiceField from "../common/ChoiceField.js";
 
 const LanguageField = (props) => {
   const { t } = useTranslation();

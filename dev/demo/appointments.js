@@ -69,7 +69,7 @@ const DEMO_APPOINTMENTS = {
     note: "The pump room, from the corridor.",
   },
   todayVisit: { unit: "T2-503", type: "visit", day: 0, note: "I will bring my interior designer." },
-  delivery: { unit: "T1-906", type: "delivery", day: 0 },
+  delivery: { unit: "T1-906", type: "delivery", day: 0, hour: 14 },
   nextVisit: {
     unit: "T2-804",
     type: "visit",
@@ -79,15 +79,19 @@ const DEMO_APPOINTMENTS = {
   nextInspection: { unit: "T1-302", type: "inspection", day: 9, note: "The first-year check." },
 };
 
-const bookOwnSlot = async (demo, { unit, type, day, note, caseIds }) => {
+/** Moves a day offset that falls on a Sunday one day further from today. Offset 0 is kept. */
+const skipSunday = (demo, day) =>
+  new Date(demo.getDate(day)).getUTCDay() === 0 ? day + Math.sign(day) : day;
+
+const bookOwnSlot = async (demo, { unit, type, day, hour = 16, note, caseIds }) => {
   const { id: unitId, projectId, ownerIds } = demo.units[unit];
   const client = Object.values(demo.users).find((user) => user.id === ownerIds[0]);
   const { items } = await demo.users.manager.postBody("/slots", {
     projectId,
     type,
-    date: demo.getDate(day),
-    startTime: "16:00",
-    endTime: "17:00",
+    date: demo.getDate(skipSunday(demo, day)),
+    startTime: `${hour}:00`,
+    endTime: `${hour + 1}:00`,
     minutes: 60,
     capacity: 1,
   });
@@ -97,7 +101,7 @@ const bookOwnSlot = async (demo, { unit, type, day, note, caseIds }) => {
 const seedRepairVisits = async (demo) => {
   const { leak, window: windowCase } = demo.cases;
   const { representative } = demo.users;
-  demo.setDay(-0.1);
+  demo.setDay(-1, "15:40");
   await representative.postBody(`/cases/${windowCase.id}/visit-request`);
   demo.appointments.repair = await bookOwnSlot(demo, {
     unit: "T1-804",

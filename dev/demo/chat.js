@@ -57,6 +57,7 @@ const EXCHANGES = [
   {
     pair: ["owner", "representative"],
     day: -1,
+    time: "08:35",
     messages: [
       { from: "owner", text: "It is still dripping this morning.", fileName: "Sink.jpg" },
       {
@@ -67,17 +68,20 @@ const EXCHANGES = [
   },
   {
     pair: ["tomas", "representative"],
-    day: -0.2,
+    day: -1,
+    time: "14:05",
     messages: [{ from: "tomas", text: "What should I bring to the handover?" }],
   },
   {
     pair: ["valeria", "manager"],
-    day: -0.1,
+    day: -1,
+    time: "15:30",
     messages: [{ from: "valeria", text: "Can I still choose the kitchen worktop?" }],
   },
   {
     pair: ["buyer", "manager"],
-    day: -0.05,
+    day: -1,
+    time: "16:45",
     messages: [
       { from: "buyer", text: "Has the brickwork reached the eighth floor?" },
       { from: "manager", text: "Next month. This is how it will go up." },
@@ -90,9 +94,9 @@ const EXCHANGES = [
 export const seedChat = async (demo) => {
   const { users, context } = demo;
   demo.conversations = {};
-  for (const { pair, day, messages } of EXCHANGES) {
+  for (const { pair, day, time, messages } of EXCHANGES) {
     const [clientKey, staffKey] = pair;
-    demo.setDay(day);
+    demo.setDay(day, time);
     const conversation = await users[staffKey].postBody("/conversations", {
       withUserId: users[clientKey].id,
     });

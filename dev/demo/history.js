@@ -85,10 +85,14 @@ const insertHomes = ({ context: { db }, users, projects, units }, createdAt) => 
       const names = [FIRST_NAMES, LAST_NAMES].map((list) => list[homes.length % list.length]);
       const email = `${foldText(names.join("."))}@example.com`;
       const clientId = insertUser(db, { fullName: names.join(" "), email, roleId, createdAt });
-      db.run("UPDATE users SET repUserId = @repUserId WHERE id = @clientId", {
-        clientId,
-        repUserId: staff[index % staff.length].id,
-      });
+      db.run(
+        "UPDATE users SET repUserId = @repUserId, invitedAt = @invitedAt WHERE id = @clientId",
+        {
+          clientId,
+          invitedAt: tower.projectKey === "delivered" ? createdAt : null,
+          repUserId: staff[index % staff.length].id,
+        },
+      );
       const unitId = insertUnit(db, {
         projectId,
         code: `${tower.name}-${1 + (index % 8)}${10 + Math.floor(index / 8)}`,

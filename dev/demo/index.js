@@ -1,5 +1,5 @@
-import { addCalendarDays, addDuration, DAY_MS } from "../../rules/time.js";
-import { getZonedDate } from "../../server/timeZones.js";
+import { addCalendarDays } from "../../rules/time.js";
+import { getZonedDate, getZonedInstant } from "../../server/timeZones.js";
 import { seedAppointments } from "./appointments.js";
 import { seedCases } from "./cases.js";
 import { seedChat } from "./chat.js";
@@ -49,7 +49,8 @@ export const seedDemoData = async (context, url) => {
     units: {},
     cases: {},
     getDate: (dayOffset) => addCalendarDays(getZonedDate(now, TIME_ZONE), dayOffset),
-    setDay: (dayOffset) => context.clock.setInstant(addDuration(now, dayOffset * DAY_MS)),
+    setDay: (dayOffset, time = "10:20") =>
+      context.clock.setInstant(getZonedInstant(demo.getDate(dayOffset), time, TIME_ZONE)),
     markAllRead: () =>
       Promise.all(
         Object.values(demo.users).map((user) => user.postBody("/notifications/read-all")),

@@ -1,3 +1,4 @@
+import { getZonedInstant } from "../../server/timeZones.js";
 import { drawSitePicture } from "./pictures.js";
 
 const PHASE_DETAILS = [
@@ -75,7 +76,8 @@ const seedPhases = async (demo, project, { startDay, endDay, percents }) => {
   for (const [index, percent] of percents.entries()) {
     const { id, plannedEnd } = phases[index];
     const { notes, photos } = PHASE_DETAILS[index];
-    if (percent === 100) demo.context.clock.setInstant(plannedEnd);
+    if (percent === 100)
+      demo.context.clock.setInstant(getZonedInstant(plannedEnd, "11:30", demo.timeZone));
     else demo.setDay(-2);
     for (const [skyIndex, { caption, ...picture }] of photos.entries()) {
       const fileKey = await manager.uploadFile(
@@ -92,7 +94,8 @@ const seedPhases = async (demo, project, { startDay, endDay, percents }) => {
 export const seedProjects = async (demo) => {
   const { users } = demo;
   for (const [key, details] of Object.entries(DEMO_PROJECTS).reverse()) {
-    const { name, city, unitOwners, deliveryDay } = details;
+    const { name, city, unitOwners, deliveryDay, startDay } = details;
+    demo.setDay(startDay);
     const project = await users.admin.postBody("/projects", {
       name,
       city,

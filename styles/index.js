@@ -26,6 +26,7 @@ export const sizes = {
   heroOverlap: 56,
   wideBreakpoint: 900,
   sideRail: 236,
+  wideButton: 200,
   listPane: 400,
   sheet: 480,
   readingColumn: 760,

@@ -1,9 +1,13 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { describeInterval } from "../../rules/appointments.js";
+import { layout, spacing } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
-import RowCard from "../common/RowCard.js";
+import Card from "../common/Card.js";
+import Text from "../common/Text.js";
+import Icon from "../icons/Icon.js";
 import AppointmentStatusTag from "./AppointmentStatusTag.js";
 
 export const getAppointmentTitle = (t, { type, cases = [] }) =>
@@ -17,22 +21,32 @@ export const describeZonedInterval = (t, appointment) =>
   ].join("\n");
 
 /** An appointment in one row. It opens the appointment's own screen. */
-const AppointmentRow = ({ appointment, ...rowProps }) => {
+const AppointmentRow = ({ appointment, title, ...cardProps }) => {
   const { t } = useTranslation();
   const { isStaff } = useSession();
   const { openLink } = useRouter();
-  const title = getAppointmentTitle(t, appointment);
   return (
-    <RowCard
-      icon="calendar-outline"
+    <Card
       variant={appointment.status === "booked" ? "raised" : "flat"}
-      title={isStaff ? joinDetails(title, appointment.clientName, appointment.unitCode) : title}
-      subtitle={describeZonedInterval(t, appointment)}
-      trailing={<AppointmentStatusTag status={appointment.status} />}
+      style={[layout.row, styles.card]}
       onPress={() => openLink(`/appointments/${appointment.id}`)}
-      {...rowProps}
-    />
+      {...cardProps}
+    >
+      <Icon name="calendar-outline" />
+      <View style={layout.fill}>
+        <View style={layout.tightRow}>
+          <Text variant="strong" style={layout.fill}>
+            {title ?? getAppointmentTitle(t, appointment)}
+          </Text>
+          <AppointmentStatusTag status={appointment.status} />
+        </View>
+        {isStaff && <Text>{joinDetails(appointment.clientName, appointment.unitCode)}</Text>}
+        <Text variant="meta">{describeZonedInterval(t, appointment)}</Text>
+      </View>
+    </Card>
   );
 };
+
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.md } });
 
 export default AppointmentRow;

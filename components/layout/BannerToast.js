@@ -14,8 +14,8 @@ const BannerToast = ({ text1, text2, isVisible, onPress }) => (
       onPress={onPress}
     >
       <Icon name="notifications" />
-      <View aria-hidden style={layout.fill}>
-        <Text variant="strong" numberOfLines={1}>
+      <View aria-hidden style={layout.shrink}>
+        <Text variant="strong" numberOfLines={2}>
           {text1}
         </Text>
         <Text numberOfLines={2}>{text2}</Text>
@@ -25,7 +25,8 @@ const BannerToast = ({ text1, text2, isVisible, onPress }) => (
 );
 
 const styles = StyleSheet.create({
-  frame: { width: "100%", maxWidth: sizes.sheet, paddingHorizontal: spacing.lg },
+  // The margins leave the header's back button and action uncovered.
+  frame: { maxWidth: sizes.sheet, marginHorizontal: sizes.touchTarget + spacing.lg },
   card: { paddingVertical: spacing.md },
 });
 

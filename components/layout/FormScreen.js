@@ -1,8 +1,10 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useRouter } from "../../context/RouterContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { sizes } from "../../styles/index.js";
 import Button from "../common/Button.js";
 import ErrorBanner from "../common/ErrorBanner.js";
 import { SubmitContext } from "../common/SubmitContext.js";
@@ -17,8 +19,9 @@ const FormScreen = ({ form, submitTitle, onSaved, onDiscard, children, ...screen
   const { t } = useTranslation();
   const { goBack } = useRouter();
   const navigation = useNavigation();
+  const isWide = useIsWide();
   // On a phone, the return key dismisses the keyboard to reveal the remaining fields.
-  const submitsOnEnter = useIsWide() && !form.savedState;
+  const submitsOnEnter = isWide && !form.savedState;
   const [blockedAction, setBlockedAction] = useState(null);
   const handleSaved = useEffectEvent((result) => (onSaved ? onSaved(result) : goBack()));
 
@@ -41,6 +44,7 @@ const FormScreen = ({ form, submitTitle, onSaved, onDiscard, children, ...screen
         loading={form.isSubmitting}
         disabled={Boolean(form.savedState)}
         onPress={form.submit}
+        style={isWide && styles.wideButton}
       />
     </>
   );
@@ -56,5 +60,9 @@ const FormScreen = ({ form, submitTitle, onSaved, onDiscard, children, ...screen
     </ScrollScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  wideButton: { alignSelf: "flex-end", minWidth: sizes.wideButton },
+});
 
 export default FormScreen;

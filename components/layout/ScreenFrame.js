@@ -16,10 +16,21 @@ export const useColumnStyle = (isFullWidth) => {
 /**
  * The header, offline strip, body and footer of a screen, kept above the keyboard.
  * Props other than those named go to Header. `footerVariant` is "card", or "ink" for steps.
+ * `primaryAction` is in the header on a wide screen, and is the footer on a phone.
  */
-const ScreenFrame = ({ footer, footerVariant = "card", isFullWidth, children, ...headerProps }) => {
+const ScreenFrame = ({
+  actions,
+  primaryAction,
+  footer,
+  footerVariant = "card",
+  isFullWidth,
+  children,
+  ...headerProps
+}) => {
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   const columnStyle = useColumnStyle(isFullWidth);
+  const footerContent = footer || (!isWide && primaryAction);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
@@ -29,11 +40,20 @@ const ScreenFrame = ({ footer, footerVariant = "card", isFullWidth, children, ..
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >
-      <Header columnStyle={columnStyle} {...headerProps} />
+      <Header
+        columnStyle={columnStyle}
+        actions={
+          <>
+            {actions}
+            {isWide && primaryAction}
+          </>
+        }
+        {...headerProps}
+      />
       <OfflineStrip />
       <View style={layout.fill}>{children}</View>
-      <View style={[footer && styles[footerVariant], { paddingBottom: bottomInset }]}>
-        {footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
+      <View style={[footerContent && styles[footerVariant], { paddingBottom: bottomInset }]}>
+        {footerContent && <View style={[columnStyle, styles.footer]}>{footerContent}</View>}
       </View>
     </KeyboardAvoidingView>
   );

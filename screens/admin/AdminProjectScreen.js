@@ -89,7 +89,7 @@ const AdminProjectScreen = ({ params: { projectId } }) => {
           message={t("adminProjects.noUnitsHint")}
         />
       }
-      footer={
+      primaryAction={
         <Button
           title={t("adminProjects.newUnit")}
           icon="add"

@@ -23,7 +23,7 @@ const AdminProjectsScreen = () => {
         />
       )}
       empty={<NoProjects />}
-      footer={
+      primaryAction={
         <Button
           title={t("adminProjects.new")}
           icon="add"

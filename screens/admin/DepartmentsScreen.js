@@ -76,7 +76,7 @@ const DepartmentsScreen = () => {
             message={t("organization.noDepartmentsHint")}
           />
         }
-        footer={
+        primaryAction={
           <Button
             title={t("organization.newDepartment")}
             icon="add"

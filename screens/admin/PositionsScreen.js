@@ -67,7 +67,7 @@ const PositionsScreen = () => {
     />
   );
 
-  const footer =
+  const primaryAction =
     departments?.length === 0 ? (
       <Button
         title={t("organization.addDepartmentFirst")}
@@ -94,7 +94,7 @@ const PositionsScreen = () => {
             message={t("organization.noPositionsHint")}
           />
         }
-        footer={footer}
+        primaryAction={primaryAction}
       />
       {editedPosition && (
         <PositionModal position={editedPosition} onClose={() => setEditedPosition(null)} />

@@ -28,7 +28,7 @@ const RolesScreen = () => {
       title={t("adminRoles.title")}
       query={useRoles()}
       renderItem={renderRole}
-      footer={
+      primaryAction={
         <Button
           title={t("adminRoles.new")}
           icon="add"

@@ -6,7 +6,6 @@ import SearchField from "../../components/common/SearchField.js";
 import FilterChip from "../../components/forms/FilterChip.js";
 import TableScreen from "../../components/layout/TableScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
-import { useIsWide } from "../../hooks/useIsWide.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { useRoles, useUsers } from "../../services/queries/users.js";
 import { formatRoleName } from "../../utils/format.js";
@@ -43,7 +42,6 @@ const buildColumns = (t) => [
 const UsersScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
-  const isWide = useIsWide();
   const search = useSearch();
   const rolesQuery = useRoles();
   const { roleId, projectId, active } = params;
@@ -61,8 +59,7 @@ const UsersScreen = ({ params, setParams }) => {
       columns={buildColumns(t)}
       onRowPress={openUser}
       renderItem={(user) => <UserRow user={user} onPress={() => openUser(user)} />}
-      actions={isWide && newUserButton}
-      footer={!isWide && newUserButton}
+      primaryAction={newUserButton}
       header={
         <>
           <SearchField label={t("users.search")} {...search.field} />

@@ -104,7 +104,7 @@ const AgendaScreen = ({ params, setParams }) => {
           message={t("agenda.emptyMessage")}
         />
       }
-      footer={<BookButton title={t("agenda.bookForClient")} />}
+      primaryAction={<BookButton title={t("agenda.bookForClient")} />}
     />
   );
 };

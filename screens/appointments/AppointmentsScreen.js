@@ -57,7 +57,7 @@ const AppointmentsScreen = ({ params, setParams }) => {
           message={t("appointments.emptyMessage")}
         />
       }
-      footer={<BookButton title={t("appointments.book")} />}
+      primaryAction={<BookButton title={t("appointments.book")} />}
     />
   );
 };

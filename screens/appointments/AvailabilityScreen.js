@@ -81,7 +81,7 @@ const ProjectAvailability = ({ projectSelection, type, onChangeType }) => {
             message={t("availability.emptyMessage")}
           />
         }
-        footer={
+        primaryAction={
           <Button
             title={t("availability.add")}
             icon="add"

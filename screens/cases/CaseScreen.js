@@ -43,9 +43,9 @@ const CaseScreen = ({ params: { caseId } }) => {
       {(caseRecord) => (
         <>
           <CaseSummary caseRecord={caseRecord} />
+          {hasPermission("case.manage") && <StaffActions caseRecord={caseRecord} />}
           <CaseVisits caseRecord={caseRecord} />
           <CaseRating caseRecord={caseRecord} />
-          {hasPermission("case.manage") && <StaffActions caseRecord={caseRecord} />}
           {user.unitIds.includes(caseRecord.unitId) && <OwnerActions caseRecord={caseRecord} />}
           <SectionLabel>{t("cases.timeline")}</SectionLabel>
           <CaseTimeline

@@ -11,11 +11,20 @@ import { NEW_CASE_QUEUE_KEY, useCases } from "../../services/queries/cases.js";
 import { buildEnumOptions } from "../../utils/lists.js";
 import NewCaseButton from "./NewCaseButton.js";
 
+/** The type of the user's newest case, sent or not. It is undefined while that is loading. */
+const useDefaultType = () => {
+  const { data: cases, isLoading } = useCases({ sort: "newest", limit: 1 });
+  const newestCase = useUnsentItems(NEW_CASE_QUEUE_KEY).at(-1)?.body ?? cases?.[0];
+  if (newestCase) return newestCase.type;
+  return isLoading ? undefined : CASE_TYPES[0];
+};
+
 const CasesScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const type = CASE_TYPES.includes(params.type) ? params.type : CASE_TYPES[0];
-  const query = useCases({ type });
+  const defaultType = useDefaultType();
+  const type = CASE_TYPES.includes(params.type) ? params.type : defaultType;
+  const query = useCases({ type }, { enabled: Boolean(type) });
   const unsentItems = useUnsentItems(NEW_CASE_QUEUE_KEY, query.data).filter(
     (item) => item.body.type === type,
   );
@@ -43,7 +52,7 @@ const CasesScreen = ({ params, setParams }) => {
           message={t(`cases.typeHints.${type}`)}
         />
       }
-      footer={<NewCaseButton type={type} />}
+      primaryAction={<NewCaseButton type={type ?? CASE_TYPES[0]} />}
     />
   );
 };

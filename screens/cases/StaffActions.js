@@ -33,6 +33,19 @@ const StaffActions = ({ caseRecord }) => {
 
   return (
     <Card style={layout.stack}>
+      {nextStatuses.length > 0 && (
+        <ButtonRow>
+          {nextStatuses.map((status) => (
+            <Button
+              key={status}
+              title={t(`caseQueue.moves.${status}`)}
+              variant={status === "rejected" ? "danger" : "primary"}
+              disabled={changeStatus.isPending}
+              onPress={() => handleMove(status)}
+            />
+          ))}
+        </ButtonRow>
+      )}
       <DetailRow label={t("cases.client")} value={caseRecord.clientName} />
       <DetailRow label={t("projects.project")} value={caseRecord.projectName} />
       <SelectField
@@ -50,19 +63,6 @@ const StaffActions = ({ caseRecord }) => {
           disabled={changeUrgency.isPending}
           onChange={changeUrgency.mutate}
         />
-      )}
-      {nextStatuses.length > 0 && (
-        <ButtonRow>
-          {nextStatuses.map((status) => (
-            <Button
-              key={status}
-              title={t(`caseQueue.moves.${status}`)}
-              variant={status === "rejected" ? "danger" : "primary"}
-              disabled={changeStatus.isPending}
-              onPress={() => handleMove(status)}
-            />
-          ))}
-        </ButtonRow>
       )}
       <ChatButton userId={caseRecord.clientId} name={caseRecord.clientName} variant="plain" />
       {statusToConfirm && (

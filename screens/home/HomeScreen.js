@@ -2,10 +2,12 @@ import { useTranslation } from "react-i18next";
 import Avatar from "../../components/common/Avatar.js";
 import IconButton from "../../components/common/IconButton.js";
 import Touchable from "../../components/common/Touchable.js";
+import Columns from "../../components/layout/Columns.js";
 import { useHeaderColors } from "../../components/layout/Header.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
 import { useMenuItem } from "../../hooks/useMenuItem.js";
 import { useNow } from "../../hooks/useNow.js";
 import ClientOverview from "./ClientOverview.js";
@@ -38,6 +40,7 @@ const HomeScreen = () => {
   const { user, isStaff } = useSession();
   const { menuItems, openLink } = useRouter();
   const now = useNow();
+  const staffColumnCount = useIsWide() ? 4 : 2;
   const shortcuts = SHORTCUT_BADGES.flatMap((badge) =>
     menuItems.filter((item) => item.badge === badge),
   );
@@ -45,6 +48,7 @@ const HomeScreen = () => {
   return (
     <ScrollScreen
       hasHero
+      isFullWidth
       overline={t(`home.greetings.${getDayPeriod(now)}`)}
       title={user.fullName}
       leading={
@@ -56,9 +60,22 @@ const HomeScreen = () => {
         <Shortcut key={item.name} item={item} />
       ))}
     >
-      {isStaff ? <StaffOverview /> : <ClientOverview />}
-      <MenuTiles section="work" title={t("home.workSection")} />
-      <MenuTiles section="home" title={t(isStaff ? "home.serviceSection" : "home.homeSection")} />
+      {isStaff ? (
+        <>
+          <StaffOverview />
+          <MenuTiles section="work" title={t("home.workSection")} columnCount={staffColumnCount} />
+          <MenuTiles
+            section="home"
+            title={t("home.serviceSection")}
+            columnCount={staffColumnCount}
+          />
+        </>
+      ) : (
+        <Columns>
+          <ClientOverview />
+          <MenuTiles section="home" title={t("home.homeSection")} />
+        </Columns>
+      )}
     </ScrollScreen>
   );
 };

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Badge from "../../components/common/Badge.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import Text from "../../components/common/Text.js";
 import Touchable from "../../components/common/Touchable.js";
 import Icon from "../../components/icons/Icon.js";
+import Grid from "../../components/layout/Grid.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useMenuItem } from "../../hooks/useMenuItem.js";
 import { colors, layout, radii, spacing } from "../../styles/index.js";
@@ -11,36 +12,32 @@ import { colors, layout, radii, spacing } from "../../styles/index.js";
 const MenuTile = ({ item }) => {
   const { label, badgeCount, touchableProps } = useMenuItem(item);
   return (
-    <View style={styles.cell}>
-      <Touchable style={[layout.tightRow, styles.tile]} {...touchableProps}>
-        <Icon name={item.icon} color={colors.tealText} />
-        <Text variant="strong" color={colors.tealText} style={layout.fill}>
-          {label}
-        </Text>
-        <Badge count={badgeCount} style={styles.badge} />
-      </Touchable>
-    </View>
+    <Touchable style={[layout.tightRow, styles.tile]} {...touchableProps}>
+      <Icon name={item.icon} color={colors.tealText} />
+      <Text variant="strong" color={colors.tealText} style={layout.fill}>
+        {label}
+      </Text>
+      <Badge count={badgeCount} style={styles.badge} />
+    </Touchable>
   );
 };
 
-const MenuTiles = ({ section, title }) => {
+const MenuTiles = ({ section, title, columnCount = 2 }) => {
   const items = useRouter().menuItems.filter((item) => item.section === section);
   if (items.length === 0) return null;
   return (
     <>
       <SectionLabel>{title}</SectionLabel>
-      <View role="group" aria-label={title} style={styles.grid}>
+      <Grid role="group" aria-label={title} columnCount={columnCount}>
         {items.map((item) => (
           <MenuTile key={item.name} item={item} />
         ))}
-      </View>
+      </Grid>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.md / 2 },
-  cell: { width: "50%", padding: spacing.md / 2 },
   tile: {
     flexGrow: 1,
     minHeight: 64,

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import QueueSummary from "../../components/cases/QueueSummary.js";
 import RowCard from "../../components/common/RowCard.js";
 import PendingHandoverList from "../../components/handover/PendingHandoverList.js";
+import Columns from "../../components/layout/Columns.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useUnsentHandovers } from "../../services/queries/handover.js";
@@ -28,8 +29,10 @@ const StaffOverview = () => {
         />
       )}
       <PendingHandoverList items={unsentHandovers} />
-      {hasPermission("appointment.manage") && <TodaysVisits />}
-      {hasPermission("case.manage") && <CasePreview title={t("home.dueFirst")} sort="due" />}
+      <Columns>
+        {hasPermission("appointment.manage") && <TodaysVisits />}
+        {hasPermission("case.manage") && <CasePreview title={t("home.dueFirst")} sort="due" />}
+      </Columns>
     </>
   );
 };

@@ -79,7 +79,7 @@ const ManualsScreen = ({ params, setParams }) => {
           </>
         }
         empty={<QueryState query={selection.query}>{() => emptyState}</QueryState>}
-        footer={canManage && project && <UploadButton project={project} />}
+        primaryAction={canManage && project && <UploadButton project={project} />}
       />
       {editedManual && (
         <EditManualModal manual={editedManual} onClose={() => setEditedManual(null)} />

@@ -54,7 +54,7 @@ const NewsArticleScreen = ({ params: { newsId } }) => {
     goBack();
   };
 
-  const footer = canManage && hasUsableData(query) && (
+  const primaryAction = canManage && hasUsableData(query) && (
     <ButtonRow>
       <Button
         title={t("common.edit")}
@@ -73,7 +73,7 @@ const NewsArticleScreen = ({ params: { newsId } }) => {
 
   return (
     <>
-      <ScrollScreen hasHero title={t("news.title")} query={query} footer={footer}>
+      <ScrollScreen hasHero title={t("news.title")} query={query} primaryAction={primaryAction}>
         {(newsItem) => <Article newsItem={newsItem} />}
       </ScrollScreen>
       <ConfirmModal

@@ -3,7 +3,6 @@ import Button from "../../components/common/Button.js";
 import ChipRow from "../../components/common/ChipRow.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import FilterChip from "../../components/forms/FilterChip.js";
-import HeaderButton from "../../components/layout/HeaderButton.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
@@ -34,10 +33,8 @@ const NewsScreen = ({ params: { projectId }, setParams }) => {
   return (
     <ListScreen
       title={t("news.title")}
-      actions={
-        canManage && (
-          <HeaderButton icon="add-circle-outline" label={t("news.new")} onPress={handleCreate} />
-        )
+      primaryAction={
+        canManage && <Button title={t("news.new")} icon="add" onPress={handleCreate} />
       }
       query={query}
       header={projectFilter}

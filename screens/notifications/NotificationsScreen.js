@@ -73,7 +73,7 @@ const NotificationsScreen = () => {
           message={t("notifications.emptyMessage")}
         />
       }
-      footer={
+      primaryAction={
         hasUnread && (
           <Button
             title={t("notifications.markAllRead")}

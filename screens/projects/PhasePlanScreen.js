@@ -60,7 +60,7 @@ const PhasePlanScreen = ({ params: { projectId } }) => {
         title={t("phases.title")}
         subtitle={project?.name}
         query={query}
-        footer={
+        primaryAction={
           <Button
             title={t("phases.add")}
             icon="add"

@@ -46,7 +46,7 @@ const UnitWarranties = ({ unitId }) => {
         title={joinDetails(t("warranties.title"), unit?.code)}
         subtitle={unit && joinDetails(unit.projectName, joinNames(unit.owners))}
         query={unitQuery}
-        footer={
+        primaryAction={
           canManage && unit && <Button title={t("warranties.add")} icon="add" onPress={handleAdd} />
         }
       >

@@ -88,7 +88,7 @@ const WarrantyTemplateScreen = ({ params: { projectId } }) => {
         title={t("warrantyTemplate.title")}
         subtitle={project?.name}
         query={query}
-        footer={
+        primaryAction={
           query.data && (
             <Button
               title={t("warrantyTemplate.add")}

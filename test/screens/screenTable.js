@@ -17,6 +17,7 @@ export const ROLES = [...CLIENTS, ...STAFF];
 const ROWS = {
   Home: ROLES,
   Profile: { roles: ROLES, sheets: { SignOut: "profile.signOut" } },
+  Privacy: ROLES,
   MyProject: ROLES,
   PhasePlan: EDITORS,
   Phase: ROLES,
@@ -47,6 +48,7 @@ const ROWS = {
   Departments: ADMIN,
   Positions: ADMIN,
   Activity: ADMIN,
+  DeletionRequests: ADMIN,
   Units: STAFF,
   Unit: STAFF,
   Agenda: STAFF,

@@ -18,7 +18,7 @@ export const listRepresentativeIds = (db, clientIds) =>
 /** The projects in which a client owns a unit or has a case or a booking. */
 export const listClientProjectIds = (db, clientId) =>
   db.getValues(
-    `SELECT projectId FROM unitOwners JOIN units ON units.id = unitId WHERE userId = @clientId
+    `SELECT projectId FROM unitOwners WHERE userId = @clientId
      UNION SELECT projectId FROM cases WHERE clientId = @clientId
      UNION SELECT projectId FROM appointments WHERE clientId = @clientId`,
     { clientId },

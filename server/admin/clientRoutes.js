@@ -2,7 +2,7 @@ import { representativeAssignmentSchema } from "../../rules/admin.js";
 import { STAFF_PERMISSIONS } from "../../rules/permissions.js";
 import { userQuerySchema } from "../../rules/users.js";
 import { assignRepresentative } from "./assignments.js";
-import { searchUsers } from "./users.js";
+import { assertUserFilterInReach, searchUsers } from "./users.js";
 import { listUserIds } from "./userStore.js";
 
 const ACTIVE_CLIENTS = { active: true, isStaff: false };
@@ -33,9 +33,10 @@ export const clientRoutes = [
     path: "/clients/ids",
     permission: "admin.assignments",
     query: clientQuerySchema.omit(["cursor", "limit"]),
-    read: ({ db }, { actor, query }) => ({
-      clientIds: listUserIds(db, actor, { ...query, ...ACTIVE_CLIENTS }),
-    }),
+    read: ({ db }, { actor, query }) => {
+      assertUserFilterInReach(db, actor, query);
+      return { clientIds: listUserIds(db, actor, { ...query, ...ACTIVE_CLIENTS }) };
+    },
   },
   {
     method: "post",

@@ -7,6 +7,7 @@ import { ApiError, createFieldConflict, createFieldError } from "../http/errors.
 import { isAnonymized } from "../privacy/requestStore.js";
 import { revokeRoleNotifications } from "../notifications/revocation.js";
 import { setOwnedUnits } from "../projects/ownership.js";
+import { PROJECT_REACH } from "../projects/projectStore.js";
 import { listOwnedUnitIds, UNIT_REACH } from "../projects/unitStore.js";
 import { publishAccessChange } from "../realtime/publish.js";
 import { queueEmailChangeNotice } from "./accountMail.js";
@@ -41,7 +42,14 @@ const omitUnreachableUnits = (db, actor, user) => {
   return { ...user, units, unitIds: units.map((unit) => unit.id) };
 };
 
+/** A filter by a project or unit out of reach would reveal which clients own a home there. */
+export const assertUserFilterInReach = (db, actor, { projectId, unitId }) => {
+  if (projectId) assertInReach(db, actor, PROJECT_REACH, projectId);
+  if (unitId) assertInReach(db, actor, UNIT_REACH, unitId);
+};
+
 export const searchUsers = (db, actor, query) => {
+  assertUserFilterInReach(db, actor, query);
   const { items, next } = listUsers(db, actor, query);
   return { items: items.map((user) => omitUnreachableUnits(db, actor, user)), next };
 };

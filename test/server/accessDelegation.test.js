@@ -98,6 +98,14 @@ describe("a role with every permission but reach.all", () => {
     });
   }
 
+  for (const path of ["/clients", "/clients/ids", "/admin/users"]) {
+    test(`cannot filter ${path} by a project or unit out of reach`, async (t) => {
+      const { delegate, project, unit } = await startWithDelegate(t);
+      assert.equal((await delegate.get(`${path}?projectId=${project.id}`)).status, 404);
+      assert.equal((await delegate.get(`${path}?unitId=${unit.id}`)).status, 404);
+    });
+  }
+
   for (const path of ["/conversations", "/conversations/contacts", "/conversations/:id"]) {
     test(`does not see a client's other units in ${path}`, async (t) => {
       const { delegate, client } = await startWithDelegate(t);

@@ -60,7 +60,7 @@ const WEEKLY_RANGES = [
 /** `day` is relative to today. Each gets a slot of its own, outside the weekly hours. */
 const DEMO_APPOINTMENTS = {
   pastVisit: { unit: "T2-804", type: "visit", day: -6, outcome: "done" },
-  missedVisit: { unit: "T2-503", type: "visit", day: -5, outcome: "no_show" },
+  missedVisit: { unit: "T2-503", type: "visit", day: -5, hour: 17, outcome: "no_show" },
   pastInspection: { unit: "T1-302", type: "inspection", day: -4, outcome: "done" },
   unrecorded: {
     unit: "T1-101",

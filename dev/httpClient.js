@@ -46,8 +46,8 @@ export const createHttpClient = (baseUrl, token) => {
     patchBody: (path, body) => requestBody("PATCH", path, body),
 
     /** Resolves to the stored file's key. */
-    uploadFile: async (bytes, name) =>
-      (await requestBody("POST", "/files", createFileForm(bytes, name))).fileKey,
+    uploadFile: async (bytes, name, fields) =>
+      (await requestBody("POST", "/files", createFileForm(bytes, name, fields))).fileKey,
   };
 };
 

@@ -19,8 +19,9 @@ const readDatabase = (filename, read) => {
 };
 
 const copyStoredFiles = async (files, sourceStore, targetStore) => {
-  const copyStoredFile = async ({ fileKey, mime }) => {
-    for (const variant of getFileKind(mime) === "image" ? FILE_VARIANTS : ["original"]) {
+  const copyStoredFile = async ({ fileKey, mime, durationSeconds }) => {
+    const hasThumbnail = getFileKind(mime) === "image" || durationSeconds !== null;
+    for (const variant of hasThumbnail ? FILE_VARIANTS : ["original"]) {
       const temporaryPath = path.join(targetStore.temporaryDirectory, fileKey);
       await copyFile(
         sourceStore.getPath(fileKey, variant),

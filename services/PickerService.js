@@ -1,4 +1,9 @@
-import { BYTES_PER_MEGABYTE, getFileKind, MAX_FILE_BYTES } from "../rules/files.js";
+import {
+  BYTES_PER_MEGABYTE,
+  getFileKind,
+  MAX_FILE_BYTES,
+  videoPreviewSchema,
+} from "../rules/files.js";
 import { AppError } from "../utils/errors.js";
 
 // HEIC and other raster formats are accepted here, because resizing converts them to JPEG.
@@ -14,9 +19,15 @@ const convertToJpeg = async (device, asset) => {
   }
 };
 
+/** Rejects if the device cannot decode the video or determine its duration. */
+const createVideoPreview = async (device, uri) => {
+  const { poster, durationSeconds } = await device.readVideoPreview(uri);
+  return videoPreviewSchema.validate({ poster, durationSeconds: Math.round(durationSeconds) });
+};
+
 /**
  * Checks a picked asset, resizes it if it is a photo, and copies it into the user's storage.
- * Resolves to a local file, `{id, name, mime, bytes}`.
+ * Resolves to a local file, `{id, name, mime, bytes, videoPreview?}`.
  */
 export const importAsset = async ({ device, storage }, asset, allowedKinds) => {
   const kind = getAssetKind(asset);
@@ -35,5 +46,8 @@ export const importAsset = async ({ device, storage }, asset, allowedKinds) => {
     await storage.deleteFile(id);
     throw new AppError("file_too_large", { values: { max: MAX_FILE_BYTES / BYTES_PER_MEGABYTE } });
   }
-  return { id, name, mime, bytes };
+  const file = { id, name, mime, bytes };
+  if (kind !== "video") return file;
+  // The recipient may be able to play a video that this device cannot, so it is still sent.
+  return { ...file, videoPreview: await createVideoPreview(device, uri).catch(() => undefined) };
 };

@@ -8,9 +8,11 @@ import { useFileSource } from "../../services/queries/files.js";
 import { colors, layout, radii, spacing } from "../../styles/index.js";
 import { getErrorMessage } from "../../utils/errors.js";
 import Spinner from "../common/Spinner.js";
+import Tag from "../common/Tag.js";
 import Text from "../common/Text.js";
 import Touchable from "../common/Touchable.js";
 import Icon from "../icons/Icon.js";
+import RemoteImage from "./RemoteImage.js";
 
 const PlayPrompt = ({ icon, label, message, onPress }) => (
   <Touchable aria-label={label} onPress={onPress} style={[layout.center, styles.prompt]}>
@@ -20,6 +22,29 @@ const PlayPrompt = ({ icon, label, message, onPress }) => (
     </Text>
   </Touchable>
 );
+
+const formatDuration = (seconds) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+
+/** A video whose sender could not decode it has no poster or duration, and shows its name. */
+const VideoPoster = ({ file, onPress }) => {
+  const { t } = useTranslation();
+  const label = t("files.play", { name: file.name });
+  if (!file.durationSeconds) {
+    return <PlayPrompt icon="play-circle" label={label} message={file.name} onPress={onPress} />;
+  }
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={[layout.center, layout.fill]}>
+      <RemoteImage fileKey={file.fileKey} style={StyleSheet.absoluteFill} />
+      <View style={styles.playIcon}>
+        <Icon name="play" size={28} color={colors.ink} />
+      </View>
+      <View style={styles.duration}>
+        <Tag tone="neutral" label={formatDuration(file.durationSeconds)} />
+      </View>
+    </Touchable>
+  );
+};
 
 const ActiveVideo = ({ source }) => {
   const player = useVideoPlayer(source);
@@ -59,18 +84,12 @@ const VideoLoader = ({ fileKey, onRetry }) => {
 
 /** Plays a stored video in place. Nothing is downloaded until the user presses play. */
 const VideoPlayer = ({ file }) => {
-  const { t } = useTranslation();
   const [attemptCount, setAttemptCount] = useState(0);
   const startAttempt = () => setAttemptCount(attemptCount + 1);
   return (
     <View style={styles.frame}>
       {attemptCount === 0 ? (
-        <PlayPrompt
-          icon="play-circle"
-          label={t("files.play", { name: file.name })}
-          message={file.name}
-          onPress={startAttempt}
-        />
+        <VideoPoster file={file} onPress={startAttempt} />
       ) : (
         <VideoLoader key={attemptCount} fileKey={file.fileKey} onRetry={startAttempt} />
       )}
@@ -89,6 +108,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
   },
   prompt: { flex: 1, padding: spacing.md },
+  playIcon: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.card },
+  duration: { position: "absolute", left: spacing.sm, bottom: spacing.sm },
   video: { width: "100%", height: "100%" },
 });
 

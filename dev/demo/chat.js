@@ -27,6 +27,13 @@ const drawFloorPlan = () => {
 
 export const readSiteVideo = () => readFile(new URL("brickwork.mp4", import.meta.url));
 
+const UPLOAD_FIELDS = {
+  "Brickwork.mp4": {
+    poster: await readFile(new URL("brickwork.jpg", import.meta.url), "base64"),
+    durationSeconds: 4,
+  },
+};
+
 const FILE_BUILDERS = {
   "Brickwork.mp4": readSiteVideo,
   "Floor plan T2-804.pdf": drawFloorPlan,
@@ -104,7 +111,12 @@ export const seedChat = async (demo) => {
     for (const { from, text, fileName } of messages) {
       const sender = users[from];
       const fileKey =
-        fileName && (await sender.uploadFile(await FILE_BUILDERS[fileName](), fileName));
+        fileName &&
+        (await sender.uploadFile(
+          await FILE_BUILDERS[fileName](),
+          fileName,
+          UPLOAD_FIELDS[fileName],
+        ));
       await sender.postBody(`/conversations/${conversation.id}/read`);
       await sender.postBody(`/conversations/${conversation.id}/messages`, { text, fileKey });
       context.clock.advanceBy(MESSAGE_INTERVAL_MS);

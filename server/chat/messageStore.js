@@ -18,7 +18,8 @@ export const MESSAGE_JSON_SQL = `json_object(
   'recipientId', m.recipientId, 'text', m.text, 'attachmentId', m.attachmentId,
   'sentAt', m.sentAt, 'readAt', m.readAt,
   'attachment', json(iif(m.attachmentId IS NULL, NULL, (
-    SELECT json_object('fileKey', f.fileKey, 'name', f.name, 'mime', f.mime, 'bytes', f.bytes)
+    SELECT json_object('fileKey', f.fileKey, 'name', f.name, 'mime', f.mime, 'bytes', f.bytes,
+      'durationSeconds', f.durationSeconds)
     FROM attachments a JOIN files f ON f.fileKey = a.fileKey
     WHERE a.ownerId = m.id AND a.ownerType = 'message'))))`;
 

@@ -30,8 +30,8 @@ const getParticipants = (db, actor, conversationId) => {
 
 const attachMessageFile = (db, actor, messageId, fileKey) => {
   attachFiles(db, actor, { ownerType: "message", ownerId: messageId, fileKeys: [fileKey] });
-  const [{ id, name, mime, bytes }] = listAttachments(db, "message", messageId);
-  return { attachmentId: id, attachment: { fileKey, name, mime, bytes } };
+  const [{ id, name, mime, bytes, durationSeconds }] = listAttachments(db, "message", messageId);
+  return { attachmentId: id, attachment: { fileKey, name, mime, bytes, durationSeconds } };
 };
 
 const announceMessage = (context, actor, message) => {

@@ -15,8 +15,8 @@ const rejectUnreadableImage = () => {
  * Resolves to `{thumbnail, sanitized}` as buffers. `sanitized` is the image without its EXIF,
  * XMP and IPTC metadata, which can hold a GPS position, or null when it has none.
  */
-export const processImage = async (imagePath) => {
-  const { width, height, format, exif, xmp, iptc } = await sharp(imagePath, {
+export const processImage = async (pathOrBuffer) => {
+  const { width, height, format, exif, xmp, iptc } = await sharp(pathOrBuffer, {
     limitInputPixels: false,
   })
     .metadata()
@@ -25,7 +25,7 @@ export const processImage = async (imagePath) => {
     throw new ApiError(413, "image_too_large", { values: { max: MAX_MEGAPIXELS } });
   }
 
-  const openImage = () => sharp(imagePath, { autoOrient: true, failOn: "error" });
+  const openImage = () => sharp(pathOrBuffer, { autoOrient: true, failOn: "error" });
   const thumbnail = await openImage()
     .resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, { fit: "inside", withoutEnlargement: true })
     .webp()

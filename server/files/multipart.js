@@ -1,7 +1,7 @@
 import { rm } from "node:fs/promises";
 import { promisify } from "node:util";
 import multer from "multer";
-import { BYTES_PER_MEGABYTE } from "../../rules/files.js";
+import { BYTES_PER_MEGABYTE, MAX_POSTER_LENGTH } from "../../rules/files.js";
 import { REQUIRED } from "../../rules/validation.js";
 import { ApiError, createFieldError } from "../http/errors.js";
 
@@ -21,7 +21,7 @@ export const receiveFile = async ({ fileStore }, { request, response }, maxBytes
   const parseMultipart = multer({
     storage: multer.diskStorage({ destination: fileStore.temporaryDirectory }),
     defParamCharset: "utf8",
-    limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 8192 },
+    limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: MAX_POSTER_LENGTH + 1 },
   }).single("file");
 
   try {

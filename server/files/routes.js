@@ -1,5 +1,5 @@
 import contentDisposition from "content-disposition";
-import { MAX_FILE_BYTES } from "../../rules/files.js";
+import { MAX_FILE_BYTES, videoPreviewSchema } from "../../rules/files.js";
 import { createEnumField, createSchema, createTextField } from "../../rules/validation.js";
 import { parseInput } from "../http/router.js";
 import { getReadableFile } from "./attachments.js";
@@ -13,7 +13,8 @@ const uploadFile = async (context, call) => {
   const file = await receiveFile(context, call, MAX_FILE_BYTES, (upload, fields) => {
     // Phones percent-encode the multipart filename, so the app also sends it as a text field.
     const { name } = parseInput(uploadSchema, { name: upload.originalname, ...fields });
-    return saveUpload(context, call.actor, upload, name);
+    const videoPreview = fields.poster ? parseInput(videoPreviewSchema, fields) : undefined;
+    return saveUpload(context, call.actor, { ...upload, videoPreview }, name);
   });
   call.response.status(201).json(file);
 };

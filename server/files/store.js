@@ -2,8 +2,8 @@ import { createId } from "../db/ids.js";
 
 export const insertFile = (db, file) =>
   db.run(
-    `INSERT INTO files (fileKey, uploaderId, name, mime, bytes, createdAt)
-     VALUES (@fileKey, @uploaderId, @name, @mime, @bytes, @createdAt)`,
+    `INSERT INTO files (fileKey, uploaderId, name, mime, bytes, durationSeconds, createdAt)
+     VALUES (@fileKey, @uploaderId, @name, @mime, @bytes, @durationSeconds, @createdAt)`,
     file,
   );
 
@@ -28,13 +28,13 @@ export const listFileOwners = (db, fileKey) =>
 
 export const listAttachments = (db, ownerType, ownerId) =>
   db.getRows(
-    `SELECT a.id, a.ownerType, a.ownerId, f.fileKey, f.name, f.mime, f.bytes
+    `SELECT a.id, a.ownerType, a.ownerId, f.fileKey, f.name, f.mime, f.bytes, f.durationSeconds
      FROM attachments a JOIN files f ON f.fileKey = a.fileKey
      WHERE a.ownerId = @ownerId AND a.ownerType = @ownerType ORDER BY a.seq`,
     { ownerType, ownerId },
   );
 
-export const listAllFiles = (db) => db.getRows("SELECT fileKey, mime FROM files");
+export const listAllFiles = (db) => db.getRows("SELECT fileKey, mime, durationSeconds FROM files");
 
 const IS_UNATTACHED_SQL =
   "NOT EXISTS (SELECT 1 FROM attachments a WHERE a.fileKey = files.fileKey)";

@@ -1,5 +1,5 @@
 import { rm, writeFile } from "node:fs/promises";
-import { fileTypeFromFile } from "file-type";
+import { fileTypeFromBuffer, fileTypeFromFile } from "file-type";
 import { getFileKind } from "../../rules/files.js";
 import { createId } from "../db/ids.js";
 import { ApiError } from "../http/errors.js";
@@ -14,10 +14,7 @@ const detectMime = async (filePath) => {
   return mime;
 };
 
-/** Stores the thumbnail, strips the image's metadata in place, and resolves to its final size. */
-const prepareImage = async (fileStore, upload, fileKey) => {
-  const { thumbnail, sanitized } = await processImage(upload.path);
-  if (sanitized) await writeFile(upload.path, sanitized);
+const saveThumbnail = async (fileStore, upload, fileKey, thumbnail) => {
   const thumbnailPath = `${upload.path}.thumbnail`;
   try {
     await writeFile(thumbnailPath, thumbnail);
@@ -25,19 +22,39 @@ const prepareImage = async (fileStore, upload, fileKey) => {
   } finally {
     await rm(thumbnailPath, { force: true });
   }
+};
+
+/** Stores the thumbnail, strips the image's metadata in place, and resolves to its final size. */
+const prepareImage = async (fileStore, upload, fileKey) => {
+  const { thumbnail, sanitized } = await processImage(upload.path);
+  if (sanitized) await writeFile(upload.path, sanitized);
+  await saveThumbnail(fileStore, upload, fileKey, thumbnail);
   return sanitized?.length ?? upload.size;
 };
 
-/** Moves the temporary file `upload`, `{path, size}`, into the store and records it. */
+const savePoster = async (fileStore, upload, fileKey) => {
+  const poster = Buffer.from(upload.videoPreview.poster, "base64");
+  if ((await fileTypeFromBuffer(poster))?.mime !== "image/jpeg") {
+    throw new ApiError(415, "unreadable_image");
+  }
+  await saveThumbnail(fileStore, upload, fileKey, (await processImage(poster)).thumbnail);
+};
+
+/** Moves the temporary file `upload`, `{path, size, videoPreview?}`, into the store. */
 export const saveUpload = async ({ db, fileStore, clock }, actor, upload, name) => {
   const mime = await detectMime(upload.path);
   const fileKey = createId();
   try {
     const isImage = getFileKind(mime) === "image";
     const bytes = isImage ? await prepareImage(fileStore, upload, fileKey) : upload.size;
+    const hasPoster = getFileKind(mime) === "video" && upload.videoPreview !== undefined;
+    if (hasPoster) await savePoster(fileStore, upload, fileKey);
+    const durationSeconds = hasPoster ? upload.videoPreview.durationSeconds : null;
     await fileStore.saveFile(upload.path, fileKey);
     const file = { fileKey, mime, bytes, name };
-    await db.write(() => insertFile(db, { ...file, uploaderId: actor.id, createdAt: clock.now() }));
+    await db.write(() =>
+      insertFile(db, { ...file, durationSeconds, uploaderId: actor.id, createdAt: clock.now() }),
+    );
     return file;
   } catch (error) {
     await fileStore.deleteFile(fileKey);

@@ -25,6 +25,7 @@ test("acceptance check 8: a manager's video appears for the client and plays", a
   ]);
   await pressButton(managerPage, "Send");
 
+  await expect(findText(clientPage, "0:04")).toBeVisible();
   await pressButton(clientPage, "Play site.mp4");
   const getPlayPosition = () => clientPage.locator("video").evaluate((video) => video.currentTime);
   await expect.poll(getPlayPosition).toBeGreaterThan(0.5);

@@ -4,6 +4,8 @@ CREATE TABLE files (
   name TEXT NOT NULL,
   mime TEXT NOT NULL,
   bytes INTEGER NOT NULL,
+  -- Set only for a video with a poster, which is stored as its thumbnail.
+  durationSeconds INTEGER,
   createdAt TEXT NOT NULL
 ) STRICT;
 CREATE INDEX filesByUploader ON files (uploaderId, createdAt);

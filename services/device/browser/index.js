@@ -9,6 +9,7 @@ import PdfView from "./PdfView.js";
 import { registerServiceWorker } from "./serviceWorker.js";
 import { createSignInBrowser } from "./signInBrowser.js";
 import { createUserStorage } from "./userStorage.js";
+import { readVideoPreview } from "./videoPreview.js";
 
 const BASE_PATH = "/app";
 
@@ -30,6 +31,7 @@ export const createDevice = (apiUrl) => {
     downloadFile,
     shareDownload,
     shareFile,
+    readVideoPreview,
     openVideoSource,
     DateTimeInput,
     PdfView,

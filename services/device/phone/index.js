@@ -13,6 +13,7 @@ import PdfView from "./PdfView.js";
 import { biometricStorage, secureStorage } from "./secureStorage.js";
 import { createSignInBrowser } from "./signInBrowser.js";
 import { createUserStorage } from "./userStorage.js";
+import { readVideoPreview } from "./videoPreview.js";
 
 /** `listener` returns whether it handled the press of Android's back button. */
 const subscribeToBackButton = (listener) => {
@@ -39,6 +40,7 @@ export const createDevice = (apiUrl) => {
     downloadFile,
     shareDownload,
     shareFile,
+    readVideoPreview,
     openVideoSource: async (source) => ({ source }),
     openSettings: () => Linking.openSettings(),
     hideSplashScreen: () => SplashScreen.hide(),

@@ -121,7 +121,8 @@ export const listTiedUserIds = (db, reach, id, options = {}) => {
   const { ties = reach.ties, permission = reach.permission } = options;
   const tiedSql = ties
     .map(
-      (tie) => `SELECT ${tie.userColumn} AS userId, ${tie.isStaffTie ? 1 : 0} AS isStaffTie
+      (tie) => `SELECT ${tie.repeatedColumn ? "DISTINCT" : ""}
+          ${tie.userColumn} AS userId, ${tie.isStaffTie ? 1 : 0} AS isStaffTie
         FROM ${joinFromRow(reach, tie)}`,
     )
     .join(" UNION ALL ");
@@ -129,9 +130,8 @@ export const listTiedUserIds = (db, reach, id, options = {}) => {
     `SELECT DISTINCT account.id
      FROM (${tiedSql}) tied
      CROSS JOIN users account ON account.id = tied.userId
-     CROSS JOIN roles role ON role.id = account.roleId
-     WHERE account.active AND (role.isStaff OR NOT tied.isStaffTie)
-       AND role.id IN (${PERMITTED_ROLES_SQL})`,
+     WHERE account.active AND account.roleId IN (${PERMITTED_ROLES_SQL})
+       AND (NOT tied.isStaffTie OR (SELECT isStaff FROM roles WHERE id = account.roleId))`,
     { id, permissions: JSON.stringify([permission].flat()) },
   );
 };

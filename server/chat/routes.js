@@ -1,5 +1,6 @@
 import { chatSearchSchema, conversationSchema, messageSchema } from "../../rules/chat.js";
 import { createPageSchema } from "../../rules/validation.js";
+import { sendJsonText } from "../http/sendJson.js";
 import {
   getConversation,
   searchContacts,
@@ -42,7 +43,7 @@ export const chatRoutes = [
     permission: "chat.use",
     query: createPageSchema(),
     respond: ({ db }, { actor, params, query, response }) =>
-      response.type("json").send(getMessagePageJson(db, actor, params.id, query)),
+      sendJsonText(response, 200, getMessagePageJson(db, actor, params.id, query)),
   },
   {
     method: "post",

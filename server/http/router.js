@@ -3,6 +3,7 @@ import { validateInput } from "../../rules/validation.js";
 import { assertPermission } from "../access/reach.js";
 import { authenticateToken } from "../auth/sessions.js";
 import { ApiError } from "./errors.js";
+import { sendJsonText } from "./sendJson.js";
 
 const BEARER_PREFIX = "Bearer ";
 const MAX_AUTHORIZATION_AGE_MS = 500;
@@ -13,6 +14,13 @@ export const parseInput = (schema, input) => {
   const { value, errors } = validateInput(schema, input ?? {});
   if (errors) throw new ApiError(422, "invalid", { fields: errors });
   return value;
+};
+
+/** Many requests have no query string, so that case is validated once. */
+const createQueryParser = (schema) => {
+  const emptyQuery = Object.freeze(validateInput(schema, {}).value);
+  return (request) =>
+    emptyQuery && !request.url.includes("?") ? emptyQuery : parseInput(schema, request.query);
 };
 
 const authorizeRequest = (context, route, request, response) => {
@@ -32,7 +40,7 @@ const createGuard = (context, route) => (request, response, next) => {
   next();
 };
 
-const createHandler = (context, route) => async (request, response) => {
+const createHandler = (context, route, parseQuery) => async (request, response) => {
   // A caller who delays the body must not keep permissions that were revoked meanwhile.
   if (request.actor && performance.now() - request.authorizedAt > MAX_AUTHORIZATION_AGE_MS) {
     authorizeRequest(context, route, request, response);
@@ -40,7 +48,7 @@ const createHandler = (context, route) => async (request, response) => {
   const call = {
     actor: request.actor,
     params: request.params,
-    query: route.query && parseInput(route.query, request.query),
+    query: parseQuery?.(request),
     body: route.body && parseInput(route.body, request.body),
     request,
     response,
@@ -51,13 +59,15 @@ const createHandler = (context, route) => async (request, response) => {
     ? context.db.write(() => route.write(context, call))
     : route.read(context, call));
   if (result === undefined) return response.status(204).end();
-  return response.status(route.status ?? 200).json(result);
+  return sendJsonText(response, route.status ?? 200, JSON.stringify(result));
 };
 
 const limitWorkerRequests =
   ({ limiter }, handler) =>
   (request, response) =>
     limiter.runWorkerRequest(request.actor, () => handler(request, response));
+
+const getFirstSegment = (path) => path.split("/", 2)[1];
 
 /**
  * Mounts declarative routes: `{method, path, permission?, isPublic?, query?, body?, status?}` and
@@ -69,11 +79,20 @@ const limitWorkerRequests =
  * request rate.
  */
 export const mountRoutes = (app, context, routes) => {
+  // Express tests routes one by one, so each first path segment has a short list of its own.
+  const routers = new Map();
   for (const route of routes) {
+    const segment = getFirstSegment(route.path);
+    if (!routers.has(segment)) routers.set(segment, express.Router());
     const middleware = [createGuard(context, route)];
     if (route.body) middleware.push(route.parseBody ?? parseJsonBody);
-    const handler = createHandler(context, route);
+    const handler = createHandler(context, route, route.query && createQueryParser(route.query));
     middleware.push(route.usesWorkers ? limitWorkerRequests(context, handler) : handler);
-    app[route.method](route.path, ...middleware);
+    routers.get(segment)[route.method](route.path, ...middleware);
   }
+  app.use((request, response, next) => {
+    const router = routers.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  });
 };

@@ -1,0 +1,105 @@
+import assert from "node:assert/strict";
+import { after, before, describe, test } from "node:test";
+import { recordPlanSteps } from "../support/queryPlans.js";
+import { buildCaseInput, seedScenario } from "../support/scenario.js";
+import { startTestServer } from "../support/testServer.js";
+
+const QUEUE = "GET /cases?active=true&sort=due";
+const QUEUE_CURSOR = Buffer.from('[1,"2027-01-01",1]').toString("base64url");
+
+/** [user, request, the index and key that the request must seek] */
+const HOT_REQUESTS = [
+  ["client", "GET /me", "unreadMessages (recipientId=?)"],
+  ["client", "GET /me", "unreadNotifications (userId=?)"],
+  ["client", "GET /cases", "casesByUnit (unitId=?)"],
+  ["manager", "GET /cases", "casesByProject (projectId=?)"],
+  ["representative", "GET /cases", "casesByRepresentative (repUserId=?)"],
+  ["representative", "GET /cases", "casesByAssignee (assigneeId=?)"],
+  ["manager", QUEUE, "caseQueueByProject (projectId=? AND active=?)"],
+  ["representative", QUEUE, "caseQueueByRepresentative (repUserId=? AND active=?)"],
+  ["representative", QUEUE, "caseQueueByAssignee (assigneeId=? AND active=?)"],
+  ["admin", QUEUE, "caseQueue (active=?)"],
+  ["admin", `${QUEUE}&cursor=${QUEUE_CURSOR}`, "caseQueue (active=? AND (priority,dueAt)>(?,?))"],
+  ["admin", "GET /cases/summary", "caseQueue (active=? AND priority=? AND dueAt<?)"],
+  ["manager", "GET /cases?q=leak", "casesByProject (projectId=?)"],
+  ["representative", "GET /cases?unitId={unitId}", "casesByUnit (unitId=?)"],
+  ["client", "GET /cases/{caseId}", "caseEventsByCase (caseId=?)"],
+  ["representative", "GET /conversations", "conversationsByStaff (staffId=?)"],
+  ["client", "GET /conversations/{chatId}/messages", "messagesByConversation (conversationId=?)"],
+  [
+    "client",
+    "POST /conversations/{chatId}/messages",
+    "unreadNotifications (userId=? AND link=? AND event=?)",
+  ],
+  [
+    "client",
+    "POST /conversations/{chatId}/read",
+    "unreadMessages (recipientId=? AND conversationId=?)",
+  ],
+  ["client", "GET /notifications", "notificationsByUser (userId=? AND isListed=?)"],
+  ["client", "GET /news", "newsItemsByProject (projectId=?)"],
+  ["representative", "GET /projects", "unitOwnersByRepresentative (repUserId=?)"],
+  ["manager", "GET /units", "unitsByProject (projectId=?)"],
+  ["representative", "GET /units/{unitId}", "assignedUnits (assigneeId=? AND unitId=?)"],
+  ["manager", "GET /clients?q=clara", "unitOwnersByProject (projectId=?)"],
+  ["representative", "GET /clients", "assignedClients (assigneeId=?)"],
+  ["client", "GET /warranties", "warrantyItemsByUnit (unitId=?)"],
+  [
+    "manager",
+    "GET /appointments?view=fromToday",
+    "appointmentsByProject (projectId=? AND startsAt>?)",
+  ],
+];
+
+/** Subquery results, virtual tables, and the tables that stay small. */
+const BOUNDED_SCAN_PATTERN =
+  /^SCAN (\(subquery-\d+\)|page|tied|assigned|ownership|roles|projects)$|VIRTUAL TABLE/;
+
+describe("query plans", () => {
+  let scenario;
+  let ids;
+
+  before(async () => {
+    scenario = await seedScenario(await startTestServer());
+    const { client, representative, unit } = scenario;
+    const caseRecord = await client.postBody("/cases", buildCaseInput(unit));
+    const chat = await client.postBody("/conversations", { withUserId: representative.id });
+    ids = { unitId: unit.id, caseId: caseRecord.id, chatId: chat.id };
+    await scenario.server.scheduler.stop();
+  });
+  after(() => scenario.server.close());
+
+  const listPlanSteps = (testContext, userKey, request) => {
+    const [method, path] = request.replace(/{(\w+)}/, (_match, key) => ids[key]).split(" ");
+    const user = scenario[userKey];
+    return recordPlanSteps(testContext, scenario.server.db, () =>
+      method === "GET" ? user.getBody(path) : user.postBody(path, { text: "Hello" }),
+    );
+  };
+
+  for (const [userKey, request, expectedSeek] of HOT_REQUESTS) {
+    test(`${request} as ${userKey} seeks ${expectedSeek} and scans no large table`, async (t) => {
+      const steps = await listPlanSteps(t, userKey, request);
+
+      assert.ok(
+        steps.some((step) => step.endsWith(`INDEX ${expectedSeek}`)),
+        steps.join("\n"),
+      );
+      assert.deepEqual(
+        steps.filter((step) => /^SCAN|AUTOMATIC/.test(step) && !BOUNDED_SCAN_PATTERN.test(step)),
+        [],
+      );
+    });
+  }
+
+  for (const path of ["/cases", "/clients", "/conversations/contacts"]) {
+    test(`a manager's search of ${path} does not seek once per match`, async (t) => {
+      const steps = await listPlanSteps(t, "manager", `GET ${path}?q=clara`);
+
+      assert.deepEqual(
+        steps.filter((step) => step.includes("AND rowid=?")),
+        [],
+      );
+    });
+  }
+});

@@ -60,7 +60,10 @@ export const anonymizeClient = (context, actor, user) => {
   const { db } = context;
   const { id } = user;
   const fullName = getTranslator(actor.language)("privacy.anonymousName");
-  const names = [user.fullName, ...listLoggedValues(db, id, "name")];
+  // A one-word name, such as Luz, can be an ordinary word in the description of a defect.
+  const names = [user.fullName, ...listLoggedValues(db, id, "name")].filter((name) =>
+    name.includes(" "),
+  );
   const emails = [user.email, ...listLoggedValues(db, id, "emailAddress")];
 
   // Cancelling creates notifications that name the client, so it precedes their deletion.

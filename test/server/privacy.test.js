@@ -137,6 +137,14 @@ test("anonymizing keeps the case and its file for staff", async (t) => {
   assert.deepEqual(await manager.getBody(`/files/${attachments[0].fileKey}`), PDF);
 });
 
+test("anonymizing keeps a word that equals a one-word name", async (t) => {
+  const { server, admin, unit } = await startScenario(t);
+  const owner = await server.createUser("client", { fullName: "Luz", unitIds: [unit.id] });
+  const { id } = await owner.postBody("/cases", buildCaseInput(unit, { title: "No hay luz" }));
+  await anonymizeUser(admin, owner);
+  assert.equal((await admin.getBody(`/cases/${id}`)).title, "No hay luz");
+});
+
 test("anonymizing releases the client's future bookings", async (t) => {
   const { admin, client, slot } = await startWithHistory(t);
   await anonymizeUser(admin, client);

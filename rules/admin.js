@@ -5,9 +5,9 @@ import {
   createEnumField,
   createIdField,
   createListField,
-  createMessage,
   createSchema,
   createTextField,
+  INVALID,
   REQUIRED,
 } from "./validation.js";
 
@@ -46,9 +46,7 @@ export const workloadTransferSchema = createSchema({
 export const invitationSchema = createSchema({
   projectId: createIdField(),
   userId: createIdField().when("projectId", ([projectId], field) =>
-    projectId
-      ? field.test("absent", createMessage("invalid"), (userId) => !userId)
-      : field.required(REQUIRED),
+    projectId ? field.test("absent", INVALID, (userId) => !userId) : field.required(REQUIRED),
   ),
   includeInvited: createBooleanField(),
   language: createEnumField(LANGUAGES),

@@ -11,6 +11,7 @@ import {
   createPageSchema,
   createSchema,
   createTextField,
+  INVALID,
   isCalendarDate,
   REQUIRED,
 } from "./validation.js";
@@ -20,13 +21,12 @@ export const MAX_CHECKLIST_ITEMS = 20;
 /** A room of a walk also holds the defects that are not on the checklist. */
 export const MAX_WALK_ITEMS = 60;
 export const MAX_NAMES = 10;
-export const MAX_NAME_LENGTH = 70;
+const MAX_NAME_LENGTH = 70;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_READING_LENGTH = 13;
 export const MAX_KEY_COUNT = 99;
 export const MAX_SIGNATURE_LENGTH = 30_000;
 
-const INVALID = createMessage("invalid");
 const SIGNATURE_PATTERN = /^M\d{1,3} \d{1,3}([ML]\d{1,3} \d{1,3})*$/;
 const INSTANT_PATTERN = /^.{10}T([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{1,3})?Z$/;
 

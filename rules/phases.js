@@ -4,10 +4,10 @@ import {
   createIdField,
   createIntegerField,
   createListField,
-  createMessage,
   createPageSchema,
   createSchema,
   createTextField,
+  END_BEFORE_START,
   REQUIRED,
 } from "./validation.js";
 
@@ -16,7 +16,6 @@ export const PHASE_EDIT_PERMISSIONS = ["phase.manage", "admin.projects"];
 export const PHASE_READ_PERMISSIONS = ["project.view", ...PHASE_EDIT_PERMISSIONS];
 export const MAX_PHASES = 50;
 export const MAX_CAPTION_LENGTH = 200;
-export const END_BEFORE_START = createMessage("endBeforeStart");
 
 /** The standard phases, each with its start and end as a fraction of the whole schedule. */
 export const STANDARD_PHASES = [

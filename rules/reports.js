@@ -7,9 +7,9 @@ import {
   createDateField,
   createEnumField,
   createIdField,
-  createMessage,
   createPageSchema,
   createSchema,
+  END_BEFORE_START,
   isCalendarDate,
   REQUIRED,
 } from "./validation.js";
@@ -68,7 +68,7 @@ export const PERIOD_PRESETS = {
 const createEndDateField = () =>
   createDateField().test(
     "order",
-    createMessage("endBeforeStart"),
+    END_BEFORE_START,
     (to, { parent: { from } }) =>
       !to || typeof from !== "string" || !isCalendarDate(from) || from <= to,
   );

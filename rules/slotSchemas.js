@@ -17,6 +17,7 @@ import {
   createMessage,
   createSchema,
   createTimeField,
+  END_BEFORE_START,
   REQUIRED,
 } from "./validation.js";
 
@@ -43,7 +44,7 @@ const findRangeError = (range) => {
   if (dailyCount === 0) return ["minutes", createMessage("slotTooLong")];
 
   const dayCount = countRangeDays(range.date, range.repeatUntil ?? range.date);
-  if (dayCount < 1) return ["repeatUntil", createMessage("endBeforeStart")];
+  if (dayCount < 1) return ["repeatUntil", END_BEFORE_START];
   if (dayCount > MAX_RANGE_DAYS) {
     return ["repeatUntil", createMessage("tooManyDays", { max: MAX_RANGE_DAYS })];
   }

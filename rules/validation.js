@@ -13,7 +13,8 @@ export const MAX_PAGE_SIZE = 200;
 export const createMessage = (name, values) => ({ key: `validation.${name}`, values });
 
 export const REQUIRED = createMessage("required");
-const INVALID = createMessage("invalid");
+export const INVALID = createMessage("invalid");
+export const END_BEFORE_START = createMessage("endBeforeStart");
 
 // yup's own coercion calls toString() on objects and accepts [5] as 5. It reads `coerce` from the
 // schema that the factory returned, so setting it on a copy has no effect.

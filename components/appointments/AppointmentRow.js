@@ -2,23 +2,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
-import { describeInterval } from "../../rules/appointments.js";
 import { layout, spacing } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 import Card from "../common/Card.js";
 import Text from "../common/Text.js";
 import Icon from "../icons/Icon.js";
 import AppointmentStatusTag from "./AppointmentStatusTag.js";
-
-export const getAppointmentTitle = (t, { type, cases = [] }) =>
-  type === "inspection" && cases.length > 0 ? t("repairs.visit") : t(`appointmentTitles.${type}`);
-
-/** The start and end, over the name of their time zone. */
-export const describeZonedInterval = (t, appointment) =>
-  [
-    describeInterval(t, appointment),
-    t("appointments.cityTime", { city: appointment.projectCity }),
-  ].join("\n");
+import { describeZonedInterval, getAppointmentTitle } from "./appointmentText.js";
 
 /** An appointment in one row. It opens the appointment's own screen. */
 const AppointmentRow = ({ appointment, title, ...cardProps }) => {

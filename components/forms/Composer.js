@@ -10,8 +10,6 @@ import IconButton from "../common/IconButton.js";
 import AttachModal from "../files/AttachModal.js";
 import LocalFileList from "../files/LocalFileList.js";
 
-export const EMPTY_DRAFT = { text: "", files: [] };
-
 /**
  * A text input with attachments, for comments and messages. `draft` is `{text, files}`, and is
  * cleared only after `onSend(draft)` resolves. With `sendsOnEnter`, Shift+Enter adds a line.
@@ -32,7 +30,7 @@ const Composer = ({ label, draft, onChange, onSend, maxFiles, maxLength, sendsOn
     try {
       await onSend(draft);
       // Text typed while `onSend` was pending starts the next draft.
-      onChange({ ...EMPTY_DRAFT, text: latestText.current.replace(draft.text, "") });
+      onChange({ text: latestText.current.replace(draft.text, ""), files: [] });
     } catch (error) {
       setErrorMessage(getErrorMessage(error, t));
     }

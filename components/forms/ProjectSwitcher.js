@@ -1,20 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { useProjects } from "../../services/queries/projects.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 import SegmentedTabs from "../common/SegmentedTabs.js";
 import SelectField from "./SelectField.js";
 
 const MAX_TAB_COUNT = 2;
-
-/**
- * The state of a ProjectSwitcher, kept in the screen's `projectId` param: the projects `query`,
- * the current `project`, and `onChange`.
- */
-export const useProjectSelection = ({ params, setParams }) => {
-  const query = useProjects();
-  const project = query.data?.find(({ id }) => id === params.projectId) ?? query.data?.[0];
-  return { query, project, onChange: (projectId) => setParams({ projectId }) };
-};
 
 /** Switches between the projects in reach. It renders nothing for a single project. */
 const ProjectSwitcher = ({ selection: { query, project, onChange } }) => {

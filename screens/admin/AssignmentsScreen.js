@@ -8,17 +8,16 @@ import ChipRow from "../../components/common/ChipRow.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SearchField from "../../components/common/SearchField.js";
 import FilterChip from "../../components/forms/FilterChip.js";
+import ProjectFilter from "../../components/forms/ProjectFilter.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import StepFooter from "../../components/layout/StepFooter.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { useClients, useFetchClientIds, useStaff } from "../../services/queries/users.js";
 import { spacing } from "../../styles/index.js";
-import { joinDetails } from "../../utils/format.js";
+import { joinDetails, joinUnitCodes } from "../../utils/format.js";
 import { buildRecordOptions, toggleItem } from "../../utils/lists.js";
 import AssignRepresentativeModal from "./AssignRepresentativeModal.js";
-import ProjectFilter from "./ProjectFilter.js";
-import { joinUnitCodes } from "./UserRow.js";
 
 const NO_REPRESENTATIVE = "none";
 
@@ -46,7 +45,7 @@ const AssignmentsScreen = ({ params, setParams }) => {
         <CheckRow
           label={client.fullName}
           detail={joinDetails(
-            joinUnitCodes(client),
+            joinUnitCodes(client.units),
             client.repName
               ? t("assignments.representedBy", { name: client.repName })
               : t("assignments.none"),

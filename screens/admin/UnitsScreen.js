@@ -2,9 +2,11 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ChipRow from "../../components/common/ChipRow.js";
 import EmptyState from "../../components/common/EmptyState.js";
+import NoMatches from "../../components/common/NoMatches.js";
 import RowCard from "../../components/common/RowCard.js";
 import SearchField from "../../components/common/SearchField.js";
 import FilterChip from "../../components/forms/FilterChip.js";
+import ProjectFilter from "../../components/forms/ProjectFilter.js";
 import TableScreen from "../../components/layout/TableScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
@@ -13,7 +15,6 @@ import { useSearch } from "../../hooks/useSearch.js";
 import { useUnits } from "../../services/queries/projects.js";
 import { joinDetails, joinNames } from "../../utils/format.js";
 import { buildEnumOptions } from "../../utils/lists.js";
-import ProjectFilter from "./ProjectFilter.js";
 import UnitStatusTag from "./UnitStatusTag.js";
 
 const STATUS_FILTERS = {
@@ -100,17 +101,7 @@ const UnitsScreen = ({ params, setParams }) => {
           </ChipRow>
         </>
       }
-      empty={
-        search.q || projectId || status ? (
-          <EmptyState
-            icon="search-outline"
-            title={t("common.noMatches")}
-            message={t("common.noMatchesHint")}
-          />
-        ) : (
-          <NoUnits />
-        )
-      }
+      empty={search.q || projectId || status ? <NoMatches /> : <NoUnits />}
     />
   );
 };

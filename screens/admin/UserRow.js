@@ -5,10 +5,8 @@ import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
 import { getAccountStatus } from "../../rules/admin.js";
 import { layout, spacing } from "../../styles/index.js";
-import { formatRoleName, joinDetails } from "../../utils/format.js";
+import { formatRoleName, joinDetails, joinUnitCodes } from "../../utils/format.js";
 import AccountStatusTag from "./AccountStatusTag.js";
-
-export const joinUnitCodes = (user) => user.units.map((unit) => unit.code).join(", ");
 
 const UserRow = ({ user, onPress }) => {
   const { t } = useTranslation();
@@ -27,7 +25,7 @@ const UserRow = ({ user, onPress }) => {
           {getAccountStatus(user) !== "signedIn" && <AccountStatusTag user={user} />}
         </View>
         <Text variant="meta" numberOfLines={2}>
-          {joinDetails(formatRoleName(t, user.roleKey, user.roleName), joinUnitCodes(user))}
+          {joinDetails(formatRoleName(t, user.roleKey, user.roleName), joinUnitCodes(user.units))}
         </Text>
         <Text variant="meta">{user.email}</Text>
       </View>

@@ -1,18 +1,18 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ChipRow from "../../components/common/ChipRow.js";
-import EmptyState from "../../components/common/EmptyState.js";
+import NoMatches from "../../components/common/NoMatches.js";
 import SearchField from "../../components/common/SearchField.js";
 import FilterChip from "../../components/forms/FilterChip.js";
+import ProjectFilter from "../../components/forms/ProjectFilter.js";
 import TableScreen from "../../components/layout/TableScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { useRoles, useUsers } from "../../services/queries/users.js";
-import { formatRoleName } from "../../utils/format.js";
+import { formatRoleName, joinUnitCodes } from "../../utils/format.js";
 import AccountStatusTag from "./AccountStatusTag.js";
-import ProjectFilter from "./ProjectFilter.js";
 import { buildRoleOptions } from "./roleOptions.js";
-import UserRow, { joinUnitCodes } from "./UserRow.js";
+import UserRow from "./UserRow.js";
 
 const buildColumns = (t) => [
   { key: "fullName", title: t("common.name"), flex: 3, variant: "strong" },
@@ -28,7 +28,7 @@ const buildColumns = (t) => [
     title: t("projects.units"),
     width: 84,
     isOptional: true,
-    render: joinUnitCodes,
+    render: (user) => joinUnitCodes(user.units),
   },
   { key: "repName", title: t("users.representative"), width: 124, isOptional: true },
   {
@@ -84,13 +84,7 @@ const UsersScreen = ({ params, setParams }) => {
           </ChipRow>
         </>
       }
-      empty={
-        <EmptyState
-          icon="search-outline"
-          title={t("common.noMatches")}
-          message={t("common.noMatchesHint")}
-        />
-      }
+      empty={<NoMatches />}
     />
   );
 };

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { getAppointmentTitle } from "../../components/appointments/AppointmentRow.js";
+import { getAppointmentTitle } from "../../components/appointments/appointmentText.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import SegmentedTabs from "../../components/common/SegmentedTabs.js";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getAppointmentTitle } from "../../components/appointments/AppointmentRow.js";
 import AppointmentStatusTag from "../../components/appointments/AppointmentStatusTag.js";
+import { getAppointmentTitle } from "../../components/appointments/appointmentText.js";
 import ChatButton from "../../components/chat/ChatButton.js";
 import Banner from "../../components/common/Banner.js";
 import Card from "../../components/common/Card.js";

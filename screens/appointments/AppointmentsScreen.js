@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { getAppointmentTitle } from "../../components/appointments/AppointmentRow.js";
+import { getAppointmentTitle } from "../../components/appointments/appointmentText.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SegmentedTabs from "../../components/common/SegmentedTabs.js";
 import ListScreen from "../../components/layout/ListScreen.js";

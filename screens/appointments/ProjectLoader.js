@@ -1,6 +1,6 @@
-import { useProjectSelection } from "../../components/forms/ProjectSwitcher.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import NoProjects from "../../components/projects/NoProjects.js";
+import { useProjectSelection } from "../../hooks/useProjectSelection.js";
 
 /** Renders `children(projectSelection)`, a whole screen, once there is a project to show. */
 const ProjectLoader = ({ title, params, setParams, children }) => {

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import MonthCalendar from "../../components/appointments/MonthCalendar.js";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
+import Columns from "../../components/layout/Columns.js";
 import QueryState from "../../components/layout/QueryState.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useIsWide } from "../../hooks/useIsWide.js";
-import { layout, spacing } from "../../styles/index.js";
+import { layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 
 const TimeOptions = ({ selection: { date, daySlots, slotId, selectSlot }, city }) => {
@@ -48,7 +48,6 @@ const TimeOptions = ({ selection: { date, daySlots, slotId, selectSlot }, city }
 /** The month and one day's times. `selection` comes from `useOpenSlots`. */
 const SlotPicker = ({ selection, city }) => {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const marks = Object.fromEntries(
     Object.entries(selection.slotsByDate).map(([date, slots]) => [
       date,
@@ -56,19 +55,13 @@ const SlotPicker = ({ selection, city }) => {
     ]),
   );
   return (
-    <View style={isWide ? styles.columns : layout.stack}>
-      <View style={isWide && layout.fill}>
-        <MonthCalendar {...selection.calendarProps} minMonth={selection.minMonth} marks={marks} />
-      </View>
-      <View style={[layout.stack, isWide && layout.fill]}>
-        <QueryState query={selection.query}>
-          {() => <TimeOptions selection={selection} city={city} />}
-        </QueryState>
-      </View>
-    </View>
+    <Columns>
+      <MonthCalendar {...selection.calendarProps} minMonth={selection.minMonth} marks={marks} />
+      <QueryState query={selection.query}>
+        {() => <TimeOptions selection={selection} city={city} />}
+      </QueryState>
+    </Columns>
   );
 };
-
-const styles = StyleSheet.create({ columns: { flexDirection: "row", gap: spacing.xl } });
 
 export default SlotPicker;

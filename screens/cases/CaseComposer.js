@@ -2,14 +2,19 @@ import { useTranslation } from "react-i18next";
 import SegmentedTabs from "../../components/common/SegmentedTabs.js";
 import Composer from "../../components/forms/Composer.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useComposerDraft } from "../../hooks/useComposerDraft.js";
 import { MAX_CASE_TEXT_LENGTH } from "../../rules/caseSchemas.js";
 import { MAX_ATTACHMENTS } from "../../rules/files.js";
+import { useSubmitComment } from "../../services/queries/cases.js";
 
 /** A Composer whose `draft.internal`, set by staff, outlasts each send. */
-const CaseComposer = ({ draft, onChange, ...composerProps }) => {
+const CaseComposer = ({ caseId }) => {
   const { t } = useTranslation();
   const { hasPermission } = useSession();
+  const submitComment = useSubmitComment(caseId);
+  const { isLoaded, draft, saveDraft } = useComposerDraft(caseId);
   const { internal = false } = draft;
+  if (!isLoaded) return null;
   return (
     <>
       {hasPermission("case.manage") && (
@@ -19,16 +24,16 @@ const CaseComposer = ({ draft, onChange, ...composerProps }) => {
             { value: true, label: t("caseEvents.internalNote") },
           ]}
           value={internal}
-          onChange={(value) => onChange({ ...draft, internal: value })}
+          onChange={(value) => saveDraft({ ...draft, internal: value })}
         />
       )}
       <Composer
         label={t(internal ? "caseNotes.placeholder" : "cases.addComment")}
         draft={draft}
-        onChange={(nextDraft) => onChange({ ...nextDraft, internal })}
+        onChange={(nextDraft) => saveDraft({ ...nextDraft, internal })}
         maxFiles={MAX_ATTACHMENTS}
         maxLength={MAX_CASE_TEXT_LENGTH}
-        {...composerProps}
+        onSend={({ files, ...body }) => submitComment(body, files)}
       />
     </>
   );

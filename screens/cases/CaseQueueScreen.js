@@ -4,6 +4,7 @@ import PendingCaseCard from "../../components/cases/PendingCaseCard.js";
 import QueueSummary from "../../components/cases/QueueSummary.js";
 import SelectableCaseCard from "../../components/cases/SelectableCaseCard.js";
 import EmptyState from "../../components/common/EmptyState.js";
+import NoMatches from "../../components/common/NoMatches.js";
 import SearchField from "../../components/common/SearchField.js";
 import HeaderButton from "../../components/layout/HeaderButton.js";
 import ListScreen from "../../components/layout/ListScreen.js";
@@ -94,11 +95,7 @@ const CaseQueueScreen = ({ params: { caseId, ...filters }, setParams }) => {
         }
         empty={
           isFiltered ? (
-            <EmptyState
-              icon="search-outline"
-              title={t("common.noMatches")}
-              message={t("common.noMatchesHint")}
-            />
+            <NoMatches />
           ) : (
             <EmptyState
               icon="checkmark-done-outline"

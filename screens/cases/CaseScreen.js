@@ -1,11 +1,9 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import SectionLabel from "../../components/common/SectionLabel.js";
-import { EMPTY_DRAFT } from "../../components/forms/Composer.js";
 import { hasUsableData } from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useSession } from "../../context/SessionContext.js";
-import { useCase, useSubmitComment } from "../../services/queries/cases.js";
+import { useCase } from "../../services/queries/cases.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";
 import CaseVisits from "../repairs/CaseVisits.js";
 import CaseComposer from "./CaseComposer.js";
@@ -20,17 +18,7 @@ const CaseScreen = ({ params: { caseId } }) => {
   const { t } = useTranslation();
   const { user, hasPermission } = useSession();
   const query = useCase(caseId);
-  const submitComment = useSubmitComment(caseId);
-  const [draft, setDraft] = useState(EMPTY_DRAFT);
   useMarkLinkRead(`/cases/${caseId}`);
-
-  const composer = hasUsableData(query) && (
-    <CaseComposer
-      draft={draft}
-      onChange={setDraft}
-      onSend={({ files, ...body }) => submitComment(body, files)}
-    />
-  );
 
   return (
     <ScrollScreen
@@ -38,7 +26,7 @@ const CaseScreen = ({ params: { caseId } }) => {
       title={query.data?.number ?? t("cases.case")}
       actions={hasUsableData(query) && <ShareRecordButton caseRecord={query.data} />}
       query={query}
-      footer={composer}
+      footer={hasUsableData(query) && <CaseComposer caseId={caseId} />}
     >
       {(caseRecord) => (
         <>
@@ -48,10 +36,7 @@ const CaseScreen = ({ params: { caseId } }) => {
           <CaseRating caseRecord={caseRecord} />
           {user.unitIds.includes(caseRecord.unitId) && <OwnerActions caseRecord={caseRecord} />}
           <SectionLabel>{t("cases.timeline")}</SectionLabel>
-          <CaseTimeline
-            caseRecord={caseRecord}
-            onEditUnsent={({ body, files }) => setDraft({ ...body, files })}
-          />
+          <CaseTimeline caseRecord={caseRecord} />
         </>
       )}
     </ScrollScreen>

@@ -8,6 +8,7 @@ import Icon from "../../components/icons/Icon.js";
 import OutboxStatus from "../../components/sync/OutboxStatus.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
+import { useComposerDraft } from "../../hooks/useComposerDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { describeCaseEvent } from "../../rules/caseEvents.js";
 import { colors, layout, radii, spacing } from "../../styles/index.js";
@@ -58,10 +59,11 @@ const TimelineEntry = ({
   </View>
 );
 
-const CaseTimeline = ({ caseRecord: { id, events }, onEditUnsent }) => {
+const CaseTimeline = ({ caseRecord: { id, events } }) => {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { user } = useSession();
+  const { restoreItem } = useComposerDraft(id);
   const unsentItems = useUnsentItems(id, events);
   const lastId = (unsentItems.at(-1) ?? events.at(-1)).id;
 
@@ -93,7 +95,7 @@ const CaseTimeline = ({ caseRecord: { id, events }, onEditUnsent }) => {
           isLast={item.id === lastId}
         >
           <LocalFileList files={item.files} />
-          <OutboxStatus item={item} onEdit={() => onEditUnsent(item)} />
+          <OutboxStatus item={item} onEdit={() => restoreItem(item)} />
         </TimelineEntry>
       ))}
     </Card>

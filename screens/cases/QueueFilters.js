@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 import ChipRow from "../../components/common/ChipRow.js";
 import FilterChip from "../../components/forms/FilterChip.js";
+import ProjectFilter from "../../components/forms/ProjectFilter.js";
 import { useSession } from "../../context/SessionContext.js";
 import { CASE_STATUSES, CASE_TYPES } from "../../rules/cases.js";
-import { useProjects, useUnit } from "../../services/queries/projects.js";
+import { useUnit } from "../../services/queries/projects.js";
 import { useStaff } from "../../services/queries/users.js";
 import { buildEnumOptions, buildRecordOptions } from "../../utils/lists.js";
 
 const QueueFilters = ({ filters, onChange }) => {
   const { t } = useTranslation();
   const { user } = useSession();
-  const projectsQuery = useProjects();
   const { data: unit } = useUnit(filters.unitId);
   const staffQuery = useStaff("case.manage");
   const colleagues = staffQuery.data?.filter((person) => person.id !== user.id);
@@ -48,12 +48,7 @@ const QueueFilters = ({ filters, onChange }) => {
         options={buildEnumOptions(t, "caseTypes", CASE_TYPES)}
         {...bindFilter("type")}
       />
-      <FilterChip
-        label={t("projects.project")}
-        query={projectsQuery}
-        options={buildRecordOptions(projectsQuery.data)}
-        {...bindFilter("projectId")}
-      />
+      <ProjectFilter params={filters} setParams={onChange} />
     </ChipRow>
   );
 };

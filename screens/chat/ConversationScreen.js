@@ -8,6 +8,7 @@ import QueryState, { hasUsableData } from "../../components/layout/QueryState.js
 import ScreenFrame from "../../components/layout/ScreenFrame.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
+import { useComposerDraft } from "../../hooks/useComposerDraft.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { MAX_MESSAGE_LENGTH } from "../../rules/chat.js";
 import { MAX_ATTACHMENTS } from "../../rules/files.js";
@@ -16,13 +17,12 @@ import { colors } from "../../styles/index.js";
 import ClosedNotice from "./ClosedNotice.js";
 import { describeContact } from "./describeContact.js";
 import MessageList from "./MessageList.js";
-import { useMessageDraft } from "./useMessageDraft.js";
 
 const MessageComposer = ({ conversationId, onSent }) => {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const sendDraft = useSendDraft(conversationId);
-  const { isLoaded, draft, saveDraft } = useMessageDraft(conversationId);
+  const { isLoaded, draft, saveDraft } = useComposerDraft(conversationId);
   return (
     isLoaded && (
       <Composer

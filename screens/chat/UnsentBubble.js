@@ -3,13 +3,12 @@ import { StyleSheet, View } from "react-native";
 import FileLabel from "../../components/files/FileLabel.js";
 import LocalImage from "../../components/files/LocalImage.js";
 import OutboxStatus from "../../components/sync/OutboxStatus.js";
-import { useServices } from "../../context/ServicesContext.js";
 import { useIsOnline } from "../../context/SyncContext.js";
+import { useComposerDraft } from "../../hooks/useComposerDraft.js";
 import { getFileKind } from "../../rules/files.js";
 import { useConversation } from "../../services/queries/chat.js";
 import { spacing } from "../../styles/index.js";
 import Bubble, { bubbleStyles } from "./Bubble.js";
-import { useMessageDraft } from "./useMessageDraft.js";
 
 const LocalAttachment = ({ file }) =>
   getFileKind(file.mime) === "image" ? (
@@ -20,19 +19,10 @@ const LocalAttachment = ({ file }) =>
 
 /** Edit moves the message back into the composer, which a closed conversation does not have. */
 const RefusedStatus = ({ item }) => {
-  const { outbox } = useServices();
-  const { saveDraft } = useMessageDraft(item.queueKey);
+  const { restoreItem } = useComposerDraft(item.queueKey);
   const conversation = useConversation(item.queueKey).data;
   const hasComposer = Boolean(conversation) && !conversation.closed;
-
-  const handleEdit = async () => {
-    await saveDraft(({ text, files }) => ({
-      text: [item.body.text, text].filter(Boolean).join("\n"),
-      files: [...item.files, ...files],
-    }));
-    await outbox.removeItem(item.id);
-  };
-  return <OutboxStatus item={item} onEdit={hasComposer ? handleEdit : undefined} />;
+  return <OutboxStatus item={item} onEdit={hasComposer ? () => restoreItem(item) : undefined} />;
 };
 
 /** A message that is still in the outbox. */

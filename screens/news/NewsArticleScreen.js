@@ -44,12 +44,12 @@ const NewsArticleScreen = ({ params: { newsId } }) => {
   const { openLink, goBack } = useRouter();
   const canManage = useSession().hasPermission("news.manage");
   const query = useNewsArticle(newsId);
-  const deleteNewsItem = useDeleteNewsItem();
+  const deleteNewsItem = useDeleteNewsItem(newsId);
   const deleteModal = useModal();
   useMarkLinkRead(`/news/${newsId}`);
 
   const handleDelete = async () => {
-    await deleteNewsItem.mutateAsync(newsId);
+    await deleteNewsItem.mutateAsync();
     showToast(t("news.deleted"));
     goBack();
   };

@@ -2,31 +2,27 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ChipRow from "../../components/common/ChipRow.js";
 import EmptyState from "../../components/common/EmptyState.js";
-import FilterChip from "../../components/forms/FilterChip.js";
+import ProjectFilter from "../../components/forms/ProjectFilter.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useNewsFeed } from "../../services/queries/news.js";
 import { useProjects } from "../../services/queries/projects.js";
-import { buildRecordOptions } from "../../utils/lists.js";
+import { appendQuery } from "../../utils/queryString.js";
 import NewsCard from "./NewsCard.js";
 
-const NewsScreen = ({ params: { projectId }, setParams }) => {
+const NewsScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
   const canManage = useSession().hasPermission("news.manage");
+  const { projectId } = params;
   const query = useNewsFeed(projectId);
-  const projectOptions = buildRecordOptions(useProjects().data);
-  const handleCreate = () => openLink(projectId ? `/news/new?projectId=${projectId}` : "/news/new");
+  const { data: projects = [] } = useProjects();
+  const handleCreate = () => openLink(appendQuery("/news/new", { projectId }));
 
-  const projectFilter = projectOptions.length > 1 && (
+  const projectFilter = projects.length > 1 && (
     <ChipRow>
-      <FilterChip
-        label={t("projects.project")}
-        options={projectOptions}
-        value={projectId}
-        onChange={(value) => setParams({ projectId: value })}
-      />
+      <ProjectFilter params={params} setParams={setParams} />
     </ChipRow>
   );
 

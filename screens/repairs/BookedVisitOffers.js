@@ -3,7 +3,7 @@ import { View } from "react-native";
 import {
   describeZonedInterval,
   getAppointmentTitle,
-} from "../../components/appointments/AppointmentRow.js";
+} from "../../components/appointments/appointmentText.js";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";

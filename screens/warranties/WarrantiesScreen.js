@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/common/EmptyState.js";
-import { useProjectSelection } from "../../components/forms/ProjectSwitcher.js";
 import SplitView from "../../components/layout/SplitView.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { useProjectSelection } from "../../hooks/useProjectSelection.js";
 import OwnWarranties from "./OwnWarranties.js";
 import UnitWarranties from "./UnitWarranties.js";
 import WarrantyUnitList from "./WarrantyUnitList.js";

@@ -1,4 +1,4 @@
-import { createMessage } from "../../rules/validation.js";
+import { createMessage, INVALID } from "../../rules/validation.js";
 import { createId } from "../db/ids.js";
 import { ApiError, createFieldError } from "../http/errors.js";
 import {
@@ -21,8 +21,7 @@ const requireRecord = (record) => {
 };
 
 const assertDepartmentExists = (db, departmentId) => {
-  if (!findDepartment(db, departmentId))
-    throw createFieldError("departmentId", createMessage("invalid"));
+  if (!findDepartment(db, departmentId)) throw createFieldError("departmentId", INVALID);
 };
 
 const saveDepartment = (db, department) => {

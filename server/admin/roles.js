@@ -1,5 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
-import { ALL_PERMISSIONS, canGrantPermissions } from "../../rules/permissions.js";
+import {
+  ALL_PERMISSIONS,
+  canGrantPermissions,
+  isAdministratorRole,
+} from "../../rules/permissions.js";
 import { ApiError } from "../http/errors.js";
 import { revokeRoleNotifications } from "../notifications/revocation.js";
 import { publishAccessChange } from "../realtime/publish.js";
@@ -54,7 +58,7 @@ export const editRole = (context, actor, id, changes) => {
   const previous = buildSnapshot(role);
   const current = buildSnapshot(editedRole);
   if (isDeepStrictEqual(previous, current)) return role;
-  if (role.systemKey === "administrator") throw new ApiError(409, "administrator_role");
+  if (isAdministratorRole(role)) throw new ApiError(409, "administrator_role");
   if (role.isSystem && current.name !== previous.name) throw new ApiError(409, "system_role");
   assertGrantable(actor, editedRole.permissions);
   assertNameAvailable(listRoles(db), editedRole);

@@ -1,5 +1,5 @@
 import { hasPermission } from "../../rules/permissions.js";
-import { createMessage } from "../../rules/validation.js";
+import { INVALID } from "../../rules/validation.js";
 import { assertEmailEditable } from "../access/delegation.js";
 import { assertInReach, isInReach } from "../access/reach.js";
 import { endUserSessions } from "../auth/sessions.js";
@@ -27,7 +27,7 @@ import {
 
 const assertRoleGrantable = (db, actor, roleId) => {
   const role = findRole(db, roleId);
-  if (!role) throw createFieldError("roleId", createMessage("invalid"));
+  if (!role) throw createFieldError("roleId", INVALID);
   assertGrantable(actor, role.permissions);
 };
 

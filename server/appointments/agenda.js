@@ -1,17 +1,8 @@
 import { addDuration, DAY_MS } from "../../rules/time.js";
 import { assertInReach } from "../access/reach.js";
-import { listProjectTimeZones } from "../projects/projectStore.js";
+import { computeProjectInstants } from "../projects/projectInstants.js";
 import { getDayEnd, getDayStart, getZonedDate } from "../timeZones.js";
 import { APPOINTMENT_REACH, findAppointment, listAppointments } from "./store.js";
-
-/** Evaluates `getInstant(timeZone)` per project: as JSON by project id, and as a sorted list. */
-const computeProjectInstants = (db, getInstant) => {
-  const entries = listProjectTimeZones(db).map(({ id, timeZone }) => [id, getInstant(timeZone)]);
-  return {
-    json: JSON.stringify(Object.fromEntries(entries)),
-    sorted: entries.map(([, instant]) => instant).sort(),
-  };
-};
 
 // startsFrom and startsBefore bound the index range. dayStarts and dayEnds refine it per project.
 const buildLowerBound = (db, getDate) => {

@@ -7,7 +7,7 @@ import {
   MAX_RANGE_DAYS,
 } from "../../rules/slotRanges.js";
 import { addCalendarDays } from "../../rules/time.js";
-import { createMessage } from "../../rules/validation.js";
+import { createMessage, END_BEFORE_START } from "../../rules/validation.js";
 import { assertInReach, listReaderIds } from "../access/reach.js";
 import { createId } from "../db/ids.js";
 import { ApiError, createFieldConflict, createFieldError } from "../http/errors.js";
@@ -67,7 +67,7 @@ export const searchSlots = ({ db, clock }, actor, { projectId, type, ...dates })
   const project = getProject(db, actor, projectId);
   const today = getZonedDate(clock.now(), project.timeZone);
   const { from = today, to = addCalendarDays(from, DEFAULT_RANGE_DAYS - 1) } = dates;
-  if (to < from) throw createFieldError("to", createMessage("endBeforeStart"));
+  if (to < from) throw createFieldError("to", END_BEFORE_START);
   if (countRangeDays(from, to) > MAX_RANGE_DAYS) {
     throw createFieldError("to", createMessage("tooManyDays", { max: MAX_RANGE_DAYS }));
   }

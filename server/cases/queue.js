@@ -1,24 +1,16 @@
 import { QUEUE_VIEWS } from "../../rules/cases.js";
-import { listProjectTimeZones } from "../projects/projectStore.js";
+import { computeProjectInstants } from "../projects/projectInstants.js";
 import { getDayEnd, getZonedDate } from "../timeZones.js";
 import { countCases, listCases } from "./store.js";
-
-/** Maps each project id to the instant at which its current day ends. */
-const getDayEnds = (db, now) =>
-  Object.fromEntries(
-    listProjectTimeZones(db).map(({ id, timeZone }) => [
-      id,
-      getDayEnd(getZonedDate(now, timeZone), timeZone),
-    ]),
-  );
 
 const VIEW_FILTERS = {
   overdue: (_db, now) => ({ active: true, dueBefore: now }),
   dueToday: (db, now) => {
-    const dayEnds = getDayEnds(db, now);
+    const { json, sorted } = computeProjectInstants(db, (zone) =>
+      getDayEnd(getZonedDate(now, zone), zone),
+    );
     // dueBefore bounds the index range, and dayEnds refines it per project.
-    const dueBefore = Object.values(dayEnds).sort().at(-1);
-    return { active: true, dueFrom: now, dueBefore, dayEnds: JSON.stringify(dayEnds) };
+    return { active: true, dueFrom: now, dueBefore: sorted.at(-1), dayEnds: json };
   },
   unassigned: () => ({ active: true, unassigned: true }),
 };

@@ -33,7 +33,7 @@ export const listUnitsToRemind = (db, params) =>
     params,
   );
 
-export const listProjectTimeZones = (db) => db.getValues("SELECT DISTINCT timeZone FROM projects");
+export const listDistinctTimeZones = (db) => db.getValues("SELECT DISTINCT timeZone FROM projects");
 
 export const listEndingWarrantyItems = (db, unitId, endDate) =>
   db.getRows(

@@ -9,7 +9,7 @@ import {
   listAppointmentsToRemind,
   listCasesToRemind,
   listEndingWarrantyItems,
-  listProjectTimeZones,
+  listDistinctTimeZones,
   listUnitsToRemind,
 } from "./reminderStore.js";
 
@@ -79,7 +79,7 @@ const formatLongDate = (date, language) =>
 const warrantyReminder = {
   event: "warranty.ending",
   listPending: (db, now, params) =>
-    listProjectTimeZones(db).flatMap((timeZone) =>
+    listDistinctTimeZones(db).flatMap((timeZone) =>
       listUnitsToRemind(db, { ...params, ...getWarrantyRange(now, timeZone) }),
     ),
   buildNotice(db, { recordId: unitId, deadline: endDate }) {

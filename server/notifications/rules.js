@@ -1,5 +1,6 @@
 import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
-import { createMessage } from "../../rules/validation.js";
+import { isAdministratorRole } from "../../rules/permissions.js";
+import { INVALID } from "../../rules/validation.js";
 import { findSystemRoleId, listRoles } from "../admin/roleStore.js";
 import { logRuleChanges } from "../admin/ruleActivity.js";
 import { ApiError } from "../http/errors.js";
@@ -8,16 +9,14 @@ import { getNotificationRule, saveNotificationRule } from "./ruleStore.js";
 /** Converts a stored rule, which holds exclusions, to the API's `recipientRoleIds`. */
 const formatRule = ({ includesAdministrators, excludedRoleIds, ...rule }, roles) => {
   const isRecipient = (role) =>
-    role.systemKey === "administrator"
-      ? includesAdministrators
-      : !excludedRoleIds.includes(role.id);
+    isAdministratorRole(role) ? includesAdministrators : !excludedRoleIds.includes(role.id);
   return { ...rule, recipientRoleIds: roles.filter(isRecipient).map((role) => role.id) };
 };
 
 const parseRecipientRoles = (db, recipientRoleIds) => {
   const roleIds = listRoles(db).map((role) => role.id);
   if (!recipientRoleIds.every((id) => roleIds.includes(id))) {
-    throw new ApiError(422, "invalid", { fields: { recipientRoleIds: createMessage("invalid") } });
+    throw new ApiError(422, "invalid", { fields: { recipientRoleIds: INVALID } });
   }
   const administratorRoleId = findSystemRoleId(db, "administrator");
   return {

@@ -1,11 +1,6 @@
-import {
-  END_BEFORE_START,
-  MAX_PHASES,
-  resolvePhaseProgress,
-  STANDARD_PHASES,
-} from "../../rules/phases.js";
+import { MAX_PHASES, resolvePhaseProgress, STANDARD_PHASES } from "../../rules/phases.js";
 import { addDuration } from "../../rules/time.js";
-import { createMessage } from "../../rules/validation.js";
+import { END_BEFORE_START, INVALID } from "../../rules/validation.js";
 import { assertInReach, listTiedUserIds } from "../access/reach.js";
 import { createProjectClientTie } from "../access/ties.js";
 import { deleteAttachments } from "../files/store.js";
@@ -115,7 +110,7 @@ export const reorderPhases = (context, actor, projectId, phaseIds) => {
   assertInReach(db, actor, PROJECT_REACH, projectId);
   const currentIds = listPhaseIds(db, projectId);
   if (currentIds.length !== phaseIds.length || !currentIds.every((id) => phaseIds.includes(id))) {
-    throw createFieldError("phaseIds", createMessage("invalid"));
+    throw createFieldError("phaseIds", INVALID);
   }
   phaseIds.forEach((id, index) => updatePhaseOrder(db, id, index + 1));
   return { items: phaseIds.map((id) => publishPhase(context, id)), next: null };

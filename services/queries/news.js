@@ -1,6 +1,6 @@
 import { useServices } from "../../context/ServicesContext.js";
 import { uploadLocalFile } from "../UploadService.js";
-import { useApiMutation, usePagedQuery, useRecordQuery } from "./apiHooks.js";
+import { useApiMutation, useDeleteMutation, usePagedQuery, useRecordQuery } from "./apiHooks.js";
 
 const NEWS_PATHS = ["/news"];
 
@@ -29,5 +29,4 @@ export const useSaveNewsItem = (id) => {
   }, NEWS_PATHS);
 };
 
-export const useDeleteNewsItem = () =>
-  useApiMutation((api, id) => api.delete(`/news/${id}`), NEWS_PATHS);
+export const useDeleteNewsItem = (id) => useDeleteMutation("/news", id);

@@ -63,3 +63,16 @@ test("a captioned photo is resized and opens in the gallery", async ({ editPage 
     editPage.getByRole("dialog").getByRole("img", { name: "Eighth floor slab" }),
   ).toHaveJSProperty("naturalWidth", 2048);
 });
+
+test("Home still shows build progress on the evening before delivery", async ({
+  scenario: { admin, client, unit },
+  openApp,
+}) => {
+  await admin.patchBody(`/units/${unit.id}`, { deliveredAt: "2040-03-02" });
+  const page = await openApp(client, "/", { timezoneId: "America/Bogota" });
+  await page.clock.setFixedTime("2040-03-01T21:00:00-05:00");
+  await page.reload();
+
+  await expect(findText(page, "Mirador del Río · T2-804")).toBeVisible();
+  await expect(findText(page, "0% built")).toBeVisible();
+});

@@ -42,3 +42,14 @@ test("a list's primary action is in the header on a desk", async ({ scenario, op
 
   expect(buttonBox.y + buttonBox.height).toBeLessThan(tabsBox.y);
 });
+
+test("a picker reopens without its previous search", async ({ server, openApp }) => {
+  const page = await openApp(server.admin, "/admin/projects/new");
+  await pressButton(page, /^Time zone/);
+  await page.getByRole("searchbox").fill("Bogota");
+  await pressButton(page, "Close");
+
+  await pressButton(page, /^Time zone/);
+
+  await expect(page.getByRole("searchbox")).toHaveValue("");
+});

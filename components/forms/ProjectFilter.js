@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import FilterChip from "../../components/forms/FilterChip.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { buildRecordOptions } from "../../utils/lists.js";
+import FilterChip from "./FilterChip.js";
 
 const ProjectFilter = ({ params, setParams }) => {
   const { t } = useTranslation();

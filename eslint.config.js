@@ -31,6 +31,15 @@ const DEVICE_PACKAGES = [
   "!expo-video",
 ];
 
+// Node.js and Chromium have these built-ins, so no test would fail on one.
+const HERMES_RESTRICTIONS = [
+  "MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|withResolvers)$/]",
+  "MemberExpression[property.name=/^(union|intersection|difference|isSubsetOf|isSupersetOf)$/]",
+  "MemberExpression[object.name='Intl']",
+  // Iterator helpers, such as map.values().filter().
+  "MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!='next']",
+].map((selector) => ({ selector, message: "Hermes lacks this built-in, or part of it." }));
+
 // Files under `target` cannot import from `from`.
 const IMPORT_ZONES = [
   { target: [...APP_PATHS, ...SHARED_PATHS, "server"], from: UNSHIPPED_PATHS },
@@ -102,6 +111,7 @@ module.exports = defineConfig([
       ],
       "no-restricted-syntax": [
         "error",
+        ...HERMES_RESTRICTIONS,
         {
           selector:
             "NewExpression[callee.name='Date'][arguments.length=0], " +
@@ -151,6 +161,10 @@ module.exports = defineConfig([
         "crypto",
       ],
     },
+  },
+  {
+    files: [...APP_FILES, "locales/**/*.js"],
+    rules: { "no-restricted-syntax": ["error", ...HERMES_RESTRICTIONS] },
   },
   { files: ["test/app/**/*.js"], languageOptions: { globals: globals.jest } },
 ]);

@@ -13,6 +13,7 @@ import { seedDemoData } from "./demo/index.js";
 import { createFakeMailer } from "./fakeMailer.js";
 import { createInboxRouter } from "./inboxPage.js";
 import { createLocalPushGateway } from "./localPushGateway.js";
+import { buildRedirectPattern } from "./redirectPattern.js";
 
 // Set HOST to this computer's network address to use the app from a phone.
 const host = process.env.HOST ?? "127.0.0.1";
@@ -30,10 +31,9 @@ const app = await createApp({
   push: createLocalPushGateway(() => app.context),
   clock: createAdjustableClock(),
   logger: pino({ level: "warn" }),
-  // The pattern admits Expo's web server and Expo Go.
   settings: {
     publicUrl,
-    extraRedirectPattern: new RegExp(`^(${appUrl}|exp://[^/]+/--/)signed-in$`),
+    extraRedirectPattern: buildRedirectPattern(appUrl),
   },
   middleware: [cors({ origin: appOrigin }), createInboxRouter(mailer, appUrl)],
 });

@@ -224,9 +224,11 @@ describe("DateTimeInput", () => {
 if (Platform.OS === "ios") {
   test("a modal that replaces another is presented after the dismissal", async () => {
     const renderModal = (name) => (
-      <View><BaseModal key={name}>
-        <Text>{name}</Text>
-      </BaseModal></View>
+      <View>
+        <BaseModal key={name}>
+          <Text>{name}</Text>
+        </BaseModal>
+      </View>
     );
     render(renderModal("first"));
     await screen.findByText("first");

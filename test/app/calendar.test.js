@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { addCalendarDays } from "../../rules/time.js";
 import { deviceCalendar, resetDeviceCalendar } from "./fakes/calendar.js";
+import { pressButton } from "./support/actions.js";
 import { setUpDemoServer } from "./support/demoServer.js";
 import { renderApp } from "./support/renderApp.js";
 
@@ -8,7 +9,6 @@ const demo = setUpDemoServer();
 let appointment;
 
 const listEvents = () => [...deviceCalendar.events.values()];
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const cancelAsStaff = () => demo.users.manager.api.post(`/appointments/${appointment.id}/cancel`);
 const openAppointment = () => renderApp(demo, demo.users.sofia, `/appointments/${appointment.id}`);
 
@@ -84,4 +84,14 @@ test("with permission denied the booking stays and the user is told", async () =
   expect(await screen.findByText(/^The event was not added/)).toBeOnTheScreen();
   expect(screen.getByText("Booked")).toBeOnTheScreen();
   expect(listEvents()).toEqual([]);
+});
+
+test("an event that the calendar fails to save is reported, and can be retried", async () => {
+  deviceCalendar.isWritable = false;
+  await openAppointment();
+  await pressButton("Add to calendar");
+  await screen.findByText("Something went wrong. Try again.");
+  deviceCalendar.isWritable = true;
+  await pressButton("Add to calendar");
+  await waitFor(() => expect(listEvents()).toHaveLength(1));
 });

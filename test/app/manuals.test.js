@@ -3,7 +3,9 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import axios from "axios";
 import { Asset } from "expo-asset";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { File, fileContents, Paths } from "./fakes/fileSystem.js";
+import { pressButton } from "./support/actions.js";
 import { setUpDemoServer } from "./support/demoServer.js";
 import { renderApp } from "./support/renderApp.js";
 
@@ -33,8 +35,6 @@ beforeEach(() => {
     file.write(downloadedBytes);
   });
 });
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 const openManual = async () => {
   await renderApp(demo, demo.users.owner, "/manuals");
@@ -79,4 +79,11 @@ test("the share sheet gets a copy named after the manual", async () => {
   const [uri] = shareAsync.mock.lastCall;
   expect(uri).toMatch(/\/Owner's manual\.pdf$/);
   expect(Buffer.compare(fileContents.get(uri), downloadedBytes)).toBe(0);
+});
+
+test("a WebView whose process was killed offers a retry", async () => {
+  await openManual();
+  const eventName = Platform.OS === "ios" ? "contentProcessDidTerminate" : "renderProcessGone";
+  fireEvent(await screen.findByTestId("webView"), eventName);
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
 });

@@ -113,9 +113,9 @@ test("a sheet inside a sheet is a second native modal only on Android", async ()
   fireEvent.changeText(await openDepartmentSheet(), "Legal");
   await pressButton("Close");
   await screen.findByText("Keep editing");
-  expect(screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible !== false).length).toBe(
-    Platform.OS === "ios" ? 1 : 2,
-  );
+  expect(
+    screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible !== false).length,
+  ).toBe(Platform.OS === "ios" ? 1 : 2);
 });
 
 if (Platform.OS === "android") {

@@ -19,11 +19,12 @@ const CALENDARS = [
   },
 ];
 
-export const deviceCalendar = { isGranted: true, events: new Map() };
+export const deviceCalendar = { isGranted: true, isWritable: true, events: new Map() };
 let lastEventId = 0;
 
 export const resetDeviceCalendar = () => {
   deviceCalendar.isGranted = true;
+  deviceCalendar.isWritable = true;
   deviceCalendar.events.clear();
 };
 
@@ -54,6 +55,7 @@ globalThis.expo.modules.ExpoCalendar = {
 
   saveEventAsync: async (details) => {
     assertGranted();
+    if (!deviceCalendar.isWritable) throw createCodedError("E_EVENT_NOT_SAVED");
     lastEventId += 1;
     const previous = details.id ? getEvent(details.id) : { id: String(lastEventId) };
     const clearedFields = isIos && { title: "", location: null, notes: "", alarms: [] };

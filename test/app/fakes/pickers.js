@@ -15,7 +15,9 @@ export const documentPickerModule = { getDocumentAsync: jest.fn() };
 /** Grants every permission and cancels every picker. */
 export const resetPickers = () => {
   for (const [name, method] of Object.entries({ ...imagePickerModule, ...documentPickerModule })) {
-    method.mockReset().mockResolvedValue(name.startsWith("request") ? GRANTED_RESULT : CANCELLED_RESULT);
+    method
+      .mockReset()
+      .mockResolvedValue(name.startsWith("request") ? GRANTED_RESULT : CANCELLED_RESULT);
   }
 };
 

@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { addEventListener } from "@react-native-community/netinfo";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { shareAsync } from "expo-sharing";
 import { openAuthSessionAsync } from "expo-web-browser";

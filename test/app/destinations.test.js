@@ -11,6 +11,17 @@ import { setUpDemoServer } from "./support/demoServer.js";
 import { renderApp } from "./support/renderApp.js";
 
 jest.mock("../../assets/generated/pdfViewer.html", () => 1, { virtual: true });
+// Stands in for the PDF viewer's page, which reports when it has opened the document.
+jest.mock("react-native-webview", () => {
+  const { useEffect, useEffectEvent } = require("react");
+  const nativeEvent = { data: JSON.stringify({ type: "loaded", pageCount: 1 }) };
+  const WebView = ({ onMessage }) => {
+    const reportLoaded = useEffectEvent(() => onMessage({ nativeEvent }));
+    useEffect(() => reportLoaded(), []);
+    return null;
+  };
+  return { WebView };
+});
 
 const { t } = createI18n();
 const FAILURE_KEYS = [

@@ -76,7 +76,9 @@ const UserCard = ({ user, isEditable }) => {
           )}
         </ButtonRow>
       ) : (
-        <Text variant="meta">{t("users.notEditable")}</Text>
+        <Text variant="meta">
+          {t(user.isAnonymized ? "errors.user_anonymized" : "users.notEditable")}
+        </Text>
       )}
       {user.active && !user.isStaff && <ChatButton userId={user.id} name={user.fullName} />}
       {inviteModal.visible && <InviteUserModal user={user} onClose={inviteModal.close} />}
@@ -89,7 +91,8 @@ const UserDetails = ({ user }) => {
   const { openLink } = useRouter();
   const { permissions } = useSession();
   const role = useRoles().data?.find(({ id }) => id === user.roleId);
-  const isEditable = !role || canGrantPermissions(permissions, role.permissions);
+  const isEditable =
+    !user.isAnonymized && (!role || canGrantPermissions(permissions, role.permissions));
   return (
     <>
       <UserCard user={user} isEditable={isEditable} />

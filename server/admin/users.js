@@ -56,7 +56,8 @@ export const searchUsers = (db, actor, query) => {
 
 export const getUser = (db, actor, id) => {
   assertInReach(db, actor, USER_REACH, id);
-  return omitUnreachableUnits(db, actor, findUser(db, id));
+  const user = omitUnreachableUnits(db, actor, findUser(db, id));
+  return { ...user, isAnonymized: isAnonymized(db, id) };
 };
 
 /** Throws 403 if the user holds a staff or admin permission that `actor` lacks. */
@@ -80,7 +81,7 @@ export const createUser = (context, actor, { unitIds = [], ...input }) => {
 export const editUser = (context, actor, id, { unitIds, ...changes }) => {
   const { db } = context;
   const previous = getEditableUser(db, actor, id);
-  if (isAnonymized(db, id)) throw new ApiError(409, "user_anonymized");
+  if (previous.isAnonymized) throw new ApiError(409, "user_anonymized");
   const user = { ...previous, ...changes };
   const isEmailChanged = user.email !== previous.email;
   assertRoleGrantable(db, actor, user.roleId);

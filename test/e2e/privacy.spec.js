@@ -30,4 +30,10 @@ test("a client downloads their data and asks for deletion, which an administrato
   await pressButton(adminPage.getByRole("dialog", { name: "Anonymise Clara Núñez?" }), "Anonymise");
   await expect(findText(adminPage, "No pending requests")).toBeVisible();
   await expect(findButton(clientPage, "Sign in")).toBeVisible();
+
+  await adminPage.goto(new URL(`/app/admin/users/${client.id}`, adminPage.url()).href);
+  await expect(
+    findText(adminPage, "This account was anonymised and cannot be changed."),
+  ).toBeVisible();
+  await expect(findButton(adminPage, "Reactivate")).toBeHidden();
 });

@@ -21,11 +21,13 @@ const Header = ({ title, subtitle, overline, leading, actions, isBusy, columnSty
   const insets = useSafeAreaInsets();
   const headerColors = useHeaderColors();
   const hasBackButton = useHasBackButton();
+  const isWide = useIsWide();
 
   return (
     <View
       style={[
         styles.header,
+        isWide && styles.wideHeader,
         { borderTopWidth: insets.top, backgroundColor: headerColors.background },
       ]}
     >
@@ -70,6 +72,7 @@ const Header = ({ title, subtitle, overline, leading, actions, isBusy, columnSty
 const styles = StyleSheet.create({
   // The status bar has light text, so it needs ink behind it on a tablet too.
   header: { borderTopColor: colors.ink },
+  wideHeader: { paddingTop: spacing.sm },
   row: { minHeight: 68, paddingVertical: spacing.md },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.xs },
 });

@@ -10,6 +10,7 @@ import SearchField from "../../components/common/SearchField.js";
 import FilterChip from "../../components/forms/FilterChip.js";
 import ProjectFilter from "../../components/forms/ProjectFilter.js";
 import ListScreen from "../../components/layout/ListScreen.js";
+import MenuLinkButton from "../../components/layout/MenuLinkButton.js";
 import StepFooter from "../../components/layout/StepFooter.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useSearch } from "../../hooks/useSearch.js";
@@ -106,7 +107,9 @@ const AssignmentsScreen = ({ params, setParams }) => {
             icon="people-outline"
             title={t(isFiltered ? "common.noMatches" : "assignments.emptyTitle")}
             message={t(isFiltered ? "common.noMatchesHint" : "assignments.emptyMessage")}
-          />
+          >
+            {!isFiltered && <MenuLinkButton name="Import" />}
+          </EmptyState>
         }
         footerVariant="ink"
         footer={

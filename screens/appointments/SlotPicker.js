@@ -5,7 +5,9 @@ import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import Columns from "../../components/layout/Columns.js";
+import MenuLinkButton from "../../components/layout/MenuLinkButton.js";
 import QueryState from "../../components/layout/QueryState.js";
+import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
@@ -13,13 +15,20 @@ import { joinDetails } from "../../utils/format.js";
 const TimeOptions = ({ selection: { date, daySlots, slotId, selectSlot }, city }) => {
   const { t } = useTranslation();
   const { formatPattern } = useFormat();
+  const { isStaff } = useSession();
   if (daySlots.length === 0) {
     return (
       <EmptyState
         icon="calendar-outline"
         title={t(date ? "appointments.dayFull" : "appointments.monthFull")}
         message={t(date ? "appointments.dayFullHint" : "appointments.monthFullHint")}
-      />
+      >
+        {isStaff ? (
+          <MenuLinkButton name="Availability" />
+        ) : (
+          <MenuLinkButton name="Chat" title={t("chat.start")} />
+        )}
+      </EmptyState>
     );
   }
   const heading = joinDetails(formatPattern(date, "EEEE d"), t("appointments.cityTime", { city }));

@@ -34,6 +34,14 @@ test("Cases opens on the tab of the client's newest case", async ({ scenario, op
   await expect(findText(page, title)).toBeVisible();
 });
 
+test("a client who finds no open times is led to the chat", async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.client, "/appointments/book");
+
+  await pressButton(page, "Start a chat");
+
+  await expect(findText(page, scenario.representative.fullName)).toBeVisible();
+});
+
 test("a list's primary action is in the header on a desk", async ({ scenario, openApp }) => {
   const page = await openApp(scenario.client, "/cases", { viewport: DESK_VIEWPORT });
 

@@ -62,7 +62,7 @@ const ROWS = {
   Chat: ROLES,
   Conversation: ROLES,
   Warranties: ROLES,
-  WarrantyTemplate: STAFF,
+  WarrantyTemplate: EDITORS,
   News: ROLES,
   NewNewsItem: EDITORS,
   NewsArticle: ROLES,
@@ -74,7 +74,7 @@ const ROWS = {
   ReportCases: ADMIN,
   HandoverWalk: STAFF,
   Handover: ["owner", ...STAFF],
-  HandoverChecklist: STAFF,
+  HandoverChecklist: EDITORS,
 };
 
 /** Reads the destination table as text, because Node.js cannot import its screen components. */

@@ -1,0 +1,80 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { seedDemoData } from "../../dev/demo/index.js";
+import { createI18n } from "../../locales/index.js";
+import { findDefects } from "../screens/findDefects.js";
+import { createScreenDriver, VIEWPORTS } from "../screens/screenDriver.js";
+import { listScreens } from "../screens/screenTable.js";
+import { visitSignInScreens } from "../screens/signInScreens.js";
+import { expect, test as baseTest } from "./fixtures.js";
+
+const FAILING_IMPACTS = ["serious", "critical"];
+const SCREENS = listScreens();
+
+// Spanish has the longer strings, so it is paired with the narrowest viewport.
+const VARIANTS = [
+  { language: "es", viewport: VIEWPORTS[320] },
+  { language: "en", viewport: VIEWPORTS[1280] },
+];
+
+const test = baseTest.extend({
+  demo: async ({ server }, provide) => provide(await seedDemoData(server.context, server.url)),
+});
+test.use({ serverOptions: { onDisk: true } });
+
+const findAxeViolations = async (page) => {
+  // Legacy mode runs the same rules without opening a second page for each analysis.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    .analyze();
+  return violations
+    .filter((violation) => FAILING_IMPACTS.includes(violation.impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
+};
+
+const expectNoDefects = async ({ name, page, t }) =>
+  expect
+    .soft([...(await findDefects(page, t)), ...(await findAxeViolations(page))], name)
+    .toEqual([]);
+
+test("findDefects reports a locale key, an overflow and a split word", async ({ page }) => {
+  await page.setContent(`
+    <p>cases.title</p>
+    <p style="position: fixed; left: 99vw">Saliente</p>
+    <p style="width: 3em; overflow-wrap: anywhere">Notificaciones</p>`);
+
+  expect(await findDefects(page, createI18n().t)).toEqual([
+    "raw text: cases.title",
+    "overflow: Saliente",
+    "split word: Notificaciones",
+  ]);
+});
+
+for (const variant of VARIANTS) {
+  test.describe(`in ${variant.language} at ${variant.viewport.width} wide`, () => {
+    test("the sign-in screens are accessible, translated and fit", async ({ browser, demo }) => {
+      await visitSignInScreens({ browser, demo, ...variant }, expectNoDefects);
+    });
+
+    // Each screen is checked once, as the first of its roles.
+    for (const role of new Set(SCREENS.map((screen) => screen.roles[0]))) {
+      test(`the ${role}'s screens are accessible, translated and fit`, async ({
+        browser,
+        demo,
+      }) => {
+        test.slow();
+        const { page, t, showScreen, close } = await createScreenDriver({
+          browser,
+          demo,
+          role,
+          ...variant,
+        });
+        for (const screen of SCREENS.filter(({ roles }) => roles[0] === role)) {
+          await showScreen(screen);
+          await expectNoDefects({ name: screen.name, page, t });
+        }
+        await close();
+      });
+    }
+  });
+}

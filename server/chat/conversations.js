@@ -1,4 +1,6 @@
-import { isInReach, listReaderIds, listTiedUserIds } from "../access/reach.js";
+import { hasPermission } from "../../rules/permissions.js";
+import { isInReach } from "../access/reach.js";
+import { findActor } from "../access/store.js";
 import { USER_REACH } from "../admin/userStore.js";
 import { createId } from "../db/ids.js";
 import { ApiError } from "../http/errors.js";
@@ -11,14 +13,13 @@ import {
   listConversations,
 } from "./conversationStore.js";
 
+const canChat = ({ active, permissions }) =>
+  Boolean(active) && hasPermission(permissions, "chat.use");
+
 /** Whether both participants are active, hold `chat.use`, and the client is in the staff's reach. */
 export const isConversationOpen = (db, { clientId, staffId }) => {
-  const includesBoth = (userIds) => userIds.includes(clientId) && userIds.includes(staffId);
-  // The second query adds the holders of `reach.all`, which few conversations need.
-  return (
-    includesBoth(listTiedUserIds(db, USER_REACH, clientId, { permission: "chat.use" })) ||
-    includesBoth(listReaderIds(db, USER_REACH, clientId, "chat.use"))
-  );
+  const [client, staff] = [clientId, staffId].map((id) => findActor(db, id));
+  return canChat(client) && canChat(staff) && isInReach(db, staff, USER_REACH, clientId);
 };
 
 /** A client can own units outside the reach of the staff member who chats with them. */

@@ -14,7 +14,7 @@ jest.mock("../../assets/generated/pdfViewer.html", () => 1, { virtual: true });
 // Stands in for the PDF viewer's page, which reports when it has opened the document.
 jest.mock("react-native-webview", () => {
   const { useEffect, useEffectEvent } = require("react");
-  const nativeEvent = { data: JSON.stringify({ type: "loaded", pageCount: 1 }) };
+  const nativeEvent = { data: JSON.stringify({ type: "page", pageNumber: 1, pageCount: 1 }) };
   const WebView = ({ onMessage }) => {
     const reportLoaded = useEffectEvent(() => onMessage({ nativeEvent }));
     useEffect(() => reportLoaded(), []);

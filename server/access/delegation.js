@@ -17,7 +17,7 @@ export const assertManagesProject = (db, actor, projectId) => {
 };
 
 /** Whether `actor` reaches every unit, case and booking of `client`. */
-export const reachesWholeClient = (db, actor, client) =>
+const reachesWholeClient = (db, actor, client) =>
   actor.permissions.includes("reach.all") ||
   client.repUserId === actor.id ||
   listClientProjectIds(db, client.id).every((projectId) => managesProject(db, actor, projectId));

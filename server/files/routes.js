@@ -3,11 +3,12 @@ import { MAX_FILE_BYTES, videoPreviewSchema } from "../../rules/files.js";
 import { createEnumField, createSchema, createTextField } from "../../rules/validation.js";
 import { parseInput } from "../http/router.js";
 import { getReadableFile } from "./attachments.js";
+import { FILE_VARIANTS } from "./fileStore.js";
 import { receiveFile } from "./multipart.js";
 import { saveUpload } from "./uploads.js";
 
 const uploadSchema = createSchema({ name: createTextField(255) });
-const downloadQuerySchema = createSchema({ variant: createEnumField(["original", "thumbnail"]) });
+const downloadQuerySchema = createSchema({ variant: createEnumField(FILE_VARIANTS) });
 
 const uploadFile = async (context, call) => {
   const file = await receiveFile(context, call, MAX_FILE_BYTES, (upload, fields) => {

@@ -3,6 +3,7 @@ import { createProjectClientTie } from "../access/ties.js";
 import { createId } from "../db/ids.js";
 import { attachFiles } from "../files/attachments.js";
 import { deleteAttachments } from "../files/store.js";
+import { revokeUnreadNotifications } from "../notifications/revocation.js";
 import { sendNotification } from "../notifications/send.js";
 import { PROJECT_REACH } from "../projects/projectStore.js";
 import { publishRecord } from "../realtime/publish.js";
@@ -70,5 +71,6 @@ export const removeNewsItem = (context, actor, id) => {
   assertInReach(db, actor, NEWS_REACH, id);
   publishRecord(context, NEWS_REACH, "news.deleted", { id });
   deleteAttachments(db, "news", id);
+  revokeUnreadNotifications(db, `/news/${id}`);
   deleteNewsItem(db, id);
 };

@@ -1,6 +1,6 @@
 import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
 import { hasPermission, hasStaffPermission } from "../../rules/permissions.js";
-import { isInReach } from "../access/reach.js";
+import { isInReach, listReaderIds } from "../access/reach.js";
 import { findActor } from "../access/store.js";
 import { APPOINTMENT_REACH } from "../appointments/store.js";
 import { CASE_REACH } from "../cases/store.js";
@@ -11,6 +11,7 @@ import { UNIT_REACH } from "../projects/unitStore.js";
 import {
   deleteNotificationsByEvent,
   deleteNotificationsByLink,
+  deleteUnreadNotifications,
   listAssigneeLinks,
   listNotifiedLinks,
 } from "./revocationStore.js";
@@ -69,4 +70,10 @@ export const revokeRoleNotifications = (db, userIds, previous, current) => {
   if (isLost(hasStaffPermission) || isLost((permissions) => permissions.includes("reach.all"))) {
     revokeNotifications(db, userIds);
   }
+};
+
+/** Call it before deleting the record at `link`, or its badge would count what cannot be opened. */
+export const revokeUnreadNotifications = (db, link) => {
+  const [, prefix, id] = link.match(RECORD_LINK_PATTERN);
+  deleteUnreadNotifications(db, listReaderIds(db, REACH_BY_LINK_PREFIX[prefix], id), link);
 };

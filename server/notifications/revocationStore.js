@@ -20,3 +20,10 @@ export const deleteNotificationsByEvent = (db, userIds, events) =>
        AND event IN (SELECT value FROM json_each(@events))`,
     { userIds: JSON.stringify(userIds), events: JSON.stringify(events) },
   );
+
+export const deleteUnreadNotifications = (db, userIds, link) =>
+  db.run(
+    `DELETE FROM notifications INDEXED BY unreadNotifications
+     WHERE userId IN (SELECT value FROM json_each(@userIds)) AND link = @link AND readAt IS NULL`,
+    { userIds: JSON.stringify(userIds), link },
+  );

@@ -3,7 +3,7 @@ import { isAdministratorRole } from "../../rules/permissions.js";
 import { INVALID } from "../../rules/validation.js";
 import { findSystemRoleId, listRoles } from "../admin/roleStore.js";
 import { logRuleChanges } from "../admin/ruleActivity.js";
-import { ApiError } from "../http/errors.js";
+import { ApiError, createFieldError } from "../http/errors.js";
 import { getNotificationRule, saveNotificationRule } from "./ruleStore.js";
 
 /** Converts a stored rule, which holds exclusions, to the API's `recipientRoleIds`. */
@@ -16,7 +16,7 @@ const formatRule = ({ includesAdministrators, excludedRoleIds, ...rule }, roles)
 const parseRecipientRoles = (db, recipientRoleIds) => {
   const roleIds = listRoles(db).map((role) => role.id);
   if (!recipientRoleIds.every((id) => roleIds.includes(id))) {
-    throw new ApiError(422, "invalid", { fields: { recipientRoleIds: INVALID } });
+    throw createFieldError("recipientRoleIds", INVALID);
   }
   const administratorRoleId = findSystemRoleId(db, "administrator");
   return {

@@ -6,6 +6,7 @@ import { createProjectClientTie } from "../access/ties.js";
 import { deleteAttachments } from "../files/store.js";
 import { ApiError, createFieldError } from "../http/errors.js";
 import { getTranslator } from "../i18n.js";
+import { revokeUnreadNotifications } from "../notifications/revocation.js";
 import { sendNotification } from "../notifications/send.js";
 import { publishRecord } from "../realtime/publish.js";
 import {
@@ -121,5 +122,6 @@ export const removePhase = (context, actor, id) => {
   const phase = getPhase(db, actor, id);
   publishRecord(context, PHASE_REACH, "phase.deleted", { id, projectId: phase.projectId });
   for (const photo of phase.photos) deleteAttachments(db, "phasePhoto", photo.id);
+  revokeUnreadNotifications(db, `/phases/${id}`);
   deletePhase(db, id);
 };

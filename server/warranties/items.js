@@ -8,7 +8,7 @@ import { assertInReach } from "../access/reach.js";
 import { createFieldError } from "../http/errors.js";
 import { findUnit, UNIT_REACH } from "../projects/unitStore.js";
 import { publishRecord } from "../realtime/publish.js";
-import { getZonedDate, getZonedInstant } from "../timeZones.js";
+import { getDayStart, getZonedDate } from "../timeZones.js";
 import {
   deleteWarrantyItem,
   findWarrantyItem,
@@ -21,14 +21,13 @@ import {
 
 /** Adds the values that depend on the project's time zone, which the app cannot work out. */
 const addZonedFields = (item, now) => {
-  const getMidnight = (date) => getZonedInstant(date, "00:00", item.timeZone);
   const today = getZonedDate(now, item.timeZone);
   return {
     ...item,
-    startsAt: getMidnight(item.startDate),
-    endsAt: getMidnight(item.endDate),
+    startsAt: getDayStart(item.startDate, item.timeZone),
+    endsAt: getDayStart(item.endDate, item.timeZone),
     remainingDays: calculateRemainingDays(item.endDate, today),
-    countedFrom: getMidnight(today),
+    countedFrom: getDayStart(today, item.timeZone),
   };
 };
 

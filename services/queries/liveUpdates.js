@@ -2,6 +2,7 @@ import { useServices } from "../../context/ServicesContext.js";
 import { useSocketEvents } from "../../context/SyncContext.js";
 import { cacheNewMessage, cacheReadReceipt } from "../ChatCacheService.js";
 import { invalidatePaths, revalidateAccess } from "../QueryService.js";
+import { NOTIFICATION_PATHS } from "./notifications.js";
 import { applySlotUpdate } from "./slots.js";
 
 const createRefresher = (paths) => (queryClient) => invalidatePaths(queryClient, paths);
@@ -16,11 +17,11 @@ const CACHE_UPDATERS = {
   "manual.updated": createRefresher(["/manuals"]),
   "message.new": cacheNewMessage,
   "message.read": cacheReadReceipt,
-  "news.deleted": createRefresher(["/news"]),
+  "news.deleted": createRefresher(["/news", ...NOTIFICATION_PATHS]),
   "news.updated": createRefresher(["/news"]),
-  "notification.new": createRefresher(["/notifications", "/me"]),
-  "notification.read": createRefresher(["/notifications", "/me"]),
-  "phase.deleted": createRefresher(["/phases", "/projects"]),
+  "notification.new": createRefresher(NOTIFICATION_PATHS),
+  "notification.read": createRefresher(NOTIFICATION_PATHS),
+  "phase.deleted": createRefresher(["/phases", "/projects", ...NOTIFICATION_PATHS]),
   "phase.updated": createRefresher(["/phases", "/projects"]),
   "slot.updated": applySlotUpdate,
   "slots.changed": createRefresher(["/slots", "/appointments"]),

@@ -4,7 +4,7 @@ import { useServices } from "../../context/ServicesContext.js";
 import { useBadges } from "./account.js";
 import { useApiMutation, useApiQuery, usePagedQuery } from "./apiHooks.js";
 
-const NOTIFICATION_PATHS = ["/notifications", "/me"];
+export const NOTIFICATION_PATHS = ["/notifications", "/me"];
 const RULES_PATH = "/admin/notification-rules";
 
 export const useNotifications = () => usePagedQuery("/notifications");

@@ -82,7 +82,7 @@ const RangePreview = ({ values }) => {
 const SlotRangeForm = ({ project, type }) => {
   const { t } = useTranslation();
   const createSlots = useCreateSlots();
-  const tomorrow = addCalendarDays(useToday(), 1);
+  const tomorrow = addCalendarDays(useToday([project]), 1);
   const form = useForm({
     schema: slotRangeSchema,
     initialValues: { ...DEFAULT_VALUES, projectId: project.id, type, date: tomorrow },
@@ -106,13 +106,11 @@ const SlotRangeForm = ({ project, type }) => {
         <TextField
           label={t("availability.minutes")}
           inputMode="numeric"
-
           {...form.getField("minutes")}
         />
         <TextField
           label={t("availability.capacity")}
           inputMode="numeric"
-
           {...form.getField("capacity")}
         />
       </FieldRow>

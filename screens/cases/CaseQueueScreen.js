@@ -10,11 +10,13 @@ import HeaderButton from "../../components/layout/HeaderButton.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import SplitView from "../../components/layout/SplitView.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { isCaseActive } from "../../rules/cases.js";
 import { NEW_CASE_QUEUE_KEY, useCases } from "../../services/queries/cases.js";
+import { useMarkLinkRead } from "../../services/queries/notifications.js";
 import BulkActions from "./BulkActions.js";
 import CaseScreen from "./CaseScreen.js";
 import QueueFilters from "./QueueFilters.js";
@@ -35,6 +37,7 @@ const CaseQueueScreen = ({ params: { caseId, ...filters }, setParams }) => {
   const selection = useCaseSelection(query.data);
   const unsentItems = useUnsentItems(NEW_CASE_QUEUE_KEY, query.data);
   const isFiltered = Boolean(search.q) || Object.values(filters).some(Boolean);
+  useMarkLinkRead(`/queue?assigneeId=${useSession().user.id}`);
 
   const handleOpen = ({ id }) => (isWide ? setParams({ caseId: id }) : openLink(`/cases/${id}`));
 

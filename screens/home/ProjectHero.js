@@ -21,7 +21,7 @@ const ProjectHero = ({ project }) => {
   const { formatDate, formatPattern } = useFormat();
   const { hasPermission } = useSession();
   const { openLink } = useRouter();
-  const today = useToday();
+  const today = useToday([project]);
   const { data: phases = [] } = useProjectPhases(project.id);
   const units = (useOwnUnits().data ?? []).filter((unit) => unit.projectId === project.id);
 

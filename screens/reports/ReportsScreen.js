@@ -6,6 +6,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useToday } from "../../hooks/useToday.js";
 import { PERIOD_PRESETS } from "../../rules/reports.js";
+import { useProjects } from "../../services/queries/projects.js";
 import { useReport } from "../../services/queries/reports.js";
 import { appendQuery } from "../../utils/queryString.js";
 import BarCard from "./BarCard.js";
@@ -57,7 +58,8 @@ const ReportsScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
   const isWide = useIsWide();
-  const today = useToday();
+  const { data: projects = [] } = useProjects();
+  const today = useToday(projects.filter(({ id }) => !params.projectId || id === params.projectId));
   const period = getPeriod(params);
   const { from, to } = period ? PERIOD_PRESETS[period](today) : params;
   const filters = { from, to, projectId: params.projectId };

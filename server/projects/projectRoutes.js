@@ -6,7 +6,7 @@ import {
   unitSchema,
 } from "../../rules/projects.js";
 import { createPageSchema } from "../../rules/validation.js";
-import { createProject, editProject, getProject } from "./projects.js";
+import { addUtcOffset, createProject, editProject, getProject } from "./projects.js";
 import { listProjects, PROJECT_REACH } from "./projectStore.js";
 import { createUnit, editUnit, getUnit } from "./units.js";
 import { listUnits, UNIT_REACH } from "./unitStore.js";
@@ -17,7 +17,10 @@ export const projectRoutes = [
     path: "/projects",
     permission: PROJECT_REACH.permission,
     query: createPageSchema(),
-    read: ({ db }, { actor, query }) => listProjects(db, actor, query),
+    read: ({ db, clock }, { actor, query }) => {
+      const { items, next } = listProjects(db, actor, query);
+      return { items: items.map((project) => addUtcOffset(project, clock.now())), next };
+    },
   },
   {
     method: "post",
@@ -31,7 +34,8 @@ export const projectRoutes = [
     method: "get",
     path: "/projects/:id",
     permission: PROJECT_REACH.permission,
-    read: ({ db }, { actor, params }) => getProject(db, actor, params.id),
+    read: ({ db, clock }, { actor, params }) =>
+      addUtcOffset(getProject(db, actor, params.id), clock.now()),
   },
   {
     method: "patch",

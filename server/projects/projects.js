@@ -1,3 +1,4 @@
+import { tzOffset } from "@date-fns/tz";
 import { createMessage } from "../../rules/validation.js";
 import { assertManagesProject } from "../access/delegation.js";
 import { assertInReach } from "../access/reach.js";
@@ -42,6 +43,12 @@ export const getProject = (db, actor, id) => {
   assertInReach(db, actor, PROJECT_REACH, id);
   return findProject(db, id);
 };
+
+/** The app derives the project's date from this offset, because Hermes lacks named time zones. */
+export const addUtcOffset = (project, now) => ({
+  ...project,
+  utcOffsetMinutes: tzOffset(project.timeZone, new Date(now)),
+});
 
 /** Today's date in the project's time zone. */
 export const getProjectToday = ({ db, clock }, projectId) =>

@@ -20,6 +20,12 @@ describe("projects and units", () => {
     assert.deepEqual(Object.keys(body.fields), ["timeZone"]);
   });
 
+  test("a project carries its current UTC offset", async (t) => {
+    const { client } = await startScenario(t);
+    const [project] = await client.getItems("/projects");
+    assert.equal(project.utcOffsetMinutes, -300);
+  });
+
   test("a client cannot be made a manager", async (t) => {
     const { admin, client, project } = await startScenario(t);
     assert.equal(

@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import "intl-pluralrules";
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import App from "./App.js";

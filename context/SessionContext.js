@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from "react";
 import { hasPermission, hasStaffPermission } from "../rules/permissions.js";
 import { createApi } from "../services/ApiService.js";
@@ -69,8 +70,10 @@ export const SessionProvider = ({ i18n, children }) => {
     [device],
   );
 
+  // Every screen reads the session, so an unchanged value must keep its identity.
   const updateSession = useCallback(
-    (changes) => setSession((current) => current && { ...current, ...changes }),
+    (changes) =>
+      setSession((current) => current && replaceEqualDeep(current, { ...current, ...changes })),
     [],
   );
 

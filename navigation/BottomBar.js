@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Animated, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Badge from "../components/common/Badge.js";
@@ -66,4 +67,4 @@ const styles = StyleSheet.create({
   badge: { position: "absolute", top: spacing.xs + 2, left: "50%", marginLeft: spacing.xs + 2 },
 });
 
-export default BottomBar;
+export default memo(BottomBar);

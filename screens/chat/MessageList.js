@@ -1,19 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import IconButton from "../../components/common/IconButton.js";
-import Text from "../../components/common/Text.js";
-import { useColumnStyle } from "../../components/layout/ScreenFrame.js";
 import { useRefreshControl } from "../../components/layout/useRefreshControl.js";
 import { useSession } from "../../context/SessionContext.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useNow } from "../../hooks/useNow.js";
 import { useMarkConversationRead } from "../../services/queries/chat.js";
 import { colors, shadows, spacing } from "../../styles/index.js";
-import { countCalendarDays } from "../../utils/format.js";
-import MessageBubble from "./MessageBubble.js";
-import UnsentBubble from "./UnsentBubble.js";
+import MessageRow from "./MessageRow.js";
 
 // As a fraction of the viewport's height. Within it, the list follows new messages.
 const BOTTOM_THRESHOLD = 0.3;
@@ -30,23 +24,10 @@ const buildRows = (messages, unsentItems) => [
   ...unsentItems.map((item) => ({ id: item.id, instant: item.createdAt, unsentItem: item })),
 ];
 
-const DaySeparator = ({ instant }) => {
-  const { t } = useTranslation();
-  const { formatPattern, formatShortDate } = useFormat();
-  const dayCount = Math.max(0, countCalendarDays(instant, useNow()));
-  const relativeLabel = [t("chat.today"), t("chat.yesterday")][dayCount];
-  return (
-    <Text variant="label" role="heading" aria-level={2} style={styles.separator}>
-      {relativeLabel ?? `${formatPattern(instant, "EEEE")} ${formatShortDate(instant)}`}
-    </Text>
-  );
-};
-
 /** `messages` are newest first. Nearing the top loads the next page of `query`. */
 const MessageList = ({ listRef, conversationId, query, messages = [], unsentItems }) => {
   const { t } = useTranslation();
   const { user } = useSession();
-  const columnStyle = useColumnStyle();
   const refreshControl = useRefreshControl();
   const [isNearBottom, setIsNearBottom] = useState(true);
   const rows = buildRows(messages, unsentItems);
@@ -54,11 +35,6 @@ const MessageList = ({ listRef, conversationId, query, messages = [], unsentItem
     ({ recipientId, readAt }) => recipientId === user.id && !readAt,
   );
   useMarkConversationRead(conversationId, isNearBottom ? unreadMessages[0]?.id : undefined);
-
-  const isFirstOfDay = (index) =>
-    index === 0
-      ? !query.hasNextPage
-      : countCalendarDays(rows[index - 1].instant, rows[index].instant) > 0;
 
   const handleStartReached = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
@@ -70,14 +46,11 @@ const MessageList = ({ listRef, conversationId, query, messages = [], unsentItem
   };
 
   const renderRow = ({ item: row, index }) => (
-    <View style={[columnStyle, styles.row]}>
-      {isFirstOfDay(index) && <DaySeparator instant={row.instant} />}
-      {row.message ? (
-        <MessageBubble message={row.message} />
-      ) : (
-        <UnsentBubble key={row.id} item={row.unsentItem} />
-      )}
-    </View>
+    <MessageRow
+      {...row}
+      previousInstant={rows[index - 1]?.instant}
+      isOldest={index === 0 && !query.hasNextPage}
+    />
   );
 
   return (
@@ -108,8 +81,6 @@ const MessageList = ({ listRef, conversationId, query, messages = [], unsentItem
 };
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  separator: { paddingVertical: spacing.md, textAlign: "center" },
   jumpButton: {
     position: "absolute",
     right: spacing.lg,

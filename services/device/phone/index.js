@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import "intl-pluralrules";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Linking from "expo-linking";
 import * as SplashScreen from "expo-splash-screen";

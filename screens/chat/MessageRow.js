@@ -1,0 +1,43 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Text from "../../components/common/Text.js";
+import { useColumnStyle } from "../../components/layout/ScreenFrame.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useNow } from "../../hooks/useNow.js";
+import { spacing } from "../../styles/index.js";
+import { countCalendarDays } from "../../utils/format.js";
+import MessageBubble from "./MessageBubble.js";
+import UnsentBubble from "./UnsentBubble.js";
+
+const DaySeparator = ({ instant }) => {
+  const { t } = useTranslation();
+  const { formatPattern, formatShortDate } = useFormat();
+  const dayCount = Math.max(0, countCalendarDays(instant, useNow()));
+  const relativeLabel = [t("chat.today"), t("chat.yesterday")][dayCount];
+  return (
+    <Text variant="label" role="heading" aria-level={2} style={styles.separator}>
+      {relativeLabel ?? `${formatPattern(instant, "EEEE")} ${formatShortDate(instant)}`}
+    </Text>
+  );
+};
+
+/** A `message` or an `unsentItem`, under its date if it is the first of its day. */
+const MessageRow = ({ id, instant, message, unsentItem, previousInstant, isOldest }) => {
+  const columnStyle = useColumnStyle();
+  const isFirstOfDay = previousInstant ? countCalendarDays(previousInstant, instant) > 0 : isOldest;
+  return (
+    <View style={[columnStyle, styles.row]}>
+      {isFirstOfDay && <DaySeparator instant={instant} />}
+      {message ? <MessageBubble message={message} /> : <UnsentBubble key={id} item={unsentItem} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  separator: { paddingVertical: spacing.md, textAlign: "center" },
+});
+
+// Sending one message renders the list several times, as the outbox item changes state.
+export default memo(MessageRow);

@@ -53,6 +53,18 @@ const USER_VIEW = {
   },
 };
 
+const INSERTED_COLUMNS = [
+  "id",
+  "email",
+  "fullName",
+  "sortKey",
+  "roleId",
+  "departmentId",
+  "positionId",
+  "language",
+  "createdAt",
+];
+
 const USER_FILTERS = {
   roleId: "u.roleId = @roleId",
   active: "u.active = @active",
@@ -131,23 +143,23 @@ export const listActiveAdministratorIds = (db) =>
      WHERE role.systemKey = 'administrator' AND u.active`,
   );
 
-/** Returns the new user's id. */
-export const insertUser = (db, user) =>
-  db.getValue(
-    `INSERT INTO users
-       (id, email, fullName, sortKey, roleId, departmentId, positionId, language, createdAt)
-     VALUES
-       (@id, @email, @fullName, @sortKey, @roleId, @departmentId, @positionId, @language, @createdAt)
-     RETURNING id`,
-    {
-      departmentId: null,
-      positionId: null,
-      language: null,
-      ...user,
-      id: createId(),
-      sortKey: buildSortKey(user.fullName),
-    },
+/** Returns the new ids. One statement inserts them all, because FTS5 writes a segment for each. */
+export const insertUsers = (db, users) => {
+  const rows = users.map((user) => ({
+    ...user,
+    id: createId(),
+    sortKey: buildSortKey(user.fullName),
+  }));
+  db.run(
+    `INSERT INTO users (${INSERTED_COLUMNS})
+     SELECT ${INSERTED_COLUMNS.map((column) => `value ->> '${column}'`)} FROM json_each(@rows)`,
+    { rows: JSON.stringify(rows, INSERTED_COLUMNS) },
   );
+  return rows.map((row) => row.id);
+};
+
+/** Returns the new user's id. */
+export const insertUser = (db, user) => insertUsers(db, [user])[0];
 
 export const updateUser = (db, user) =>
   db.run(

@@ -1,7 +1,7 @@
 import { QUEUE_VIEWS } from "../../rules/cases.js";
 import { computeProjectInstants } from "../projects/projectInstants.js";
 import { getDayEnd, getZonedDate } from "../timeZones.js";
-import { countCases, listCases } from "./store.js";
+import { countCases, listCasesAsJson } from "./store.js";
 
 const VIEW_FILTERS = {
   overdue: (_db, now) => ({ active: true, dueBefore: now }),
@@ -16,7 +16,7 @@ const VIEW_FILTERS = {
 };
 
 export const searchCases = ({ db, clock }, actor, query) =>
-  listCases(db, actor, { ...query, ...VIEW_FILTERS[query.view]?.(db, clock.now()) });
+  listCasesAsJson(db, actor, { ...query, ...VIEW_FILTERS[query.view]?.(db, clock.now()) });
 
 export const getQueueSummary = ({ db, clock }, actor) =>
   Object.fromEntries(

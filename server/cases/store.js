@@ -1,7 +1,7 @@
 import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
 import { buildReachableSql, buildSearchCondition } from "../access/reach.js";
 import { createHouseholdTie, createManagerTie } from "../access/ties.js";
-import { selectItem, selectPage } from "../db/paging.js";
+import { selectItem, selectPageJson } from "../db/paging.js";
 import { buildFilter, buildSearchQuery } from "../db/sql.js";
 
 export const CASE_REACH = {
@@ -20,6 +20,8 @@ export const CASE_REACH = {
 const ASSIGNEE_IS_AVAILABLE_SQL = `assignee.active AND assignee.roleId IN (
   SELECT roles.id FROM roles, json_each(roles.permissions) held WHERE held.value = 'case.manage')`;
 
+const BOOLEAN_COLUMNS = ["urgent", "reopened", "needsReassigning"];
+
 export const CASE_VIEW = {
   reach: CASE_REACH,
   columns: `c.id, c.number, c.type, c.status, c.projectId, c.unitId, c.clientId, c.authorId,
@@ -33,12 +35,11 @@ export const CASE_VIEW = {
     JOIN projects project ON project.id = c.projectId
     JOIN users client ON client.id = c.clientId
     LEFT JOIN users assignee ON assignee.id = c.assigneeId`,
-  parseRow: (row) => ({
-    ...row,
-    urgent: Boolean(row.urgent),
-    reopened: Boolean(row.reopened),
-    needsReassigning: Boolean(row.needsReassigning),
-  }),
+  booleanColumns: BOOLEAN_COLUMNS,
+  parseRow(row) {
+    for (const name of BOOLEAN_COLUMNS) row[name] = Boolean(row[name]);
+    return row;
+  },
 };
 
 const CASE_FILTERS = {
@@ -75,8 +76,8 @@ const buildCaseFilter = (actor, query) =>
     { ...query, q: buildCaseSearchQuery(query.q) },
   );
 
-export const listCases = (db, actor, query) =>
-  selectPage(db, actor, {
+export const listCasesAsJson = (db, actor, query) =>
+  selectPageJson(db, actor, {
     view: CASE_VIEW,
     filter: buildCaseFilter(actor, query),
     order: CASE_ORDERS[query.sort ?? "newest"],

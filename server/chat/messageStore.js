@@ -1,4 +1,4 @@
-import { selectItem, selectPage } from "../db/paging.js";
+import { selectItem, selectPageJson } from "../db/paging.js";
 
 export const MESSAGE_REACH = {
   table: "messages",
@@ -23,18 +23,19 @@ export const MESSAGE_JSON_SQL = `json_object(
     FROM attachments a JOIN files f ON f.fileKey = a.fileKey
     WHERE a.ownerId = m.id AND a.ownerType = 'message'))))`;
 
-const MESSAGE_VIEW = { reach: MESSAGE_REACH, columns: `m.id, ${MESSAGE_JSON_SQL} AS json` };
+const MESSAGE_VIEW = {
+  reach: MESSAGE_REACH,
+  columns: `m.id, ${MESSAGE_JSON_SQL} AS json`,
+  jsonColumn: "json",
+};
 
-/** Returns one page as JSON text. SQLite serializes the messages faster than JavaScript does. */
-export const listMessagesAsJson = (db, actor, conversationId, query) => {
-  const { items, next } = selectPage(db, actor, {
+export const listMessagesAsJson = (db, actor, conversationId, query) =>
+  selectPageJson(db, actor, {
     view: MESSAGE_VIEW,
     filter: { conditions: ["c.id = @conversationId"], params: { conversationId } },
     order: { columns: ["m.seq"], direction: "DESC" },
     query,
   });
-  return `{"items":[${items.map((row) => row.json).join(",")}],"next":${JSON.stringify(next)}}`;
-};
 
 export const findMessage = (db, id) => {
   const row = selectItem(db, MESSAGE_VIEW, id);

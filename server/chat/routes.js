@@ -1,6 +1,5 @@
 import { chatSearchSchema, conversationSchema, messageSchema } from "../../rules/chat.js";
 import { createPageSchema } from "../../rules/validation.js";
-import { sendJsonText } from "../http/sendJson.js";
 import {
   getConversation,
   searchContacts,
@@ -42,8 +41,7 @@ export const chatRoutes = [
     path: "/conversations/:id/messages",
     permission: "chat.use",
     query: createPageSchema(),
-    respond: ({ db }, { actor, params, query, response }) =>
-      sendJsonText(response, 200, getMessagePageJson(db, actor, params.id, query)),
+    read: ({ db }, { actor, params, query }) => getMessagePageJson(db, actor, params.id, query),
   },
   {
     method: "post",

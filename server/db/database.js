@@ -39,6 +39,7 @@ const createQueries = (connection) => {
     },
     getValue: (sql, params = {}) => prepareQuery(sql).statement.pluck().get(params),
     getValues: (sql, params = {}) => prepareQuery(sql).statement.pluck().all(params),
+    getColumnNames: (sql) => prepareQuery(sql).columnNames,
     run: (sql, params = {}) => prepareQuery(sql).statement.run(params),
     close: () => connection.close(),
   };

@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import { DEFAULT_PAGE_SIZE } from "../../rules/validation.js";
 import { buildReachableSql } from "../access/reach.js";
 import { ApiError } from "../http/errors.js";
@@ -23,10 +24,10 @@ const decodeCursor = (cursor, columnCount) => {
   return values;
 };
 
-const encodeCursor = (db, { table, alias }, order, id) => {
+const encodeCursor = (db, { table, alias }, order, keyColumn, key) => {
   const sortValues = db.getValue(
-    `SELECT json_array(${order.columns}) FROM ${table} ${alias} WHERE ${alias}.id = @id`,
-    { id },
+    `SELECT json_array(${order.columns}) FROM ${table} ${alias} WHERE ${alias}.${keyColumn} = @key`,
+    { key },
   );
   return Buffer.from(sortValues).toString("base64url");
 };
@@ -43,6 +44,29 @@ const buildCursorFilter = (order, cursor) => {
 };
 
 /**
+ * Builds the query for a page's `rowKey` and sort values, plus one row that shows whether more
+ * follow. The page is chosen from keys alone, so only its own rows are read and joined.
+ */
+const buildKeyQuery = (actor, { view, filter, order, query }) => {
+  const { limit = DEFAULT_PAGE_SIZE, cursor } = query;
+  const cursorFilter = buildCursorFilter(order, cursor);
+  const sortAliases = order.columns.map((_column, index) => `sortValue${index}`);
+  const reachableSql = buildReachableSql(view.reach, actor, {
+    conditions: [...(filter?.conditions ?? []), ...cursorFilter.conditions],
+    columns: order.columns.map((column, index) => `${column} AS ${sortAliases[index]}`),
+    suffix: `${buildOrderBy(order.columns, order.direction)} ${LIMIT_SQL}`,
+    isSelective: filter?.isSelective,
+  });
+  const orderBy = buildOrderBy(sortAliases, order.direction);
+  return {
+    sql: `SELECT * FROM (${reachableSql}) ${orderBy} ${LIMIT_SQL}`,
+    params: { ...filter?.params, ...cursorFilter.params, actorId: actor.id, rowLimit: limit + 1 },
+    orderBy,
+    limit,
+  };
+};
+
+/**
  * Returns one keyset page, `{items, next}`, of the rows in `actor`'s reach.
  *
  * @param options.view `{reach, columns, joins?, parseRow?}`: the table and the shape of its items
@@ -50,33 +74,54 @@ const buildCursorFilter = (order, cursor) => {
  * @param options.order `{columns, direction}`: non-null columns of that table, unique together
  * @param options.query the validated query, with `cursor` and `limit`
  */
-export const selectPage = (db, actor, { view, filter, order, query }) => {
-  const { reach, columns, joins = "", parseRow } = view;
-  const { limit = DEFAULT_PAGE_SIZE, cursor } = query;
-  const cursorFilter = buildCursorFilter(order, cursor);
-  const sortAliases = order.columns.map((_column, index) => `sortValue${index}`);
-  const reachableSql = buildReachableSql(reach, actor, {
-    conditions: [...(filter?.conditions ?? []), ...cursorFilter.conditions],
-    columns: order.columns.map((column, index) => `${column} AS ${sortAliases[index]}`),
-    suffix: `${buildOrderBy(order.columns, order.direction)} ${LIMIT_SQL}`,
-    isSelective: filter?.isSelective,
-  });
-
-  // The page is chosen from keys alone, so only its own rows are read and joined.
-  const orderBy = buildOrderBy(sortAliases, order.direction);
+export const selectPage = (db, actor, options) => {
+  const { reach, columns, joins = "", parseRow } = options.view;
+  const { sql, params, orderBy, limit } = buildKeyQuery(actor, options);
   const rows = db.getRows(
-    `SELECT ${columns}
-     FROM (SELECT * FROM (${reachableSql}) ${orderBy} ${LIMIT_SQL}) page
+    `SELECT ${columns} FROM (${sql}) page
      CROSS JOIN ${reach.table} ${reach.alias} ON ${reach.alias}.rowid = page.rowKey
      ${joins} ${orderBy}`,
-    { ...filter?.params, ...cursorFilter.params, actorId: actor.id, rowLimit: limit + 1 },
+    params,
   );
-
   const pageRows = rows.slice(0, limit);
+  const hasMore = rows.length > limit;
   return {
     items: parseRow ? pageRows.map(parseRow) : pageRows,
-    next: rows.length > limit ? encodeCursor(db, reach, order, pageRows.at(-1).id) : null,
+    next: hasMore ? encodeCursor(db, reach, options.order, "id", pageRows.at(-1).id) : null,
   };
+};
+
+const buildObjectSql = (columnNames, booleanColumns = []) => {
+  const buildValueSql = (name) =>
+    booleanColumns.includes(name) ? `json(iif("${name}", 'true', 'false'))` : `"${name}"`;
+  return `json_object(${columnNames.map((name) => `'${name}', ${buildValueSql(name)}`)})`;
+};
+
+/**
+ * Like `selectPage`, but returns the page as a Buffer of JSON. SQLite serializes it in half the
+ * time. In place of `parseRow`, the view lists its `booleanColumns`, or names the `jsonColumn` that
+ * holds the whole item.
+ */
+export const selectPageJson = (db, actor, options) => {
+  const { reach, columns, joins = "", booleanColumns, jsonColumn } = options.view;
+  const { sql, params, limit } = buildKeyQuery(actor, options);
+  const rowKeys = db.getValues(sql, params);
+  const pageKeys = rowKeys.slice(0, limit);
+  const hasMore = rowKeys.length > limit;
+  const next = hasMore ? encodeCursor(db, reach, options.order, "rowid", pageKeys.at(-1)) : null;
+
+  const rowsSql = `SELECT ${columns} FROM json_each(@pageKeys) page
+    CROSS JOIN ${reach.table} ${reach.alias} ON ${reach.alias}.rowid = page.value
+    ${joins} ORDER BY page.rowid`;
+  const itemSql = jsonColumn ?? buildObjectSql(db.getColumnNames(rowsSql), booleanColumns);
+  const json = db.getValue(
+    `SELECT CAST(
+       concat('{"items":[', group_concat(${itemSql}), '],"next":', json_quote(@next), '}') AS BLOB)
+     FROM (${rowsSql})`,
+    { pageKeys: JSON.stringify(pageKeys), next },
+  );
+  // Stored text can hold a lone surrogate, which decoding replaces with U+FFFD.
+  return isUtf8(json) ? json : Buffer.from(json.toString());
 };
 
 /** Returns the item of `view` with this `id`, or undefined. It does not check reach. */

@@ -7,19 +7,24 @@ export const createWriteQueue = (connection) => {
   let currentJob = null;
   let suspension = null;
 
-  const runInSavepoint = connection.transaction((operation) => operation());
+  // Inside runJobs this transaction is a savepoint.
+  const runJob = connection.transaction((job) => {
+    currentJob = job;
+    try {
+      return job.operation();
+    } finally {
+      currentJob = null;
+    }
+  });
 
   const runJobs = connection.transaction((jobs) => {
     for (const job of jobs) {
-      currentJob = job;
       try {
-        job.result = runInSavepoint(job.operation);
+        job.result = runJob(job);
       } catch (error) {
         // SQLITE_FULL and SQLITE_IOERR roll back the whole transaction.
         if (!connection.inTransaction) throw error;
         job.error = error;
-      } finally {
-        currentJob = null;
       }
     }
   });
@@ -29,7 +34,9 @@ export const createWriteQueue = (connection) => {
     const jobs = pendingJobs;
     pendingJobs = [];
     try {
-      runJobs.immediate(jobs);
+      // A savepoint copies every page that it changes, and a single job needs none.
+      if (jobs.length === 1) jobs[0].result = runJob.immediate(jobs[0]);
+      else runJobs.immediate(jobs);
     } catch (error) {
       for (const job of jobs) job.error = error;
     }

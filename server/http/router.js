@@ -3,7 +3,6 @@ import { validateInput } from "../../rules/validation.js";
 import { assertPermission } from "../access/reach.js";
 import { authenticateToken } from "../auth/sessions.js";
 import { ApiError } from "./errors.js";
-import { sendJsonText } from "./sendJson.js";
 
 const BEARER_PREFIX = "Bearer ";
 const MAX_AUTHORIZATION_AGE_MS = 500;
@@ -40,6 +39,16 @@ const createGuard = (context, route) => (request, response, next) => {
   next();
 };
 
+/** Express's `response.json` parses and rebuilds Content-Type on every call. */
+const sendJson = (response, status, result) => {
+  const body = Buffer.isBuffer(result) ? result : Buffer.from(JSON.stringify(result));
+  response.writeHead(status, {
+    "Content-Type": "application/json; charset=utf-8",
+    "Content-Length": body.length,
+  });
+  response.end(body);
+};
+
 const createHandler = (context, route, parseQuery) => async (request, response) => {
   // A caller who delays the body must not keep permissions that were revoked meanwhile.
   if (request.actor && performance.now() - request.authorizedAt > MAX_AUTHORIZATION_AGE_MS) {
@@ -59,7 +68,7 @@ const createHandler = (context, route, parseQuery) => async (request, response) 
     ? context.db.write(() => route.write(context, call))
     : route.read(context, call));
   if (result === undefined) return response.status(204).end();
-  return sendJsonText(response, route.status ?? 200, JSON.stringify(result));
+  return sendJson(response, route.status ?? 200, result);
 };
 
 const limitWorkerRequests =
@@ -72,7 +81,7 @@ const getFirstSegment = (path) => path.split("/", 2)[1];
 /**
  * Mounts declarative routes: `{method, path, permission?, isPublic?, query?, body?, status?}` and
  * one handler, called as `(context, {actor, params, query, body, request, response})`:
- *   read     returns the JSON result, or a promise of it
+ *   read     returns the JSON result, or a promise of it; a Buffer is JSON already serialized
  *   write    synchronous; runs in one transaction, and its result is sent after the commit
  *   respond  sends the response itself (pages, uploads, downloads)
  * `usesWorkers` bounds a user's concurrent requests. `isUnlimited` exempts a public route from the

@@ -1,13 +1,24 @@
 import { findSystemRoleId } from "../admin/roleStore.js";
-import { insertUser, updateUserRepresentative } from "../admin/userStore.js";
+import { insertUsers, updateUserRepresentative } from "../admin/userStore.js";
 import { setUnitDeliveryDate } from "../projects/delivery.js";
 import { insertOwnership, insertUnit } from "../projects/unitStore.js";
 
 const PROGRESS_INTERVAL = 500;
+const USERS_PER_STATEMENT = 1000;
+
+/** Inserts each person who has no `id` as a client, and sets that `id`. */
+const insertNewClients = ({ db, clock }, people) => {
+  const fields = { roleId: findSystemRoleId(db, "client"), createdAt: clock.now() };
+  const newPeople = people.filter((person) => !person.id);
+  for (let offset = 0; offset < newPeople.length; offset += USERS_PER_STATEMENT) {
+    const batch = newPeople.slice(offset, offset + USERS_PER_STATEMENT);
+    const users = batch.map((person) => ({ ...person, ...fields }));
+    for (const [index, id] of insertUsers(db, users).entries()) batch[index].id = id;
+  }
+};
 
 /** Writes a plan from `planImport`. `onProgress` gets the completed fraction. */
 export const applyPlan = ({ db, clock }, { people, units }, onProgress) => {
-  const newClientFields = { roleId: findSystemRoleId(db, "client"), createdAt: clock.now() };
   let completedCount = 0;
   const advanceProgress = () => {
     completedCount += 1;
@@ -15,8 +26,8 @@ export const applyPlan = ({ db, clock }, { people, units }, onProgress) => {
       onProgress(completedCount / (people.length + units.length));
   };
 
+  insertNewClients({ db, clock }, people);
   for (const person of people) {
-    person.id ??= insertUser(db, { ...person, ...newClientFields });
     if (person.newRepUserId) updateUserRepresentative(db, person.id, person.newRepUserId);
     advanceProgress();
   }

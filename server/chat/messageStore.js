@@ -5,11 +5,14 @@ export const MESSAGE_REACH = {
   alias: "m",
   permission: "chat.use",
   isPrivate: true,
-  ties: ["c.clientId", "c.staffId"].map((userColumn) => ({
-    userColumn,
-    through: ["conversations c"],
-    condition: "m.conversationId = c.id",
-  })),
+  // One tie serves both participants, so that a page needs no merge and no sort.
+  ties: [
+    {
+      userColumn: "iif(c.clientId = @actorId, c.clientId, c.staffId)",
+      through: ["conversations c"],
+      condition: "m.conversationId = c.id",
+    },
+  ],
 };
 
 /** The message `m` as the API returns it. */

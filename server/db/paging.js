@@ -97,29 +97,34 @@ const buildObjectSql = (columnNames, booleanColumns = []) => {
   return `json_object(${columnNames.map((name) => `'${name}', ${buildValueSql(name)}`)})`;
 };
 
-/**
- * Like `selectPage`, but returns the page as a Buffer of JSON. SQLite serializes it in half the
- * time. In place of `parseRow`, the view lists its `booleanColumns`, or names the `jsonColumn` that
- * holds the whole item.
- */
-export const selectPageJson = (db, actor, options) => {
-  const { reach, columns, joins = "", booleanColumns, jsonColumn } = options.view;
-  const { sql, params, limit } = buildKeyQuery(actor, options);
-  const rowKeys = db.getValues(sql, params);
-  const pageKeys = rowKeys.slice(0, limit);
-  const hasMore = rowKeys.length > limit;
-  const next = hasMore ? encodeCursor(db, reach, options.order, "rowid", pageKeys.at(-1)) : null;
-
+const buildJsonSql = (db, { reach, columns, joins = "", booleanColumns, jsonColumn }) => {
   const rowsSql = `SELECT ${columns} FROM json_each(@pageKeys) page
     CROSS JOIN ${reach.table} ${reach.alias} ON ${reach.alias}.rowid = page.value
     ${joins} ORDER BY page.rowid`;
   const itemSql = jsonColumn ?? buildObjectSql(db.getColumnNames(rowsSql), booleanColumns);
-  const json = db.getValue(
-    `SELECT CAST(
-       concat('{"items":[', group_concat(${itemSql}), '],"next":', json_quote(@next), '}') AS BLOB)
-     FROM (${rowsSql})`,
-    { pageKeys: JSON.stringify(pageKeys), next },
-  );
+  return `SELECT CAST(
+      concat('{"items":[', group_concat(${itemSql}), '],"next":', json_quote(@next), '}') AS BLOB)
+    FROM (${rowsSql})`;
+};
+
+const jsonSqlByView = new WeakMap();
+
+/**
+ * Like `selectPage`, but returns the page as a Buffer of JSON. SQLite serializes it, so no row
+ * objects are built.
+ * In place of `parseRow`, the view lists its `booleanColumns`, or names the `jsonColumn` that
+ * holds the whole item.
+ */
+export const selectPageJson = (db, actor, options) => {
+  const { view, order } = options;
+  const { sql, params, limit } = buildKeyQuery(actor, options);
+  const rowKeys = db.getValues(sql, params);
+  const pageKeys = rowKeys.slice(0, limit);
+  const hasMore = rowKeys.length > limit;
+  const next = hasMore ? encodeCursor(db, view.reach, order, "rowid", pageKeys.at(-1)) : null;
+
+  if (!jsonSqlByView.has(view)) jsonSqlByView.set(view, buildJsonSql(db, view));
+  const json = db.getValue(jsonSqlByView.get(view), { pageKeys: JSON.stringify(pageKeys), next });
   // Stored text can hold a lone surrogate, which decoding replaces with U+FFFD.
   return isUtf8(json) ? json : Buffer.from(json.toString());
 };

@@ -22,7 +22,6 @@ const NewsCard = ({ newsItem: { title, body, imageKey, projectName, publishedAt 
       {imageKey && (
         <RemoteImage
           fileKey={imageKey}
-          variant={isWide ? "thumbnail" : "original"}
           style={[thumbnailStyles.image, styles.image, isWide && styles.wideImage]}
         />
       )}

@@ -8,9 +8,9 @@ export const MESSAGE_REACH = {
   // One tie serves both participants, so that a page needs no merge and no sort.
   ties: [
     {
-      userColumn: "iif(c.clientId = @actorId, c.clientId, c.staffId)",
+      userColumn: "@actorId",
       through: ["conversations c"],
-      condition: "m.conversationId = c.id",
+      condition: "m.conversationId = c.id AND (c.clientId = @actorId OR c.staffId = @actorId)",
     },
   ],
 };

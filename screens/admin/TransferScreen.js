@@ -8,7 +8,12 @@ import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useForm } from "../../hooks/useForm.js";
 import { workloadTransferSchema } from "../../rules/admin.js";
-import { useTransferWorkload, useUser, useWorkload } from "../../services/queries/users.js";
+import {
+  useStaff,
+  useTransferWorkload,
+  useUser,
+  useWorkload,
+} from "../../services/queries/users.js";
 import { showToast } from "../../utils/toasts.js";
 import StaffChoice from "./StaffChoice.js";
 
@@ -47,6 +52,8 @@ const TransferForm = ({ userId, workload }) => {
 
 const TransferScreen = ({ params: { userId } }) => {
   const { t } = useTranslation();
+  // Loaded here as well, so that the form's choices do not wait for the workload.
+  useStaff("case.manage");
   return (
     <RecordLoader title={t("workload.title")} query={useWorkload(userId)}>
       {(workload) => <TransferForm userId={userId} workload={workload} />}

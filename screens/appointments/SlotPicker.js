@@ -31,7 +31,10 @@ const TimeOptions = ({ selection: { date, daySlots, slotId, selectSlot }, city }
       </EmptyState>
     );
   }
-  const heading = joinDetails(formatPattern(date, "EEEE d"), t("appointments.cityTime", { city }));
+  const heading = joinDetails(
+    formatPattern(date, "EEEE d"),
+    city && t("appointments.cityTime", { city }),
+  );
   return (
     <>
       <SectionLabel>{heading}</SectionLabel>

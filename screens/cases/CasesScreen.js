@@ -19,6 +19,12 @@ const useDefaultType = () => {
   return isLoading ? undefined : CASE_TYPES[0];
 };
 
+/** Loads a tab while the default type is unknown, so that its list is not a second round trip. */
+const TabPrefetch = ({ type }) => {
+  useCases({ type });
+  return null;
+};
+
 const CasesScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -38,12 +44,15 @@ const CasesScreen = ({ params, setParams }) => {
         item.queueKey ? <PendingCaseCard item={item} /> : <CaseCard caseRecord={item} />
       }
       header={
-        <SegmentedTabs
-          options={buildEnumOptions(t, "cases.tabs", CASE_TYPES)}
-          columnCount={isWide ? 4 : 2}
-          value={type}
-          onChange={(value) => setParams({ type: value })}
-        />
+        <>
+          {!type && CASE_TYPES.map((tabType) => <TabPrefetch key={tabType} type={tabType} />)}
+          <SegmentedTabs
+            options={buildEnumOptions(t, "cases.tabs", CASE_TYPES)}
+            columnCount={isWide ? 4 : 2}
+            value={type}
+            onChange={(value) => setParams({ type: value })}
+          />
+        </>
       }
       empty={
         <EmptyState

@@ -47,16 +47,17 @@ const OtherCasesField = ({ caseRecord, value, onChange }) => {
   );
 };
 
-const RepairVisitForm = ({ caseRecord, project }) => {
+const RepairVisitForm = ({ caseRecord }) => {
   const { t } = useTranslation();
   const { user } = useSession();
   const { openLink } = useRouter();
-  const { unitId } = caseRecord;
+  const { unitId, projectId, projectName } = caseRecord;
+  const project = useProject(projectId).data;
   const clientId = user.unitIds.includes(unitId) ? user.id : caseRecord.clientId;
   const bookAppointment = useBookAppointment();
-  const bookings = useClientBookings(project.id, clientId);
+  const bookings = useClientBookings(projectId, clientId);
   const unitBookings = useUnitBookings(unitId);
-  const selection = useOpenSlots({ projectId: project.id, type: "inspection", bookings });
+  const selection = useOpenSlots({ projectId, type: "inspection", bookings });
   const form = useForm({
     schema: unitBookingSchema,
     initialValues: { caseIds: [caseRecord.id], note: "" },
@@ -74,7 +75,7 @@ const RepairVisitForm = ({ caseRecord, project }) => {
       subtitle={joinDetails(caseRecord.number, caseRecord.title)}
       form={form}
       selection={selection}
-      summary={joinDetails(caseRecord.unitCode, project.name)}
+      summary={joinDetails(caseRecord.unitCode, projectName)}
       isDisabled={isAtLimit}
       onSaved={({ id }) => openLink(`/appointments/${id}?confirmed=1`, { replace: true })}
     >
@@ -90,7 +91,7 @@ const RepairVisitForm = ({ caseRecord, project }) => {
       {!isAtLimit && (
         <>
           {offeredVisits.length > 0 && <SectionLabel>{t("repairs.newTime")}</SectionLabel>}
-          <SlotPicker selection={selection} city={project.city} />
+          <SlotPicker selection={selection} city={project?.city} />
           <OtherCasesField caseRecord={caseRecord} {...form.getField("caseIds")} />
           <TextField label={t("appointments.noteLabel")} {...form.getField("note")} />
         </>
@@ -102,14 +103,9 @@ const RepairVisitForm = ({ caseRecord, project }) => {
 const RepairVisitScreen = ({ params }) => {
   const { t } = useTranslation();
   const caseQuery = useCase(params.caseId);
-  const projectQuery = useProject(caseQuery.data?.projectId);
   return (
     <RecordLoader query={caseQuery} title={t("repairs.visit")}>
-      {(caseRecord) => (
-        <RecordLoader query={projectQuery} title={t("repairs.visit")}>
-          {(project) => <RepairVisitForm caseRecord={caseRecord} project={project} />}
-        </RecordLoader>
-      )}
+      {(caseRecord) => <RepairVisitForm caseRecord={caseRecord} />}
     </RecordLoader>
   );
 };

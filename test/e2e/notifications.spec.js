@@ -81,6 +81,8 @@ test("a notification for deleted news says that the item was removed", async ({
   openApp,
 }) => {
   const { id } = await publishNews(scenario, "The crane is up");
+  // Deleting news also deletes its unread notifications.
+  await scenario.client.postBody("/notifications/read-all");
   await scenario.manager.delete(`/news/${id}`);
   const page = await openApp(scenario.client, "/notifications");
   await pressButton(page, /The crane is up/);

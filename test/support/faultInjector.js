@@ -1,6 +1,9 @@
+const GATEWAY_TIMEOUT_RESPONSE =
+  "HTTP/1.1 504 Gateway Timeout\r\nConnection: close\r\nContent-Length: 0\r\n\r\n";
+
 /** Lets the route run, and calls `replaceResponse` in place of sending its response. */
 const interceptResponse = (response, next, replaceResponse) => {
-  response.json = replaceResponse;
+  response.end = replaceResponse;
   next();
 };
 
@@ -12,8 +15,8 @@ const FAULTS = {
     response.status(500).json({ error: "internal", message: "Injected fault" }),
   refusal: (_request, response) =>
     response.status(422).json({ error: "invalid", message: "Injected refusal" }),
-  gatewayTimeout: (_request, response, next) =>
-    interceptResponse(response, next, () => response.status(504).send("Gateway Timeout")),
+  gatewayTimeout: (request, response, next) =>
+    interceptResponse(response, next, () => request.socket.end(GATEWAY_TIMEOUT_RESPONSE)),
   noResponse: () => {},
 };
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Switch } from "react-native";
 import { MINUTE_MS } from "../../rules/time.js";
 import { biometricEntries, biometricSensor, secureEntries } from "./fakes/secureStore.js";
 import { emitAppState, emitLink, pressButton } from "./support/actions.js";
@@ -18,7 +19,7 @@ const toggleLock = async (isEnabled) =>
 const enableLock = async () => {
   await openProfile();
   await toggleLock(true);
-  await waitFor(() => expect(screen.getByLabelText(SETTING_LABEL).props.value).toBe(true));
+  await waitFor(() => expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true));
 };
 
 const restartApp = async (promptResult) => {

@@ -23,13 +23,20 @@ const MessageComposer = ({ conversationId, onSent }) => {
   const isWide = useIsWide();
   const sendDraft = useSendDraft(conversationId);
   const { isLoaded, draft, saveDraft } = useComposerDraft(conversationId);
+
+  const handleSend = async (value) => {
+    await sendDraft(value);
+    // Not awaited: FlashList's scroll promise can stay pending, which would block the composer.
+    onSent();
+  };
+
   return (
     isLoaded && (
       <Composer
         label={t("chat.writeMessage")}
         draft={draft}
         onChange={saveDraft}
-        onSend={(value) => sendDraft(value).then(onSent)}
+        onSend={handleSend}
         maxFiles={MAX_ATTACHMENTS}
         maxLength={MAX_MESSAGE_LENGTH}
         sendsOnEnter={isWide}

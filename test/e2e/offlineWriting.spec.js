@@ -119,6 +119,7 @@ test("a refused message shows why, and can be edited and sent again", async ({
   await fillField(page, "Write a message", "Helo");
   await pressButton(page, "Send");
   await expect(findText(page, "Injected refusal")).toBeVisible();
+  await expect(findField(page, "Write a message")).toHaveValue("");
 
   faults.selectFault = () => null;
   await pressButton(page, "Edit");

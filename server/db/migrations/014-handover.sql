@@ -43,5 +43,7 @@ CREATE TABLE handoverDefects (
   -- The defect's index in listDefects(content).
   defectIndex INTEGER NOT NULL,
   caseId TEXT NOT NULL REFERENCES cases (id),
+  -- Set when an earlier walk opened the case: the comment that holds this walk's note and photos.
+  commentId TEXT REFERENCES caseEvents (id),
   PRIMARY KEY (handoverId, defectIndex)
 ) STRICT, WITHOUT ROWID;

@@ -1,6 +1,8 @@
+import { useContext } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { colors, layout, radii, sizes, spacing } from "../../styles/index.js";
 import Icon from "../icons/Icon.js";
+import { CompactButtonsContext } from "./CompactButtonsContext.js";
 import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
@@ -8,7 +10,7 @@ const VARIANTS = {
   primary: { backgroundColor: colors.teal, borderColor: colors.teal, color: colors.onInk },
   secondary: { backgroundColor: colors.card, borderColor: colors.teal, color: colors.teal },
   danger: { backgroundColor: colors.card, borderColor: colors.red, color: colors.red },
-  plain: { borderColor: colors.transparent, color: colors.teal },
+  plain: { borderColor: colors.transparent, color: colors.teal, paddingHorizontal: spacing.sm },
 };
 
 /** A pill button. `variant` is "primary", "secondary", "danger" or "plain". */
@@ -21,13 +23,14 @@ const Button = ({
   style,
   ...props
 }) => {
+  const isCompact = useContext(CompactButtonsContext);
   const { color, ...surface } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={title}
       aria-busy={loading}
       disabled={disabled || loading}
-      style={[layout.tightRow, styles.button, surface, style]}
+      style={[layout.tightRow, styles.button, surface, isCompact && styles.compact, style]}
       {...props}
     >
       {loading && <ActivityIndicator color={color} aria-hidden />}
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.pill,
   },
+  compact: { alignSelf: "flex-start" },
 });
 
 export default Button;

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors, layout, radii, spacing } from "../../styles/index.js";
 import Icon from "../icons/Icon.js";
+import { CompactButtonsContext } from "./CompactButtonsContext.js";
 import Text from "./Text.js";
 
 /** Says why there is nothing to show. Its children are the actions that lead on. */
@@ -17,7 +18,8 @@ const EmptyState = ({ icon, title, message, children }) => (
         {message}
       </Text>
     )}
-    {children}
+    {/* A compact button would align itself to the left. */}
+    <CompactButtonsContext value={false}>{children}</CompactButtonsContext>
   </View>
 );
 

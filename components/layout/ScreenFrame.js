@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { colors, layout, sizes, spacing } from "../../styles/index.js";
+import { CompactButtonsContext } from "../common/CompactButtonsContext.js";
 import OfflineStrip from "../sync/OfflineStrip.js";
 import Header from "./Header.js";
 
@@ -51,10 +52,12 @@ const ScreenFrame = ({
         {...headerProps}
       />
       <OfflineStrip />
-      <View style={layout.fill}>{children}</View>
-      <View style={[footerContent && styles[footerVariant], { paddingBottom: bottomInset }]}>
-        {footerContent && <View style={[columnStyle, styles.footer]}>{footerContent}</View>}
-      </View>
+      <CompactButtonsContext value={isWide}>
+        <View style={layout.fill}>{children}</View>
+        <View style={[footerContent && styles[footerVariant], { paddingBottom: bottomInset }]}>
+          {footerContent && <View style={[columnStyle, styles.footer]}>{footerContent}</View>}
+        </View>
+      </CompactButtonsContext>
     </KeyboardAvoidingView>
   );
 };

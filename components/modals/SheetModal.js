@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { colors, layout, radii, sizes, spacing } from "../../styles/index.js";
+import { CompactButtonsContext } from "../common/CompactButtonsContext.js";
 import IconButton from "../common/IconButton.js";
 import Text from "../common/Text.js";
 import BaseModal from "./BaseModal.js";
@@ -71,7 +72,9 @@ const SheetModal = ({ visible, opensSystemPicker, ...panelProps }) => {
             { marginTop: insets.top, marginBottom: insets.bottom },
           ]}
         >
-          <SheetPanel {...panelProps} />
+          <CompactButtonsContext value={false}>
+            <SheetPanel {...panelProps} />
+          </CompactButtonsContext>
           <Pressable
             accessible={false}
             tabIndex={-1}

@@ -113,39 +113,50 @@ export const PERMITTED_ROLES_SQL = `
   SELECT roles.id FROM roles, json_each(roles.permissions) held
   WHERE held.value IN (SELECT value FROM json_each(@permissions))`;
 
+/** Lists the users whom `ties` connect to the row `id`, whatever their role or status. */
+export const followTies = (db, reach, id, ties) =>
+  ties.flatMap((tie) =>
+    db.getValues(
+      `SELECT ${tie.repeatedColumn ? "DISTINCT" : ""} ${tie.userColumn}
+       FROM ${joinFromRow(reach, tie)} AND ${tie.userColumn} IS NOT NULL`,
+      { id },
+    ),
+  );
+
+const serializePermissions = (reach) => JSON.stringify([reach.permission].flat());
+
 /**
- * Lists the active users who are tied to the row `id` and may read it.
- * `options.ties` narrows the ties, and `options.permission` replaces the reach's own.
+ * Lists the active users who are tied to the row `id` and may read it. Only the accounts that
+ * pass `isCandidate(userId)` are read, which is most of the cost for a large project.
  */
-export const listTiedUserIds = (db, reach, id, options = {}) => {
-  const { ties = reach.ties, permission = reach.permission } = options;
-  const tiedSql = ties
-    .map(
-      (tie) => `SELECT ${tie.repeatedColumn ? "DISTINCT" : ""}
-          ${tie.userColumn} AS userId, ${tie.isStaffTie ? 1 : 0} AS isStaffTie
-        FROM ${joinFromRow(reach, tie)}`,
-    )
-    .join(" UNION ALL ");
+export const listTiedUserIds = (db, reach, id, isCandidate = () => true) => {
+  const serializeCandidates = (ties) =>
+    JSON.stringify(followTies(db, reach, id, ties).filter(isCandidate));
   return db.getValues(
     `SELECT DISTINCT account.id
-     FROM (${tiedSql}) tied
+     FROM (SELECT value AS userId, 0 AS isStaffTie FROM json_each(@clientIds)
+       UNION ALL SELECT value, 1 FROM json_each(@staffIds)) tied
      CROSS JOIN users account ON account.id = tied.userId
      WHERE account.active AND account.roleId IN (${PERMITTED_ROLES_SQL})
        AND (NOT tied.isStaffTie OR (SELECT isStaff FROM roles WHERE id = account.roleId))`,
-    { id, permissions: JSON.stringify([permission].flat()) },
+    {
+      clientIds: serializeCandidates(reach.ties.filter((tie) => !tie.isStaffTie)),
+      staffIds: serializeCandidates(reach.ties.filter((tie) => tie.isStaffTie)),
+      permissions: serializePermissions(reach),
+    },
   );
 };
 
-const listFullReachUserIds = (db, permission) =>
+const listFullReachUserIds = (db, reach) =>
   db.getValues(
     `SELECT id FROM users WHERE active AND roleId IN (
        ${PERMITTED_ROLES_SQL} AND 'reach.all' IN (SELECT value FROM json_each(roles.permissions)))`,
-    { permissions: JSON.stringify([permission].flat()) },
+    { permissions: serializePermissions(reach) },
   );
 
-/** Lists every active user who may read the row `id`: its tied users and holders of `reach.all`. */
-export const listReaderIds = (db, reach, id, permission = reach.permission) => {
-  const tiedUserIds = listTiedUserIds(db, reach, id, { permission });
+/** Like `listTiedUserIds`, but with the holders of `reach.all`: everyone who may read the row. */
+export const listReaderIds = (db, reach, id, isCandidate) => {
+  const tiedUserIds = listTiedUserIds(db, reach, id, isCandidate);
   if (reach.isPrivate) return tiedUserIds;
-  return [...new Set([...tiedUserIds, ...listFullReachUserIds(db, permission)])];
+  return [...new Set([...tiedUserIds, ...listFullReachUserIds(db, reach)])];
 };

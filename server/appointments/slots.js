@@ -8,12 +8,12 @@ import {
 } from "../../rules/slotRanges.js";
 import { addCalendarDays } from "../../rules/time.js";
 import { createMessage, END_BEFORE_START } from "../../rules/validation.js";
-import { assertInReach, listReaderIds } from "../access/reach.js";
+import { assertInReach } from "../access/reach.js";
 import { createId } from "../db/ids.js";
 import { ApiError, createFieldConflict, createFieldError } from "../http/errors.js";
+import { publishProjectEvent } from "../projects/audience.js";
 import { getProject } from "../projects/projects.js";
-import { PROJECT_REACH } from "../projects/projectStore.js";
-import { publishRecord, publishToUsers } from "../realtime/publish.js";
+import { publishRecord } from "../realtime/publish.js";
 import { getDayEnd, getDayStart, getZonedDate } from "../timeZones.js";
 import { buildInterval } from "./localTimes.js";
 import {
@@ -37,10 +37,11 @@ const publishSlot = (context, id) => {
 };
 
 /** One event for any number of created, deleted or blocked slots. */
-const publishSlotsChange = (context, projectId) => {
-  const readerIds = listReaderIds(context.db, PROJECT_REACH, projectId, SLOT_REACH.permission);
-  publishToUsers(context, readerIds, "slots.changed", { projectId });
-};
+const publishSlotsChange = (context, projectId) =>
+  publishProjectEvent(context, projectId, {
+    event: "slots.changed",
+    permission: SLOT_REACH.permission,
+  });
 
 const listSlotsByDate = (db, project, { type, from, to }) =>
   listSlots(db, {

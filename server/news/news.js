@@ -1,10 +1,10 @@
-import { assertInReach, canReadRecord, listTiedUserIds } from "../access/reach.js";
-import { createProjectClientTie } from "../access/ties.js";
+import { assertInReach, canReadRecord } from "../access/reach.js";
 import { createId } from "../db/ids.js";
 import { attachFiles } from "../files/attachments.js";
 import { deleteAttachments } from "../files/store.js";
 import { revokeUnreadNotifications } from "../notifications/revocation.js";
 import { sendNotification } from "../notifications/send.js";
+import { listProjectClientIds } from "../projects/audience.js";
 import { PROJECT_REACH } from "../projects/projectStore.js";
 import { publishRecord } from "../realtime/publish.js";
 import {
@@ -14,8 +14,6 @@ import {
   NEWS_REACH,
   updateNewsItem,
 } from "./store.js";
-
-const CLIENT_TIES = [createProjectClientTie("n.projectId")];
 
 const replaceImage = (db, actor, id, imageKey) => {
   deleteAttachments(db, "news", id);
@@ -30,11 +28,11 @@ const publishNewsItem = (context, id) => {
   return newsItem;
 };
 
-const notifyNewsPublished = (context, actor, { id, projectName, title }) =>
+const notifyNewsPublished = (context, actor, { id, projectId, projectName, title }) =>
   sendNotification(context, {
     event: "news.published",
     actorId: actor.id,
-    tiedUserIds: listTiedUserIds(context.db, NEWS_REACH, id, { ties: CLIENT_TIES }),
+    tiedUserIds: listProjectClientIds(context.db, projectId),
     link: `/news/${id}`,
     composeText: (t) => ({ title: t("notices.newsPublished", { projectName }), body: title }),
   });

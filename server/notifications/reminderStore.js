@@ -37,7 +37,7 @@ export const listDistinctTimeZones = (db) => db.getValues("SELECT DISTINCT timeZ
 
 export const listEndingWarrantyItems = (db, unitId, endDate) =>
   db.getRows(
-    `SELECT w.id, w.component, unit.code AS unitCode
+    `SELECT w.component, unit.code AS unitCode
      FROM units unit JOIN warrantyItems w INDEXED BY warrantyItemsByUnit ON w.unitId = unit.id
      WHERE unit.id = @unitId AND w.endDate = @endDate ORDER BY w.seq`,
     { unitId, endDate },

@@ -1,10 +1,9 @@
 import { addCalendarDays, addDuration, DAY_MS, HOUR_MS } from "../../rules/time.js";
 import { listTiedUserIds } from "../access/reach.js";
-import { createOwnerTie } from "../access/ties.js";
 import { APPOINTMENT_REACH, findAppointment } from "../appointments/store.js";
 import { CASE_REACH, findCase } from "../cases/store.js";
+import { listOwnerIds } from "../projects/unitStore.js";
 import { getZonedDate } from "../timeZones.js";
-import { WARRANTY_REACH } from "../warranties/store.js";
 import {
   listAppointmentsToRemind,
   listCasesToRemind,
@@ -84,10 +83,10 @@ const warrantyReminder = {
     ),
   buildNotice(db, { recordId: unitId, deadline: endDate }) {
     const items = listEndingWarrantyItems(db, unitId, endDate);
-    const [{ id, unitCode }] = items;
+    const [{ unitCode }] = items;
     return {
       // Owners only: a tower's warranties end together, and staff would get one reminder per unit.
-      tiedUserIds: listTiedUserIds(db, WARRANTY_REACH, id, { ties: [createOwnerTie("w.unitId")] }),
+      tiedUserIds: listOwnerIds(db, unitId),
       link: `/warranties?unitId=${unitId}`,
       composeText: (t, language) => ({
         title: t("reminders.warranty.title", { unitCode, date: formatLongDate(endDate, language) }),

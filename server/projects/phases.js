@@ -1,14 +1,14 @@
 import { MAX_PHASES, resolvePhaseProgress, STANDARD_PHASES } from "../../rules/phases.js";
 import { addDuration } from "../../rules/time.js";
 import { END_BEFORE_START, INVALID } from "../../rules/validation.js";
-import { assertInReach, listTiedUserIds } from "../access/reach.js";
-import { createProjectClientTie } from "../access/ties.js";
+import { assertInReach } from "../access/reach.js";
 import { deleteAttachments } from "../files/store.js";
 import { ApiError, createFieldError } from "../http/errors.js";
 import { getTranslator } from "../i18n.js";
 import { revokeUnreadNotifications } from "../notifications/revocation.js";
 import { sendNotification } from "../notifications/send.js";
 import { publishRecord } from "../realtime/publish.js";
+import { listProjectClientIds } from "./audience.js";
 import {
   deletePhase,
   findPhase,
@@ -42,9 +42,7 @@ const notifyPhaseProgress = (context, actor, phase) => {
   sendNotification(context, {
     event: "phase.updated",
     actorId: actor.id,
-    tiedUserIds: listTiedUserIds(db, PHASE_REACH, phase.id, {
-      ties: [createProjectClientTie("phase.projectId")],
-    }),
+    tiedUserIds: listProjectClientIds(db, phase.projectId),
     link: `/phases/${phase.id}`,
     composeText: (t) => ({
       title: t("notices.phaseUpdated.title", values),

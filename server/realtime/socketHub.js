@@ -64,6 +64,8 @@ export const createSocketHub = (context) => {
       }
     },
 
+    isConnected: (userId) => socketsByUserId.has(userId),
+
     sendEvent(userIds, event, data) {
       let frame;
       for (const userId of userIds) {

@@ -1,9 +1,9 @@
 import { foldText } from "../../rules/text.js";
 import { STANDARD_WARRANTY_MONTHS } from "../../rules/warranties.js";
-import { assertInReach, listReaderIds } from "../access/reach.js";
+import { assertInReach } from "../access/reach.js";
 import { ApiError, createFieldConflict } from "../http/errors.js";
-import { MANAGED_PROJECT_REACH, PROJECT_REACH } from "../projects/projectStore.js";
-import { publishToUsers } from "../realtime/publish.js";
+import { publishProjectEvent } from "../projects/audience.js";
+import { MANAGED_PROJECT_REACH } from "../projects/projectStore.js";
 import { WARRANTY_REACH } from "./store.js";
 import {
   deleteTemplateItem,
@@ -63,8 +63,10 @@ const applyTemplateToBatch = (context, actor, projectId, afterCode) => {
   }
   if (units.length === UNITS_PER_TRANSACTION) return { changedCount, nextCode: units.at(-1).code };
 
-  const readerIds = listReaderIds(db, PROJECT_REACH, projectId, WARRANTY_REACH.permission);
-  publishToUsers(context, readerIds, "warranty.template_applied", { projectId });
+  publishProjectEvent(context, projectId, {
+    event: "warranty.template_applied",
+    permission: WARRANTY_REACH.permission,
+  });
   return { changedCount, nextCode: null };
 };
 

@@ -8,7 +8,7 @@ import { MAX_ATTACHMENTS } from "../../rules/files.js";
 import { useSubmitComment } from "../../services/queries/cases.js";
 
 /** A Composer whose `draft.internal`, set by staff, outlasts each send. */
-const CaseComposer = ({ caseId }) => {
+const CaseComposer = ({ caseId, isOwnCase }) => {
   const { t } = useTranslation();
   const { hasPermission } = useSession();
   const submitComment = useSubmitComment(caseId);
@@ -17,7 +17,7 @@ const CaseComposer = ({ caseId }) => {
   if (!isLoaded) return null;
   return (
     <>
-      {hasPermission("case.manage") && (
+      {hasPermission("case.manage") && (!isOwnCase || internal) && (
         <SegmentedTabs
           options={[
             { value: false, label: t("caseNotes.reply") },

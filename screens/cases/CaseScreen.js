@@ -26,7 +26,9 @@ const CaseScreen = ({ params: { caseId } }) => {
       title={query.data?.number ?? t("cases.case")}
       actions={hasUsableData(query) && <ShareRecordButton caseRecord={query.data} />}
       query={query}
-      footer={hasUsableData(query) && <CaseComposer caseId={caseId} />}
+      footer={
+        hasUsableData(query) && <CaseComposer caseId={caseId} isOwnCase={query.data.isOwnCase} />
+      }
     >
       {(caseRecord) => (
         <>

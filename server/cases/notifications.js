@@ -1,39 +1,49 @@
-import { listReaderIds, listTiedUserIds } from "../access/reach.js";
+import { listTiedUserIds } from "../access/reach.js";
 import { listActiveAdministratorIds } from "../admin/userStore.js";
 import { sendNotification } from "../notifications/send.js";
-import { publishToUsers } from "../realtime/publish.js";
+import { listAudienceIds, publishToUsers } from "../realtime/publish.js";
+import { getInternalAudience } from "./internalNotes.js";
 import { CASE_REACH, findCase } from "./store.js";
 
-const getAudiencePermission = (isInternal) => (isInternal ? "case.manage" : CASE_REACH.permission);
+const getAudience = (db, caseRecord, isInternal) =>
+  isInternal ? getInternalAudience(db, caseRecord) : { reach: CASE_REACH, excludedUserIds: [] };
 
 /** Sends the current state of the case to its readers, and returns it. */
 export const publishCase = (context, id, { isInternal = false } = {}) => {
   const caseRecord = findCase(context.db, id);
-  const readerIds = listReaderIds(context.db, CASE_REACH, id, getAudiencePermission(isInternal));
-  publishToUsers(context, readerIds, "case.updated", caseRecord);
+  const { reach, excludedUserIds } = getAudience(context.db, caseRecord, isInternal);
+  const userIds = listAudienceIds(context, reach, id).filter(
+    (userId) => !excludedUserIds.includes(userId),
+  );
+  publishToUsers(context, userIds, "case.updated", caseRecord);
   return caseRecord;
 };
 
-const listCaseUserIds = (db, id, isInternal) =>
-  listTiedUserIds(db, CASE_REACH, id, { permission: getAudiencePermission(isInternal) });
-
 export const sendCaseNotification = (context, actor, caseRecord, options) => {
   const { event, composeText, isInternal = false, extraUserIds = [] } = options;
+  const { reach, excludedUserIds } = getAudience(context.db, caseRecord, isInternal);
   sendNotification(context, {
     event,
     actorId: actor.id,
-    tiedUserIds: [...listCaseUserIds(context.db, caseRecord.id, isInternal), ...extraUserIds],
+    tiedUserIds: [...listTiedUserIds(context.db, reach, caseRecord.id), ...extraUserIds],
+    excludedUserIds,
     link: `/cases/${caseRecord.id}`,
     composeText,
   });
 };
 
+const hasTiedStaff = (db, caseRecord) => {
+  const { reach, excludedUserIds } = getInternalAudience(db, caseRecord);
+  return listTiedUserIds(db, reach, caseRecord.id).some((id) => !excludedUserIds.includes(id));
+};
+
 export const notifyCaseCreated = (context, actor, caseRecord) => {
   const { number, unitCode, title } = caseRecord;
-  const hasStaff = listCaseUserIds(context.db, caseRecord.id, true).length > 0;
   sendCaseNotification(context, actor, caseRecord, {
     event: "case.created",
-    extraUserIds: hasStaff ? [] : listActiveAdministratorIds(context.db),
+    extraUserIds: hasTiedStaff(context.db, caseRecord)
+      ? []
+      : listActiveAdministratorIds(context.db),
     composeText: (t) => ({
       title: t(caseRecord.urgent ? "notices.urgentCaseCreated" : "notices.caseCreated", {
         number,

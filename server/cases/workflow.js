@@ -7,6 +7,7 @@ import { revokeAssigneeNotifications } from "../notifications/revocation.js";
 import { listOwnerIds } from "../projects/unitStore.js";
 import { publishAccessChange } from "../realtime/publish.js";
 import { findCaseEvent } from "./eventStore.js";
+import { canUseInternalNotes } from "./internalNotes.js";
 import {
   notifyCaseAssigned,
   notifyCaseCommented,
@@ -78,7 +79,9 @@ export const assignCase = (context, actor, id, assigneeId) => {
 export const addComment = (context, actor, caseId, input) => {
   const { db } = context;
   const caseRecord = getCase(db, actor, caseId);
-  if (input.internal) assertPermission(actor, "case.manage");
+  if (input.internal && !canUseInternalNotes(db, actor, caseRecord)) {
+    throw new ApiError(403, "not_permitted");
+  }
 
   const existingComment = input.id && findCaseEvent(db, input.id);
   if (existingComment) {

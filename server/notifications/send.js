@@ -11,11 +11,13 @@ const MAX_BODY_LENGTH = 500;
 const truncateBody = (body) =>
   body.length > MAX_BODY_LENGTH ? `${[...body].slice(0, MAX_BODY_LENGTH).join("")}…` : body;
 
-const listCandidateIds = (db, rule, { actorId, tiedUserIds }) => {
+const listCandidateIds = (db, rule, { actorId, tiedUserIds, excludedUserIds = [] }) => {
   const addsAdministrators =
     rule.includesAdministrators && !NOTIFICATION_EVENTS[rule.event].isPrivate;
   const administratorIds = addsAdministrators ? listActiveAdministratorIds(db) : [];
-  return [...new Set([...tiedUserIds, ...administratorIds])].filter((id) => id !== actorId);
+  return [...new Set([...tiedUserIds, ...administratorIds])].filter(
+    (id) => id !== actorId && !excludedUserIds.includes(id),
+  );
 };
 
 /**
@@ -24,7 +26,8 @@ const listCandidateIds = (db, rule, { actorId, tiedUserIds }) => {
  *
  * @param notice.event a key of NOTIFICATION_EVENTS
  * @param notice.actorId the user who caused it, if any, who is not notified
- * @param notice.tiedUserIds the users tied to the record, from `listTiedUserIds`
+ * @param notice.tiedUserIds the users tied to the record
+ * @param notice.excludedUserIds optional users who are not notified, even as administrators
  * @param notice.link the app path that opens the record
  * @param notice.composeText `(t, language) => ({title, body})`
  * @param notice.attachments optional `[{fileKey}]` for the e-mail

@@ -21,7 +21,7 @@ export const MAX_CHECKLIST_ITEMS = 20;
 /** A room of a walk also holds the defects that are not on the checklist. */
 export const MAX_WALK_ITEMS = 60;
 export const MAX_NAMES = 10;
-const MAX_NAME_LENGTH = 70;
+export const MAX_NAME_LENGTH = 70;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_READING_LENGTH = 13;
 export const MAX_KEY_COUNT = 99;

@@ -35,11 +35,10 @@ const getResolvedAt = (caseRecord, status, now) => {
   return isCaseActive({ status }) ? null : caseRecord.resolvedAt;
 };
 
-export const changeCaseStatus = (context, actor, id, { status, text, fileKeys }) => {
+/** Stores a status change with its timeline event. It checks and publishes nothing. */
+export const recordStatusChange = (context, actor, previous, { status, text, fileKeys }) => {
   const { db, clock } = context;
-  const previous = getCase(db, actor, id);
-  assertTransitionAllowed(context, actor, previous, status);
-
+  const { id } = previous;
   updateCaseStatus(db, { id, status, resolvedAt: getResolvedAt(previous, status, clock.now()) });
   if (isReopening(previous.status, status)) markCaseReopened(db, id);
   appendCaseEvent(context, actor, {
@@ -50,6 +49,12 @@ export const changeCaseStatus = (context, actor, id, { status, text, fileKeys })
     text,
     fileKeys,
   });
+};
+
+export const changeCaseStatus = (context, actor, id, change) => {
+  const previous = getCase(context.db, actor, id);
+  assertTransitionAllowed(context, actor, previous, change.status);
+  recordStatusChange(context, actor, previous, change);
   const caseRecord = publishCase(context, id);
   notifyStatusChanged(context, actor, caseRecord);
   return caseRecord;

@@ -1,6 +1,5 @@
 import { rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { listDefects } from "../../rules/handover.js";
 import { MINUTE_MS } from "../../rules/time.js";
 import { listTiedUserIds } from "../access/reach.js";
 import { findUser } from "../admin/userStore.js";
@@ -17,23 +16,25 @@ import {
   findHandover,
   findHandoverContent,
   HANDOVER_REACH,
-  listDefectCaseIds,
   listIdsWithoutCertificate,
+  listStoredDefects,
   updateCertificateKey,
 } from "./store.js";
 
 const RENDERER_URL = new URL("./certificatePdf.js", import.meta.url);
 
+const listDefectAttachments = (db, { caseId, commentId }) =>
+  commentId ? listAttachments(db, "event", commentId) : listAttachments(db, "case", caseId);
+
 const buildCertificateInput = ({ db, fileStore }, id) => {
   const handover = { ...findHandover(db, id), ...findHandoverContent(db, id) };
-  const caseIds = listDefectCaseIds(db, id);
   return {
     handover,
     project: findProject(db, handover.projectId),
     language: findUser(db, handover.clientId).language ?? findUser(db, handover.authorId).language,
-    defects: listDefects(handover).map((defect, index) => {
-      const { id: caseId, number, dueAt } = findCase(db, caseIds[index]);
-      const photoPaths = listPhotoPaths(fileStore, listAttachments(db, "case", caseId));
+    defects: listStoredDefects(db, id).map((defect) => {
+      const { number, dueAt } = findCase(db, defect.caseId);
+      const photoPaths = listPhotoPaths(fileStore, listDefectAttachments(db, defect));
       return { ...defect, number, dueAt, photoPaths };
     }),
   };

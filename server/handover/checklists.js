@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE, LANGUAGES } from "../../rules/users.js";
 import { assertInReach } from "../access/reach.js";
 import { getTranslator } from "../i18n.js";
 import { MANAGED_PROJECT_REACH, PROJECT_REACH } from "../projects/projectStore.js";
@@ -66,6 +67,25 @@ const buildStandardChecklist = (t) => ({
   meters: STANDARD_METERS.map((key) => t(`standardChecklist.meters.${key}`)),
   keys: STANDARD_KEYS.map((key) => t(`standardChecklist.keys.${key}`)),
 });
+
+const listStandardNames = (language) =>
+  buildStandardChecklist(getTranslator(language))
+    .rooms.flatMap((room) => [room, ...room.items])
+    .map(({ name }) => name);
+
+const buildCanonicalNames = () => {
+  const defaultNames = listStandardNames(DEFAULT_LANGUAGE);
+  return new Map(
+    LANGUAGES.flatMap((language) =>
+      listStandardNames(language).map((name, index) => [name, defaultNames[index]]),
+    ),
+  );
+};
+
+const CANONICAL_NAMES = buildCanonicalNames();
+
+/** Gives a standard room or item the same name in every language. Other names are unchanged. */
+export const getCanonicalName = (name) => CANONICAL_NAMES.get(name) ?? name;
 
 /** The project's checklist, or the standard one in `actor`'s language if it has saved none. */
 export const loadChecklist = (db, actor, projectId) =>

@@ -27,7 +27,7 @@ export const handoverRoutes = [
     method: "get",
     path: "/units/:id/handover-setup",
     permission: "handover.manage",
-    read: ({ db }, { actor, params }) => getWalkSetup(db, actor, params.id),
+    read: (context, { actor, params }) => getWalkSetup(context, actor, params.id),
   },
   {
     method: "get",

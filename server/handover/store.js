@@ -1,4 +1,4 @@
-import { HANDOVER_READ_PERMISSIONS } from "../../rules/handover.js";
+import { HANDOVER_READ_PERMISSIONS, listDefects } from "../../rules/handover.js";
 import { createHouseholdTie, createUnitTies } from "../access/ties.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildFilter } from "../db/sql.js";
@@ -64,15 +64,27 @@ export const insertHandover = (db, handover) =>
 
 export const insertDefect = (db, defect) =>
   db.run(
-    `INSERT INTO handoverDefects (handoverId, defectIndex, caseId)
-     VALUES (@handoverId, @defectIndex, @caseId)`,
+    `INSERT INTO handoverDefects (handoverId, defectIndex, caseId, commentId)
+     VALUES (@handoverId, @defectIndex, @caseId, @commentId)`,
     defect,
   );
 
-export const listDefectCaseIds = (db, handoverId) =>
+/** The handover's defects, as `listDefects` gives them, each with its `caseId` and `commentId`. */
+export const listStoredDefects = (db, handoverId) => {
+  const defects = listDefects(findHandoverContent(db, handoverId));
+  return db
+    .getRows(
+      `SELECT defectIndex, caseId, commentId FROM handoverDefects
+       WHERE handoverId = @handoverId ORDER BY defectIndex`,
+      { handoverId },
+    )
+    .map(({ defectIndex, ...ids }) => ({ ...defects[defectIndex], ...ids }));
+};
+
+export const listRefusedHandoverIds = (db, unitId) =>
   db.getValues(
-    "SELECT caseId FROM handoverDefects WHERE handoverId = @handoverId ORDER BY defectIndex",
-    { handoverId },
+    "SELECT id FROM handovers WHERE unitId = @unitId AND outcome = 'refused' ORDER BY seq",
+    { unitId },
   );
 
 export const listIdsWithoutCertificate = (db) =>

@@ -3,7 +3,6 @@ import { DAY_MS } from "../../rules/time.js";
 import { createMessage } from "../../rules/validation.js";
 import { assertInReach } from "../access/reach.js";
 import { USER_REACH } from "../admin/userStore.js";
-import { openCase } from "../cases/creation.js";
 import { createId } from "../db/ids.js";
 import { ApiError, createFieldError } from "../http/errors.js";
 import { findProjectTimeZone } from "../projects/projectStore.js";
@@ -11,15 +10,10 @@ import { getUnit } from "../projects/units.js";
 import { publishRecord } from "../realtime/publish.js";
 import { getZonedDate } from "../timeZones.js";
 import { certificateJob } from "./certificateJob.js";
+import { recordDefects } from "./defects.js";
 import { assertDeliveryAppointment, deliverUnit } from "./delivery.js";
 import { getHandover } from "./handovers.js";
-import {
-  findAcceptedHandoverId,
-  findHandover,
-  HANDOVER_REACH,
-  insertDefect,
-  insertHandover,
-} from "./store.js";
+import { findAcceptedHandoverId, findHandover, HANDOVER_REACH, insertHandover } from "./store.js";
 
 const MAX_SIGNATURE_AGE_MS = 365 * DAY_MS;
 
@@ -83,23 +77,6 @@ const buildHandover = ({ db, clock }, actor, unit, input) => {
   };
 };
 
-const openDefectCases = (context, actor, { id, projectId, unitId, clientId }, defects) => {
-  for (const [defectIndex, defect] of defects.entries()) {
-    const caseRecord = openCase(context, actor, {
-      type: "technical",
-      projectId,
-      unitId,
-      clientId,
-      title: `${defect.roomName}: ${defect.name}`,
-      description: defect.note,
-      location: defect.location,
-      category: defect.category,
-      fileKeys: defect.fileKeys,
-    });
-    insertDefect(context.db, { handoverId: id, defectIndex, caseId: caseRecord.id });
-  }
-};
-
 /**
  * Stores a signed walk with all its effects, except the certificate and its notification, which
  * the certificate job adds. A repeated `input.id` from the same author returns the first handover.
@@ -119,7 +96,7 @@ export const submitHandover = (context, actor, input) => {
 
   const handover = buildHandover(context, actor, unit, input);
   insertHandover(db, handover);
-  openDefectCases(context, actor, handover, listDefects(input));
+  recordDefects(context, actor, { handover, unit, defects: listDefects(input) });
   if (handover.outcome !== "refused") deliverUnit(context, actor, handover);
 
   const record = findHandover(db, handover.id);

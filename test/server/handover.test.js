@@ -6,13 +6,12 @@ import {
   buildDefectiveRooms,
   buildHandoverInput,
   completeHandover,
+  REFUSAL,
   TWO_DEFECTS,
 } from "../support/handover.js";
 import { createJpeg } from "../support/sampleFiles.js";
 import { resolveCase, startScenario } from "../support/scenario.js";
 import { bookSlot, createSlots } from "../support/slots.js";
-
-const REFUSAL = { outcome: "refused", refusalReason: "There is no running water." };
 
 const postHandover = async (scenario, fields, user = scenario.manager) =>
   user.post("/handovers", await buildHandoverInput(scenario, fields));

@@ -6,6 +6,8 @@ export const TWO_DEFECTS = [
   { roomIndex: 6, itemIndex: 1, note: "The trap drips." },
 ];
 
+export const REFUSAL = { outcome: "refused", refusalReason: "There is no running water." };
+
 /** The body of POST /handovers for the scenario's unit. `defects` is as in `buildSignedWalk`. */
 export const buildHandoverInput = async (scenario, { defects, ...fields } = {}) => {
   const { server, manager, client, project, unit } = scenario;

@@ -4,4 +4,11 @@ const { buildPdfViewer } = require("./pdfViewer/build.js");
 // Every way of bundling the app loads this file: the dev server, exports and native builds.
 buildPdfViewer(__dirname);
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// Leaves imports to Babel, because Metro's own import transform ignores `lazyImports`.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
+module.exports = config;

@@ -1,3 +1,4 @@
+import { createElement, memo } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../components/common/Button.js";
 import EmptyState from "../components/common/EmptyState.js";
@@ -22,12 +23,12 @@ const FallbackScreen = ({ children, ...emptyProps }) => {
   );
 };
 
-/** Renders the route's screen behind its permission and an error boundary. */
-const DestinationScreen = ({ route, navigation }) => {
+/** Renders a destination's screen behind its permission and an error boundary. */
+const GuardedScreen = memo(function GuardedScreen({ name, params = {}, setParams }) {
   const { t } = useTranslation();
   const { permissions } = useSession();
   const isSuperseded = useIsSuperseded();
-  const destination = DESTINATIONS.find(({ name }) => name === route.name);
+  const destination = DESTINATIONS.find((candidate) => candidate.name === name);
 
   if (isSuperseded) return null;
   if (!isDestinationPermitted(permissions, destination)) {
@@ -48,9 +49,14 @@ const DestinationScreen = ({ route, navigation }) => {
 
   return (
     <ErrorBoundary renderFallback={renderFallback}>
-      <destination.component params={route.params ?? {}} setParams={navigation.setParams} />
+      {createElement(destination.getComponent(), { params, setParams })}
     </ErrorBoundary>
   );
-};
+});
+
+/** `route` is a new object on each visit to a tab, which must not render the screen again. */
+const DestinationScreen = ({ route, navigation }) => (
+  <GuardedScreen name={route.name} params={route.params} setParams={navigation.setParams} />
+);
 
 export default DestinationScreen;

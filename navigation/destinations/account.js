@@ -5,13 +5,13 @@ export default [
   {
     name: "Home",
     path: "/",
-    component: HomeScreen,
+    getComponent: () => HomeScreen,
     menu: { order: 0, icon: "home-outline", labelKey: "home.title", tabFor: ["client", "staff"] },
   },
   {
     name: "Profile",
     path: "/profile",
-    component: ProfileScreen,
+    getComponent: () => ProfileScreen,
     menu: { order: 900, icon: "person-circle-outline", labelKey: "profile.title" },
   },
 ];

@@ -22,14 +22,14 @@ export default [
   {
     name: "Admin",
     path: "/admin",
-    component: AdminScreen,
+    getComponent: () => AdminScreen,
     permission: PERMISSION_GROUPS.admin.filter((permission) => permission !== "reach.all"),
     menu: { section: "work", order: 800, icon: "settings-outline", labelKey: "admin.title" },
   },
   {
     name: "Users",
     path: "/admin/users",
-    component: UsersScreen,
+    getComponent: () => UsersScreen,
     permission: "admin.users",
     menu: {
       section: "admin",
@@ -42,31 +42,31 @@ export default [
   {
     name: "NewUser",
     path: "/admin/users/new",
-    component: UserFormScreen,
+    getComponent: () => UserFormScreen,
     permission: "admin.users",
   },
   {
     name: "User",
     path: "/admin/users/:userId",
-    component: UserScreen,
+    getComponent: () => UserScreen,
     permission: "admin.users",
   },
   {
     name: "UserEdit",
     path: "/admin/users/:userId/edit",
-    component: UserFormScreen,
+    getComponent: () => UserFormScreen,
     permission: "admin.users",
   },
   {
     name: "WorkloadTransfer",
     path: "/admin/users/:userId/transfer",
-    component: TransferScreen,
+    getComponent: () => TransferScreen,
     permission: "admin.assignments",
   },
   {
     name: "AdminProjects",
     path: "/admin/projects",
-    component: AdminProjectsScreen,
+    getComponent: () => AdminProjectsScreen,
     permission: "admin.projects",
     menu: {
       section: "admin",
@@ -79,37 +79,37 @@ export default [
   {
     name: "NewProject",
     path: "/admin/projects/new",
-    component: ProjectFormScreen,
+    getComponent: () => ProjectFormScreen,
     permission: "admin.projects",
   },
   {
     name: "AdminProject",
     path: "/admin/projects/:projectId",
-    component: AdminProjectScreen,
+    getComponent: () => AdminProjectScreen,
     permission: "admin.projects",
   },
   {
     name: "ProjectEdit",
     path: "/admin/projects/:projectId/edit",
-    component: ProjectFormScreen,
+    getComponent: () => ProjectFormScreen,
     permission: "admin.projects",
   },
   {
     name: "NewUnit",
     path: "/admin/projects/:projectId/units/new",
-    component: UnitFormScreen,
+    getComponent: () => UnitFormScreen,
     permission: "admin.projects",
   },
   {
     name: "UnitEdit",
     path: "/admin/units/:unitId",
-    component: UnitFormScreen,
+    getComponent: () => UnitFormScreen,
     permission: "admin.projects",
   },
   {
     name: "Assignments",
     path: "/admin/assignments",
-    component: AssignmentsScreen,
+    getComponent: () => AssignmentsScreen,
     permission: "admin.assignments",
     menu: {
       section: "admin",
@@ -122,7 +122,7 @@ export default [
   {
     name: "Invitations",
     path: "/admin/invitations",
-    component: InvitationsScreen,
+    getComponent: () => InvitationsScreen,
     permission: "admin.users",
     menu: {
       section: "admin",
@@ -135,7 +135,7 @@ export default [
   {
     name: "Roles",
     path: "/admin/roles",
-    component: RolesScreen,
+    getComponent: () => RolesScreen,
     permission: "admin.roles",
     menu: {
       section: "admin",
@@ -148,19 +148,19 @@ export default [
   {
     name: "NewRole",
     path: "/admin/roles/new",
-    component: RoleFormScreen,
+    getComponent: () => RoleFormScreen,
     permission: "admin.roles",
   },
   {
     name: "Role",
     path: "/admin/roles/:roleId",
-    component: RoleFormScreen,
+    getComponent: () => RoleFormScreen,
     permission: "admin.roles",
   },
   {
     name: "Departments",
     path: "/admin/departments",
-    component: DepartmentsScreen,
+    getComponent: () => DepartmentsScreen,
     permission: "admin.organization",
     menu: {
       section: "admin",
@@ -173,7 +173,7 @@ export default [
   {
     name: "Positions",
     path: "/admin/positions",
-    component: PositionsScreen,
+    getComponent: () => PositionsScreen,
     permission: "admin.organization",
     menu: {
       section: "admin",
@@ -186,7 +186,7 @@ export default [
   {
     name: "Activity",
     path: "/admin/activity",
-    component: ActivityScreen,
+    getComponent: () => ActivityScreen,
     permission: "admin.activity",
     menu: {
       section: "admin",
@@ -199,14 +199,14 @@ export default [
   {
     name: "Units",
     path: "/units",
-    component: UnitsScreen,
+    getComponent: () => UnitsScreen,
     permission: STAFF_PERMISSIONS,
     menu: { section: "work", order: 35, icon: "key-outline", labelKey: "projects.units" },
   },
   {
     name: "Unit",
     path: "/units/:unitId",
-    component: UnitScreen,
+    getComponent: () => UnitScreen,
     permission: STAFF_PERMISSIONS,
   },
 ];

@@ -12,7 +12,7 @@ export default [
   {
     name: "Agenda",
     path: "/agenda",
-    component: AgendaScreen,
+    getComponent: () => AgendaScreen,
     permission: "appointment.manage",
     menu: {
       section: "work",
@@ -26,20 +26,20 @@ export default [
   {
     name: "Availability",
     path: "/availability",
-    component: AvailabilityScreen,
+    getComponent: () => AvailabilityScreen,
     permission: "slot.manage",
     menu: { section: "work", order: 30, icon: "time-outline", labelKey: "availability.title" },
   },
   {
     name: "NewSlots",
     path: "/availability/new",
-    component: SlotRangeScreen,
+    getComponent: () => SlotRangeScreen,
     permission: "slot.manage",
   },
   {
     name: "Appointments",
     path: "/appointments",
-    component: AppointmentsScreen,
+    getComponent: () => AppointmentsScreen,
     permission: "appointment.book",
     menu: {
       section: "home",
@@ -52,25 +52,25 @@ export default [
   {
     name: "Booking",
     path: "/appointments/book",
-    component: BookingScreen,
+    getComponent: () => BookingScreen,
     permission: APPOINTMENT_PERMISSIONS,
   },
   {
     name: "Appointment",
     path: "/appointments/:appointmentId",
-    component: AppointmentScreen,
+    getComponent: () => AppointmentScreen,
     permission: APPOINTMENT_PERMISSIONS,
   },
   {
     name: "Reschedule",
     path: "/appointments/:appointmentId/reschedule",
-    component: RescheduleScreen,
+    getComponent: () => RescheduleScreen,
     permission: APPOINTMENT_PERMISSIONS,
   },
   {
     name: "RepairVisit",
     path: "/cases/:caseId/visit",
-    component: RepairVisitScreen,
+    getComponent: () => RepairVisitScreen,
     permission: APPOINTMENT_PERMISSIONS,
   },
 ];

@@ -8,7 +8,7 @@ export default [
   {
     name: "CaseQueue",
     path: "/queue",
-    component: CaseQueueScreen,
+    getComponent: () => CaseQueueScreen,
     permission: "case.manage",
     menu: {
       section: "work",
@@ -22,7 +22,7 @@ export default [
   {
     name: "Cases",
     path: "/cases",
-    component: CasesScreen,
+    getComponent: () => CasesScreen,
     permission: "case.create",
     menu: {
       section: "home",
@@ -36,13 +36,13 @@ export default [
   {
     name: "NewCase",
     path: "/cases/new",
-    component: NewCaseScreen,
+    getComponent: () => NewCaseScreen,
     permission: CASE_READ_PERMISSIONS,
   },
   {
     name: "Case",
     path: "/cases/:caseId",
-    component: CaseScreen,
+    getComponent: () => CaseScreen,
     permission: CASE_READ_PERMISSIONS,
   },
 ];

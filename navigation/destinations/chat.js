@@ -5,7 +5,7 @@ export default [
   {
     name: "Chat",
     path: "/chat",
-    component: ChatScreen,
+    getComponent: () => ChatScreen,
     permission: "chat.use",
     menu: {
       section: "home",
@@ -19,7 +19,7 @@ export default [
   {
     name: "Conversation",
     path: "/chat/:conversationId",
-    component: ConversationLinkScreen,
+    getComponent: () => ConversationLinkScreen,
     permission: "chat.use",
   },
 ];

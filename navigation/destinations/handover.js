@@ -7,19 +7,19 @@ export default [
   {
     name: "HandoverWalk",
     path: "/units/:unitId/handover",
-    component: WalkScreen,
+    getComponent: () => WalkScreen,
     permission: "handover.manage",
   },
   {
     name: "Handover",
     path: "/handovers/:handoverId",
-    component: HandoverScreen,
+    getComponent: () => HandoverScreen,
     permission: HANDOVER_READ_PERMISSIONS,
   },
   {
     name: "HandoverChecklist",
     path: "/projects/:projectId/checklist",
-    component: ChecklistScreen,
+    getComponent: () => ChecklistScreen,
     permission: CHECKLIST_PERMISSIONS,
   },
 ];

@@ -4,7 +4,7 @@ export default [
   {
     name: "Import",
     path: "/admin/import",
-    component: ImportScreen,
+    getComponent: () => ImportScreen,
     permission: "admin.imports",
     menu: {
       section: "admin",

@@ -16,9 +16,10 @@ import warranties from "./warranties.js";
 /**
  * The table that drives the menu, badges, tabs, links and "Not permitted."
  *
- * destination: { name, path, component, permission?, menu? }
- *   component   receives `params` and `setParams`; params are strings from the path and its query
- *   permission  one permission, or an array of which any one is sufficient
+ * destination: { name, path, getComponent, permission?, menu? }
+ *   getComponent  returns the screen, whose modules are not evaluated until then. The screen gets
+ *                 `params` and `setParams`; params are strings from the path and its query
+ *   permission    one permission, or an array of which any one is sufficient
  * menu: { order, icon, labelKey, section?, staffLabelKey?, hintKey?, badge?, tabFor?, isInRail? }
  *   section     "work" and "home" are tiles on Home; "admin" entries are listed inside Admin
  *   badge       a key of `badges` in GET /me

@@ -6,9 +6,9 @@ export default [
   {
     name: "Manuals",
     path: "/manuals",
-    component: ManualsScreen,
+    getComponent: () => ManualsScreen,
     permission: MANUAL_READ_PERMISSIONS,
     menu: { section: "home", order: 90, icon: "book-outline", labelKey: "manuals.title" },
   },
-  { name: "Document", path: "/documents/:fileKey", component: DocumentScreen },
+  { name: "Document", path: "/documents/:fileKey", getComponent: () => DocumentScreen },
 ];

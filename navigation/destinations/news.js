@@ -7,7 +7,7 @@ export default [
   {
     name: "News",
     path: "/news",
-    component: NewsScreen,
+    getComponent: () => NewsScreen,
     permission: NEWS_READ_PERMISSIONS,
     menu: {
       section: "home",
@@ -17,17 +17,22 @@ export default [
       badge: "news",
     },
   },
-  { name: "NewNewsItem", path: "/news/new", component: NewsFormScreen, permission: "news.manage" },
+  {
+    name: "NewNewsItem",
+    path: "/news/new",
+    getComponent: () => NewsFormScreen,
+    permission: "news.manage",
+  },
   {
     name: "NewsArticle",
     path: "/news/:newsId",
-    component: NewsArticleScreen,
+    getComponent: () => NewsArticleScreen,
     permission: NEWS_READ_PERMISSIONS,
   },
   {
     name: "EditNewsItem",
     path: "/news/:newsId/edit",
-    component: NewsFormScreen,
+    getComponent: () => NewsFormScreen,
     permission: "news.manage",
   },
 ];

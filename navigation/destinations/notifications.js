@@ -5,7 +5,7 @@ export default [
   {
     name: "Notifications",
     path: "/notifications",
-    component: NotificationsScreen,
+    getComponent: () => NotificationsScreen,
     permission: "notification.view",
     menu: {
       section: "home",
@@ -18,7 +18,7 @@ export default [
   {
     name: "NotificationSettings",
     path: "/admin/notifications",
-    component: NotificationSettingsScreen,
+    getComponent: () => NotificationSettingsScreen,
     permission: "admin.notifications",
     menu: {
       section: "admin",

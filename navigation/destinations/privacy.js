@@ -2,11 +2,11 @@ import DeletionRequestsScreen from "../../screens/privacy/DeletionRequestsScreen
 import PrivacyScreen from "../../screens/privacy/PrivacyScreen.js";
 
 export default [
-  { name: "Privacy", path: "/profile/privacy", component: PrivacyScreen },
+  { name: "Privacy", path: "/profile/privacy", getComponent: () => PrivacyScreen },
   {
     name: "DeletionRequests",
     path: "/admin/deletion-requests",
-    component: DeletionRequestsScreen,
+    getComponent: () => DeletionRequestsScreen,
     permission: "admin.users",
     menu: {
       section: "admin",

@@ -8,7 +8,7 @@ export default [
   {
     name: "MyProject",
     path: "/projects",
-    component: MyProjectScreen,
+    getComponent: () => MyProjectScreen,
     permission: "project.view",
     menu: {
       section: "home",
@@ -23,19 +23,19 @@ export default [
   {
     name: "PhasePlan",
     path: "/projects/:projectId/phases",
-    component: PhasePlanScreen,
+    getComponent: () => PhasePlanScreen,
     permission: PHASE_EDIT_PERMISSIONS,
   },
   {
     name: "Phase",
     path: "/phases/:phaseId",
-    component: PhaseScreen,
+    getComponent: () => PhaseScreen,
     permission: PHASE_READ_PERMISSIONS,
   },
   {
     name: "PhaseEdit",
     path: "/phases/:phaseId/edit",
-    component: PhaseEditScreen,
+    getComponent: () => PhaseEditScreen,
     permission: PHASE_EDIT_PERMISSIONS,
   },
 ];

@@ -5,7 +5,7 @@ export default [
   {
     name: "Reports",
     path: "/admin/reports",
-    component: ReportsScreen,
+    getComponent: () => ReportsScreen,
     permission: "report.view",
     menu: {
       section: "admin",
@@ -19,7 +19,7 @@ export default [
   {
     name: "ReportCases",
     path: "/admin/reports/cases",
-    component: ReportCasesScreen,
+    getComponent: () => ReportCasesScreen,
     permission: "report.view",
   },
 ];

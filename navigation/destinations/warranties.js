@@ -9,7 +9,7 @@ export default [
   {
     name: "Warranties",
     path: "/warranties",
-    component: WarrantiesScreen,
+    getComponent: () => WarrantiesScreen,
     permission: WARRANTY_READ_PERMISSIONS,
     menu: {
       section: "home",
@@ -22,7 +22,7 @@ export default [
   {
     name: "WarrantyTemplate",
     path: "/projects/:projectId/warranty-template",
-    component: WarrantyTemplateScreen,
+    getComponent: () => WarrantyTemplateScreen,
     permission: WARRANTY_TEMPLATE_PERMISSIONS,
   },
 ];

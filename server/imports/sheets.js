@@ -1,15 +1,16 @@
+import { read as readWorkbook } from "@e965/xlsx";
 import chardet from "chardet";
-import { unzipSync } from "fflate";
+import { unzipSync, zipSync } from "fflate";
 import { fileTypeFromBuffer } from "file-type";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
-// This build inflates each entry into a buffer of its declared size, so that size bounds memory.
-import readWorkbook from "read-excel-file/universal";
 import { BYTES_PER_MEGABYTE } from "../../rules/files.js";
-import { MAX_UNPACKED_BYTES } from "../../rules/imports.js";
+import { MAX_IMPORT_COLUMNS, MAX_UNPACKED_BYTES } from "../../rules/imports.js";
 import { ApiError } from "../http/errors.js";
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+// "General", a fixed number of decimals, or digit grouping.
+const QUANTITY_FORMAT_PATTERN = /^General$|^0\.0+$|#,##/;
 
 const readCsv = (bytes) => {
   // Papa Parse assumes one kind of line ending, and would merge the rows that use another.
@@ -22,7 +23,8 @@ const readCsv = (bytes) => {
   return [{ data }];
 };
 
-const readXlsx = (bytes) => {
+/** fflate inflates each entry into a buffer of its declared size, so those sizes bound memory. */
+const decompressArchive = (bytes) => {
   let unpackedBytes = 0;
   const measureEntry = ({ originalSize }) => {
     unpackedBytes += originalSize;
@@ -34,7 +36,33 @@ const readXlsx = (bytes) => {
       values: { max: MAX_UNPACKED_BYTES / BYTES_PER_MEGABYTE },
     });
   }
-  return readWorkbook(new Blob([bytes]));
+  return zipSync(unzipSync(bytes), { level: 0 });
+};
+
+/** A number is read as displayed, such as 0101 or T2-101, unless it is formatted as a quantity. */
+const readCell = ({ t: type, v: value, w: displayedText, z: format }) => {
+  if (type === "e") return displayedText;
+  if (type !== "n") return value;
+  const isQuantity = Number.isInteger(value) && QUANTITY_FORMAT_PATTERN.test(format);
+  return isQuantity ? value : (displayedText ?? value);
+};
+
+const readXlsx = (bytes) => {
+  const options = {
+    dense: true,
+    cellDates: true,
+    cellNF: true,
+    cellHTML: false,
+    cellFormula: false,
+  };
+  const { SheetNames, Sheets } = readWorkbook(decompressArchive(bytes), options);
+  return SheetNames.map((sheet) => ({
+    sheet,
+    // A chart sheet has no cells.
+    data: (Sheets[sheet]["!data"] ?? []).map((cells) =>
+      cells.slice(0, MAX_IMPORT_COLUMNS).map(readCell),
+    ),
+  }));
 };
 
 const convertCellToText = (cell) =>
@@ -49,7 +77,7 @@ const convertCellToText = (cell) =>
 /** Drops empty rows. Each remaining row keeps the `number` that a spreadsheet shows for it. */
 const convertRows = (data) =>
   data.flatMap((row, index) => {
-    const cells = row.map(convertCellToText);
+    const cells = Array.from(row, convertCellToText);
     return cells.some(Boolean) ? [{ number: index + 1, cells }] : [];
   });
 
@@ -58,7 +86,7 @@ export const readSheets = async (bytes) => {
   try {
     // file-type mistakes the byte order mark of UTF-16 text for MPEG audio.
     const isBinary = /^(application|image|video)\//.test((await fileTypeFromBuffer(bytes))?.mime);
-    const sheets = isBinary ? await readXlsx(bytes) : readCsv(bytes);
+    const sheets = isBinary ? readXlsx(bytes) : readCsv(bytes);
     return sheets
       .map(({ sheet, data }) => ({ name: sheet, rows: convertRows(data) }))
       .filter(({ rows }) => rows.length > 0);

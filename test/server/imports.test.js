@@ -5,7 +5,7 @@ import { createFileForm } from "../../dev/httpClient.js";
 import { MAX_IMPORT_ROWS, MAX_UNPACKED_BYTES } from "../../rules/imports.js";
 import { startScenario } from "../support/scenario.js";
 import { openSocketProbe } from "../support/socketProbe.js";
-import { buildRowsXml, createWorkbook } from "../support/workbook.js";
+import { buildRowsXml, createWorkbook, NUMBER_STYLES } from "../support/workbook.js";
 
 const PROJECT = "Mirador del Río";
 const HEADINGS = ["Project", "Unit", "Owner name", "Owner e-mail", "Delivered on"];
@@ -64,6 +64,19 @@ describe("file formats", () => {
       const { newUnits, newClients } = await commitFile(content);
       assert.deepEqual([newUnits, newClients], [3, 2]);
       assert.deepEqual(await listImportedUnits(), EXPECTED_UNITS);
+    });
+  }
+
+  for (const [expectedCode, cell] of [
+    ["0101", { number: 101, style: NUMBER_STYLES.padded }],
+    ["T2-101", { number: 101, style: NUMBER_STYLES.prefixed }],
+    ["1101", { number: 1101, style: NUMBER_STYLES.grouped }],
+    ["202600001101", 202_600_001_101],
+  ]) {
+    test(`a numeric cell gives the unit code ${expectedCode}`, async (t) => {
+      const { previewFile } = await startImportScenario(t);
+      const workbook = createWorkbook(buildRowsXml([HEADINGS, ROWS[0].with(1, cell)]));
+      assert.equal((await previewFile(workbook)).sample[0].unit, expectedCode);
     });
   }
 
@@ -183,7 +196,12 @@ describe("refused files", () => {
     import_too_many_rows: () => buildCsv(Array(MAX_IMPORT_ROWS + 1).fill(ROWS[3])),
     import_unpacked_too_large: () => createWorkbook(" ".repeat(MAX_UNPACKED_BYTES)),
     import_too_many_cells: () =>
-      createWorkbook('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
+      createWorkbook(
+        Array.from(
+          { length: 50_000 },
+          (_row, index) => `<row r="${index + 1}"><c r="ALL${index + 1}"><v>1</v></c></row>`,
+        ).join(""),
+      ),
   };
   for (const [error, buildFile] of Object.entries(buildersByError)) {
     test(error, async (t) => {

@@ -2,10 +2,11 @@ import { describeCaseEvent } from "../../rules/caseEvents.js";
 import { isCaseOverdue } from "../../rules/cases.js";
 import { getFileKind } from "../../rules/files.js";
 import { getTranslator } from "../i18n.js";
-import { drawEntry, drawFields, drawSection, drawText, measureEntryStart } from "../pdf/blocks.js";
+import { drawEntry, drawFields, drawSection, measureEntryStart } from "../pdf/blocks.js";
 import { renderDocument } from "../pdf/document.js";
 import { createPdfFormatters } from "../pdf/format.js";
 import { loadEntryPhotos } from "../pdf/photos.js";
+import { drawText } from "../pdf/text.js";
 import { GAP } from "../pdf/theme.js";
 
 const joinLines = (...lines) => lines.filter(Boolean).join("\n");

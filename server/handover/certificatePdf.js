@@ -7,14 +7,14 @@ import {
   drawGrid,
   drawRule,
   drawSection,
-  drawText,
   measureEntryStart,
   reserveSpace,
 } from "../pdf/blocks.js";
 import { renderDocument } from "../pdf/document.js";
 import { createPdfFormatters } from "../pdf/format.js";
 import { loadEntryPhotos } from "../pdf/photos.js";
-import { GAP, setTextStyle } from "../pdf/theme.js";
+import { drawText, measureText } from "../pdf/text.js";
+import { GAP } from "../pdf/theme.js";
 
 const OUTCOME_COLORS = {
   accepted: PALETTE.teal,
@@ -29,7 +29,9 @@ const SIGNATURE_CELL_HEIGHT = SIGNATURE_HEIGHT + 5 * GAP;
 const drawSummary = (document, { t, format, handover, project }) => {
   const { outcome, refusalReason } = handover;
   drawText(document, "title", `${handover.unitCode} · ${project.name}`);
-  drawText(document, "heading", t(`handoverOutcomes.${outcome}`), OUTCOME_COLORS[outcome]);
+  drawText(document, "heading", t(`handoverOutcomes.${outcome}`), {
+    color: OUTCOME_COLORS[outcome],
+  });
   if (refusalReason) drawText(document, "body", refusalReason);
   document.y += GAP;
   drawFields(document, [
@@ -64,13 +66,10 @@ const drawRoom = (document, t, room) => {
     {
       columnCount: 2,
       rowGap: 0,
-      measureCell: ({ name }, width) =>
-        setTextStyle(document, "body").heightOfString(name, { width: width - RESULT_WIDTH }),
+      measureCell: ({ name }, width) => measureText(document, "body", name, width - RESULT_WIDTH),
       drawCell: ({ name, result }, { x, y, width }) => {
-        setTextStyle(document, "body", RESULT_COLORS[result]).text(t(`handover.${result}`), x, y);
-        setTextStyle(document, "body").text(name, x + RESULT_WIDTH, y, {
-          width: width - RESULT_WIDTH,
-        });
+        drawText(document, "body", t(`handover.${result}`), { x, y, color: RESULT_COLORS[result] });
+        drawText(document, "body", name, { x: x + RESULT_WIDTH, y, width: width - RESULT_WIDTH });
       },
     },
   );
@@ -100,8 +99,8 @@ const drawSignature = (document, { path, name, role }, { x, y, width }) => {
   document.lineWidth(4).lineCap("round").lineJoin("round").strokeColor(PALETTE.ink);
   document.path(path).stroke().restore();
   drawRule(document, x, y + SIGNATURE_HEIGHT, width - GAP, PALETTE.inputBorder);
-  setTextStyle(document, "strong").text(name, x, y + SIGNATURE_HEIGHT + GAP / 2, { width });
-  setTextStyle(document, "meta").text(role, { width });
+  drawText(document, "strong", name, { x, y: y + SIGNATURE_HEIGHT + GAP / 2, width });
+  drawText(document, "meta", role, { x, width });
 };
 
 const drawSignatures = (document, { t, handover }) => {

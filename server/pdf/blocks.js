@@ -1,5 +1,6 @@
 import { PALETTE } from "../../rules/palette.js";
-import { CONTENT_WIDTH, GAP, MARGIN, setTextStyle } from "./theme.js";
+import { drawText, measureText } from "./text.js";
+import { CONTENT_WIDTH, GAP, MARGIN } from "./theme.js";
 
 /** The space below a heading that keeps it on the same page as its first lines. */
 const HEADING_RESERVE = 56;
@@ -10,10 +11,6 @@ const PHOTO_HEIGHT = 120;
 export const reserveSpace = (document, height) => {
   if (document.y + height > document.page.maxY()) document.addPage();
 };
-
-/** Draws full-width text that continues over as many pages as it needs. */
-export const drawText = (document, variant, text, color) =>
-  setTextStyle(document, variant, color).text(text.normalize("NFC"), MARGIN, document.y);
 
 export const drawRule = (document, x, y, width, color = PALETTE.line) =>
   document.rect(x, y, width, 0.75).fill(color);
@@ -53,11 +50,10 @@ export const drawFields = (document, fields) =>
     {
       columnCount: 3,
       measureCell: ({ label, value }, width) =>
-        setTextStyle(document, "meta").heightOfString(label, { width }) +
-        setTextStyle(document, "strong").heightOfString(value, { width }),
+        measureText(document, "meta", label, width) + measureText(document, "strong", value, width),
       drawCell: ({ label, value }, { x, y, width }) => {
-        setTextStyle(document, "meta").text(label, x, y, { width });
-        setTextStyle(document, "strong").text(value, { width });
+        drawText(document, "meta", label, { x, y, width });
+        drawText(document, "strong", value, { x, width });
       },
     },
   );

@@ -3,7 +3,8 @@ import PDFDocument from "pdfkit";
 import { PALETTE } from "../../rules/palette.js";
 import { DEFAULT_LANGUAGE } from "../../rules/users.js";
 import { getTranslator } from "../i18n.js";
-import { CONTENT_WIDTH, FONT_PATHS, GAP, MARGIN, PAGE_WIDTH, setTextStyle } from "./theme.js";
+import { drawText } from "./text.js";
+import { CONTENT_WIDTH, GAP, MARGIN, PAGE_WIDTH } from "./theme.js";
 
 const HEADER_HEIGHT = 84;
 const BOTTOM_MARGIN = 64;
@@ -18,8 +19,8 @@ const drawMark = (document, x, y) => {
 const drawHeader = (document, title) => {
   document.rect(0, 0, PAGE_WIDTH, HEADER_HEIGHT).fill(PALETTE.ink);
   drawMark(document, MARGIN, 30);
-  setTextStyle(document, "title", PALETTE.onInk).text("Lintel", MARGIN + 38, 28);
-  setTextStyle(document, "heading", PALETTE.onInk).text(title, MARGIN, 33, { align: "right" });
+  drawText(document, "title", "Lintel", { x: MARGIN + 38, y: 28, color: PALETTE.onInk });
+  drawText(document, "heading", title, { y: 33, color: PALETTE.onInk, align: "right" });
   document.y = HEADER_HEIGHT + 2 * GAP;
 };
 
@@ -27,15 +28,11 @@ const drawFooters = (document, t, reference) => {
   const pageCount = document.bufferedPageRange().count;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     document.switchToPage(pageIndex);
-    const y = document.page.height - MARGIN;
     // Without a height, text below the bottom margin would start a new page.
-    const line = { height: 2 * GAP, ellipsis: true };
-    setTextStyle(document, "meta")
-      .text(reference, MARGIN, y, { ...line, width: CONTENT_WIDTH - PAGE_NUMBER_WIDTH })
-      .text(t("pdf.page", { page: pageIndex + 1, pageCount }), MARGIN, y, {
-        ...line,
-        align: "right",
-      });
+    const line = { y: document.page.height - MARGIN, height: 2 * GAP, ellipsis: true };
+    const pageLabel = t("pdf.page", { page: pageIndex + 1, pageCount });
+    drawText(document, "meta", reference, { ...line, width: CONTENT_WIDTH - PAGE_NUMBER_WIDTH });
+    drawText(document, "meta", pageLabel, { ...line, align: "right" });
   }
 };
 
@@ -52,8 +49,6 @@ export const renderDocument = ({ title, reference, language }, drawContent) => {
     displayTitle: true,
     info: { Title: `${title} · ${reference}`, Creator: "Lintel" },
   });
-  for (const [name, fontPath] of Object.entries(FONT_PATHS)) document.registerFont(name, fontPath);
-
   drawHeader(document, title);
   drawContent(document);
   drawFooters(document, getTranslator(language), reference);

@@ -25,6 +25,20 @@ test("the record is in the reader's language, with its accents", async (t) => {
   assert.ok(text.includes(`Expediente del caso CTG-2027-0001 ${title}`), text);
 });
 
+for (const [description, typedText, printedText] of [
+  ["Chinese", "厨房漏水", "厨房漏水"],
+  ["Vietnamese", "Nguyễn", "Nguyễn"],
+  ["an emoji", "Leak💧here", "Leak💧here"],
+  ["a character that no font has as a replacement mark", "a\u{13000}b", "a\uFFFDb"],
+]) {
+  test(`the record prints ${description}`, async (t) => {
+    const scenario = await startScenario(t);
+    const caseRecord = await createCase(scenario, { description: typedText });
+    const { text } = await readRecord(scenario.client, caseRecord);
+    assert.ok(text.replaceAll(" ", "").includes(printedText), text);
+  });
+}
+
 test("the record omits internal notes and their photos, also for staff", async (t) => {
   const scenario = await startScenario(t);
   const { manager } = scenario;

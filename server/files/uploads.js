@@ -6,6 +6,8 @@ import { ApiError } from "../http/errors.js";
 import { processImage } from "./images.js";
 import { insertFile } from "./store.js";
 
+const VIDEO_MODULE_URL = new URL("./videos.js", import.meta.url);
+
 /** Reads the type from the content. The declared type and the extension are never trusted. */
 const detectMime = async (filePath) => {
   const mime = (await fileTypeFromFile(filePath))?.mime;
@@ -24,12 +26,11 @@ const saveThumbnail = async (fileStore, upload, fileKey, thumbnail) => {
   }
 };
 
-/** Stores the thumbnail, strips the image's metadata in place, and resolves to its final size. */
-const prepareImage = async (fileStore, upload, fileKey) => {
+const prepareImage = async ({ fileStore }, upload, fileKey) => {
   const { thumbnail, sanitized } = await processImage(upload.path);
   if (sanitized) await writeFile(upload.path, sanitized);
   await saveThumbnail(fileStore, upload, fileKey, thumbnail);
-  return sanitized?.length ?? upload.size;
+  return { bytes: sanitized?.length ?? upload.size };
 };
 
 const savePoster = async (fileStore, upload, fileKey) => {
@@ -40,16 +41,29 @@ const savePoster = async (fileStore, upload, fileKey) => {
   await saveThumbnail(fileStore, upload, fileKey, (await processImage(poster)).thumbnail);
 };
 
+const prepareVideo = async ({ fileStore, workers }, upload, fileKey) => {
+  if (upload.videoPreview) await savePoster(fileStore, upload, fileKey);
+  return {
+    bytes: await workers.runTask(VIDEO_MODULE_URL, "removeVideoLocation", upload.path),
+    durationSeconds: upload.videoPreview?.durationSeconds,
+  };
+};
+
+/** Each may store a thumbnail and rewrite the upload, and gives `{bytes, durationSeconds?}`. */
+const PREPARERS_BY_KIND = {
+  image: prepareImage,
+  video: prepareVideo,
+  pdf: (_context, upload) => ({ bytes: upload.size }),
+};
+
 /** Moves the temporary file `upload`, `{path, size, videoPreview?}`, into the store. */
-export const saveUpload = async ({ db, fileStore, clock }, actor, upload, name) => {
+export const saveUpload = async (context, actor, upload, name) => {
+  const { db, fileStore, clock } = context;
   const mime = await detectMime(upload.path);
   const fileKey = createId();
   try {
-    const isImage = getFileKind(mime) === "image";
-    const bytes = isImage ? await prepareImage(fileStore, upload, fileKey) : upload.size;
-    const hasPoster = getFileKind(mime) === "video" && upload.videoPreview !== undefined;
-    if (hasPoster) await savePoster(fileStore, upload, fileKey);
-    const durationSeconds = hasPoster ? upload.videoPreview.durationSeconds : null;
+    const prepareFile = PREPARERS_BY_KIND[getFileKind(mime)];
+    const { bytes, durationSeconds = null } = await prepareFile(context, upload, fileKey);
     await fileStore.saveFile(upload.path, fileKey);
     const file = { fileKey, mime, bytes, name };
     await db.write(() =>

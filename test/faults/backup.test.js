@@ -1,10 +1,13 @@
 import assert from "node:assert/strict";
-import { cp, readdir, rm } from "node:fs/promises";
+import { cp, readdir, readFile, rm } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
+import { readSiteVideo } from "../../dev/demo/chat.js";
 import { createBackup } from "../../server/backup.js";
+import { createFileStore } from "../../server/files/fileStore.js";
+import { getDataPaths } from "../../server/settings.js";
 import { runScript } from "../support/productionServer.js";
-import { createPdf } from "../support/sampleFiles.js";
+import { createJpeg, createPdf } from "../support/sampleFiles.js";
 import { buildCaseInput, startScenario } from "../support/scenario.js";
 import { assertDataIntact } from "./invariants.js";
 import { createProcessScenario } from "./processScenario.js";
@@ -29,6 +32,19 @@ test("a backup taken under write load restores to a working server", async (t) =
   const restoredServer = await scenario.startServer();
   await restoredServer.client.postBody("/cases", buildCaseInput(scenario.unit));
   await assertDataIntact(restoredServer, acknowledgedBeforeBackup);
+});
+
+test("a backup includes a video's poster", async (t) => {
+  const { server, client } = await startScenario(t, { onDisk: true });
+  const preview = { poster: (await createJpeg()).toString("base64"), durationSeconds: 4 };
+  const fileKey = await client.uploadFile(await readSiteVideo(), "site.mp4", preview);
+  const backupDirectory = path.join(server.dataDirectory, "backup");
+  await createBackup(server.dataDirectory, backupDirectory);
+  const backupStore = createFileStore(getDataPaths(backupDirectory).filesDirectory);
+  assert.deepEqual(
+    await readFile(backupStore.getPath(fileKey, "thumbnail")),
+    await client.getBody(`/files/${fileKey}?variant=thumbnail`),
+  );
 });
 
 test("a backup refuses a directory that is not empty", async (t) => {

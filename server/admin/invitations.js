@@ -1,4 +1,5 @@
 import { getAccountStatus } from "../../rules/admin.js";
+import { splitIntoBatches } from "../batching.js";
 import { ApiError } from "../http/errors.js";
 import { getProject } from "../projects/projects.js";
 import { queueInvitation } from "./accountMail.js";
@@ -6,10 +7,11 @@ import { logActivity } from "./activity.js";
 import { getEditableUser } from "./users.js";
 import { findUser, listProjectOwnerAccounts, recordInvitation } from "./userStore.js";
 
-const sendInvitation = (context, actor, userId, language = null) => {
-  const { db, clock } = context;
-  recordInvitation(db, { id: userId, language, invitedAt: clock.now() });
-  queueInvitation(context, actor, findUser(db, userId));
+const INVITATIONS_PER_WRITE = 50;
+
+const sendInvitation = (context, actor, user, language = null) => {
+  recordInvitation(context.db, { id: user.id, language, invitedAt: context.clock.now() });
+  queueInvitation(context, actor, { ...user, language: user.language ?? language });
 };
 
 /** Counts a project's active owners by account status. */
@@ -25,7 +27,7 @@ export const getInvitationSummary = (db, actor, projectId) => {
 export const inviteUser = (context, actor, { userId, language }) => {
   const user = getEditableUser(context.db, actor, userId);
   if (!user.active) throw new ApiError(409, "user_deactivated");
-  sendInvitation(context, actor, userId, language);
+  sendInvitation(context, actor, user, language);
   logActivity(context, actor, {
     action: "userInvited",
     subjectId: userId,
@@ -34,22 +36,36 @@ export const inviteUser = (context, actor, { userId, language }) => {
   return { invitedCount: 1 };
 };
 
-/** Skips owners who have signed in and, without `includeInvited`, those already invited. */
-export const inviteProject = (context, actor, { projectId, includeInvited, language }) => {
+/**
+ * Skips owners who have signed in and, without `includeInvited`, those already invited. Each batch
+ * is its own write, so other requests are served in between.
+ */
+export const inviteProject = async (context, actor, { projectId, includeInvited, language }) => {
   const { db } = context;
   const project = getProject(db, actor, projectId);
   const statuses = includeInvited ? ["notInvited", "invited"] : ["notInvited"];
-  const recipients = listProjectOwnerAccounts(db, actor, projectId).filter((account) =>
-    statuses.includes(getAccountStatus(account)),
-  );
-  for (const { id } of recipients) sendInvitation(context, actor, id, language);
-  if (recipients.length > 0) {
-    logActivity(context, actor, {
-      action: "projectInvited",
-      subjectId: projectId,
-      subjectName: project.name,
-      details: { count: recipients.length },
-    });
+  const isRecipient = (account) => statuses.includes(getAccountStatus(account));
+  const inviteBatch = (accounts) => {
+    // A status can have changed since the accounts were listed.
+    const users = accounts.map(({ id }) => findUser(db, id)).filter(isRecipient);
+    for (const user of users) sendInvitation(context, actor, user, language);
+    return users.length;
+  };
+
+  const accounts = listProjectOwnerAccounts(db, actor, projectId).filter(isRecipient);
+  let invitedCount = 0;
+  for (const batch of splitIntoBatches(accounts, INVITATIONS_PER_WRITE)) {
+    invitedCount += await db.write(() => inviteBatch(batch));
   }
-  return { invitedCount: recipients.length };
+  if (invitedCount > 0) {
+    await db.write(() =>
+      logActivity(context, actor, {
+        action: "projectInvited",
+        subjectId: projectId,
+        subjectName: project.name,
+        details: { count: invitedCount },
+      }),
+    );
+  }
+  return { invitedCount };
 };

@@ -8,6 +8,13 @@ import { createUser, editUser, getUser, searchUsers } from "./users.js";
 import { listActiveStaff } from "./userStore.js";
 import { getWorkload, transferWorkload } from "./workload.js";
 
+const sendInvitations = async (context, { actor, body, response }) => {
+  const result = body.userId
+    ? await context.db.write(() => inviteUser(context, actor, body))
+    : await inviteProject(context, actor, body);
+  response.json(result);
+};
+
 export const userRoutes = [
   {
     method: "get",
@@ -63,8 +70,7 @@ export const userRoutes = [
     path: "/admin/invitations",
     permission: "admin.users",
     body: invitationSchema,
-    write: (context, { actor, body }) =>
-      body.userId ? inviteUser(context, actor, body) : inviteProject(context, actor, body),
+    respond: sendInvitations,
   },
   {
     method: "get",

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createUninvitedClient, summarizeError } from "../support/admin.js";
+import { addProjectClients } from "../support/audience.js";
 import { startScenario } from "../support/scenario.js";
 
 /** Adds `buyer`, who co-owns both units and has never signed in. */
@@ -53,6 +54,14 @@ test("inviting a project twice mails each owner who has not signed in once", asy
     (await deliverMail()).map((mail) => mail.to),
     ["nora@example.com"],
   );
+});
+
+test("two concurrent invitations of a large project mail each owner once", async (t) => {
+  const { server, project, sendInvitation, deliverMail } = await startWithBuyer(t);
+  await addProjectClients(server, project, 120);
+  await Promise.all([1, 2].map(() => sendInvitation({ projectId: project.id })));
+  const addresses = (await deliverMail()).map((mail) => mail.to);
+  assert.deepEqual([addresses.length, new Set(addresses).size], [121, 121]);
 });
 
 test("includeInvited mails invited owners again", async (t) => {

@@ -27,8 +27,8 @@ export const cancelAppointment = (context, actor, id, reason) => {
   return applyStatus(context, actor, appointment, "cancelled", reason);
 };
 
-/** Call it after `clientId` has lost the unit, so that only its remaining readers are notified. */
-export const cancelSellerBookings = (context, actor, { unitId, clientId }) => {
+/** In a resale, call it after `clientId` has lost the unit, so that they are not notified. */
+export const cancelFutureBookings = (context, actor, { unitId, clientId }) => {
   for (const booking of listFutureBookings(context.db, clientId, context.clock.now())) {
     if (booking.unitId === unitId) applyStatus(context, actor, booking, "cancelled");
   }

@@ -1,5 +1,5 @@
 import { updateUser, updateUserRepresentative } from "../admin/userStore.js";
-import { cancelSellerBookings } from "../appointments/status.js";
+import { cancelFutureBookings } from "../appointments/status.js";
 import { endUserSessions } from "../auth/sessions.js";
 import { getTranslator } from "../i18n.js";
 import { listOwnedUnitIds } from "../projects/unitStore.js";
@@ -10,7 +10,6 @@ import {
   deleteSignInRecords,
   listActivityNamingUser,
   listLoggedValues,
-  purgeSearchIndexes,
   redactClientTexts,
   updateActivityEntry,
 } from "./anonymizationStore.js";
@@ -68,7 +67,7 @@ export const anonymizeClient = (context, actor, user) => {
 
   // Cancelling creates notifications that name the client, so it precedes their deletion.
   for (const unitId of listOwnedUnitIds(db, id)) {
-    cancelSellerBookings(context, actor, { unitId, clientId: id });
+    cancelFutureBookings(context, actor, { unitId, clientId: id });
   }
   deleteClientNotices(db, id, emails);
   publishAccessChange(context, deleteClientChats(db, id));
@@ -85,5 +84,4 @@ export const anonymizeClient = (context, actor, user) => {
     language: null,
     active: false,
   });
-  purgeSearchIndexes(db);
 };

@@ -102,10 +102,3 @@ export const redactClientTexts = (db, clientId, redactText) => {
     }
   }
 };
-
-/** FTS5 only marks replaced rows as deleted. Their terms stay in the index until a merge. */
-export const purgeSearchIndexes = (db) => {
-  for (const index of ["userSearch", "caseSearch"]) {
-    db.run(`INSERT INTO ${index} (${index}) VALUES ('optimize')`);
-  }
-};

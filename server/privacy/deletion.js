@@ -5,6 +5,7 @@ import { ApiError } from "../http/errors.js";
 import { getTranslator } from "../i18n.js";
 import { queueMail } from "../mail/queue.js";
 import { anonymizeClient } from "./anonymization.js";
+import { purgeJob } from "./purgeJob.js";
 import {
   deleteDeletionRequest,
   findDeletionRequest,
@@ -56,4 +57,5 @@ export const completeDeletion = (context, actor, userId) => {
   anonymizeClient(context, actor, user);
   markDeletionCompleted(db, userId, clock.now());
   logDeletionStep(context, actor, "userAnonymized", findUser(db, userId));
+  db.onCommit(() => context.scheduler.runJob(purgeJob.name));
 };

@@ -1,3 +1,4 @@
+import { purgeJob } from "./purgeJob.js";
 import { privacyRoutes } from "./routes.js";
 
-export default { routes: privacyRoutes };
+export default { routes: privacyRoutes, jobs: [purgeJob] };

@@ -2,7 +2,7 @@ import { assertManagesProject } from "../access/delegation.js";
 import { assertInReach } from "../access/reach.js";
 import { listRepresentativeIds } from "../access/store.js";
 import { logOwnershipChange } from "../admin/ownershipActivity.js";
-import { cancelSellerBookings } from "../appointments/status.js";
+import { cancelFutureBookings } from "../appointments/status.js";
 import { revokeNotifications } from "../notifications/revocation.js";
 import { publishAccessChange } from "../realtime/publish.js";
 import {
@@ -27,7 +27,7 @@ export const setUnitOwners = (context, actor, unitId, ownerIds) => {
 
   for (const userId of removedIds) deleteOwnership(db, { unitId, userId });
   for (const userId of addedIds) insertOwnership(db, { unitId, userId });
-  for (const clientId of removedIds) cancelSellerBookings(context, actor, { unitId, clientId });
+  for (const clientId of removedIds) cancelFutureBookings(context, actor, { unitId, clientId });
   logOwnershipChange(context, actor, { unitId, addedIds, removedIds });
   revokeNotifications(db, [...removedIds, ...listRepresentativeIds(db, removedIds)]);
   // The remaining co-owners lose the records of those who left.

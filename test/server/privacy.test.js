@@ -126,6 +126,7 @@ test("anonymizing leaves current and former identities only in the signed handov
   }
 
   await anonymizeUser(admin, await server.signIn(client.id));
+  await server.scheduler.runJob("purgeSearchIndexes");
   assert.deepEqual(listTablesMatching(server.db, identityPattern), ["handovers"]);
 });
 

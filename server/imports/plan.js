@@ -8,7 +8,7 @@ const isConflict = (currentValue, newValue) =>
 
 /** Returns `[field, message]` for a row that blocks the import, or null. */
 const findProblem = ({ record, unit, person, repUserId }) => {
-  if (record.repEmail && !repUserId)
+  if (record.repEmail && (!repUserId || repUserId === person?.id))
     return ["repEmail", createMessage("importRepresentative", { value: record.repEmail })];
   if (isConflict(unit.newDeliveredAt, record.deliveredAt))
     return ["deliveredAt", createMessage("importDateConflict")];

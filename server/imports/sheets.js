@@ -71,7 +71,7 @@ const convertCellToText = (cell) =>
     : String(cell ?? "")
         .normalize()
         .replace(INVISIBLE_CHARACTERS, "")
-        .replace(/\s+/g, " ")
+        .replace(/[\s\p{Control}]+/gu, " ")
         .trim();
 
 /** Drops empty rows. Each remaining row keeps the `number` that a spreadsheet shows for it. */

@@ -51,6 +51,7 @@ describe("file formats", () => {
     "a clean CSV": buildCsv(ROWS),
     "a Spanish Windows-1252 CSV with a title": iconv.encode(SPANISH_CSV, "windows-1252"),
     "a CSV with mixed line endings": buildCsv(ROWS).replaceAll("\n", "\r\n").replace("07\r", "07"),
+    "a CSV with NUL padding": buildCsv(ROWS).replaceAll("Ibáñez", "Ibáñez\0"),
     "UTF-16 text with tabs": iconv.encode(buildCsv(ROWS, HEADINGS, "\t"), "utf-16"),
     "a CSV with a bare title and semicolons": `Owners, by unit\n\n${buildCsv(ROWS, HEADINGS, ";")}`,
     "a workbook with a cover sheet": createWorkbook(
@@ -174,6 +175,13 @@ describe("applying", () => {
     );
     const [owner] = await admin.getItems("/admin/users?q=ines");
     assert.equal(owner.repUserId, representative.id);
+  });
+
+  test("an owner who is staff cannot be their own representative", async (t) => {
+    const { previewFile, manager } = await startImportScenario(t);
+    const row = [...ROWS[0].with(3, manager.email), manager.email];
+    const { problems } = await previewFile(buildCsv([row], [...HEADINGS, "Representative"]));
+    assert.equal(problems[0].column, "Representative");
   });
 
   test("progress reaches the administrator's socket", async (t) => {

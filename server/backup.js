@@ -2,6 +2,7 @@ import { constants, existsSync } from "node:fs";
 import { copyFile, mkdir, readdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
 import { getFileKind } from "../rules/files.js";
+import { splitIntoBatches } from "./batching.js";
 import { openReadOnlyDatabase } from "./db/database.js";
 import { createFileStore, FILE_VARIANTS, syncPath } from "./files/fileStore.js";
 import { listAllFiles } from "./files/store.js";
@@ -31,8 +32,7 @@ const copyStoredFiles = async (files, sourceStore, targetStore) => {
       await targetStore.saveFile(temporaryPath, fileKey, variant);
     }
   };
-  for (let offset = 0; offset < files.length; offset += COPY_CONCURRENCY) {
-    const batch = files.slice(offset, offset + COPY_CONCURRENCY);
+  for (const batch of splitIntoBatches(files, COPY_CONCURRENCY)) {
     // Every copy must have settled before a failed backup is removed.
     const results = await Promise.allSettled(batch.map(copyStoredFile));
     const failure = results.find(({ status }) => status === "rejected");

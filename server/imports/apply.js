@@ -1,5 +1,6 @@
 import { findSystemRoleId } from "../admin/roleStore.js";
 import { insertUsers, updateUserRepresentative } from "../admin/userStore.js";
+import { splitIntoBatches } from "../batching.js";
 import { setUnitDeliveryDate } from "../projects/delivery.js";
 import { insertOwnership, insertUnit } from "../projects/unitStore.js";
 
@@ -10,8 +11,7 @@ const USERS_PER_STATEMENT = 1000;
 const insertNewClients = ({ db, clock }, people) => {
   const fields = { roleId: findSystemRoleId(db, "client"), createdAt: clock.now() };
   const newPeople = people.filter((person) => !person.id);
-  for (let offset = 0; offset < newPeople.length; offset += USERS_PER_STATEMENT) {
-    const batch = newPeople.slice(offset, offset + USERS_PER_STATEMENT);
+  for (const batch of splitIntoBatches(newPeople, USERS_PER_STATEMENT)) {
     const users = batch.map((person) => ({ ...person, ...fields }));
     for (const [index, id] of insertUsers(db, users).entries()) batch[index].id = id;
   }

@@ -2,17 +2,16 @@ import Papa from "papaparse";
 import { Piscina } from "piscina";
 import { IMPORT_FIELDS } from "../../rules/imports.js";
 import { ApiError } from "../http/errors.js";
+import { unwrapOutcome } from "../workers/outcome.js";
 
 // A small sparse workbook can expand to billions of empty cells. This limit ends the thread instead.
 const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 200, maxYoungGenerationSizeMb: 16 };
 
 const runTasks = async ({ db, clock, sockets }, actor, worker, { file, options }) => {
   const source = db.getSource();
-  const { refusal, ...preview } = await worker.run(
-    { source, filePath: file.path, options },
-    { name: "previewImport" },
+  const preview = unwrapOutcome(
+    await worker.run({ source, filePath: file.path, options }, { name: "previewImport" }),
   );
-  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal);
   if (!options.commit || preview.problemCount > 0) return preview;
 
   worker.on("message", (progress) => sockets.sendEvent([actor.id], "import.progress", progress));

@@ -2,8 +2,8 @@
 import { readFile } from "node:fs/promises";
 import { parentPort } from "node:worker_threads";
 import { logActivity } from "../admin/activity.js";
-import { openDatabase, openReadOnlyDatabase } from "../db/database.js";
-import { ApiError } from "../http/errors.js";
+import { openDatabase } from "../db/database.js";
+import { runReadOnlyTask } from "../workers/outcome.js";
 import { applyPlan } from "./apply.js";
 import { findOwnerTable } from "./headings.js";
 import { countChanges, planImport } from "./plan.js";
@@ -37,20 +37,11 @@ const summarizePlan = (plan) => {
   };
 };
 
-/** Resolves to the preview, or to `{refusal}`: an error loses its fields between threads. */
-export const previewImport = async ({ source, filePath, options }) => {
-  const db = openReadOnlyDatabase(source);
-  try {
+export const previewImport = ({ source, filePath, options }) =>
+  runReadOnlyTask(source, async (db) => {
     parsedFile = await parseFile(filePath, options);
-    db.run("BEGIN");
     return summarizePlan(planImport(db, parsedFile.records));
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    return { refusal: { ...error } };
-  } finally {
-    db.close();
-  }
-};
+  });
 
 /** Plans again inside the transaction, because the data can have changed since the preview. */
 export const commitImport = async ({ source, actor, now, fileName }) => {

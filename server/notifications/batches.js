@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { MINUTE_MS } from "../../rules/time.js";
 import { LANGUAGES } from "../../rules/users.js";
+import { splitIntoBatches } from "../batching.js";
 import { dequeueBatch, hasBatches, insertBatch } from "./batchStore.js";
 import { deliverNotice } from "./delivery.js";
 import { canOpenNotice } from "./revocation.js";
@@ -35,8 +36,8 @@ export const queueBatches = ({ db, scheduler }, { getText, ...notice }, userIds)
   const textByLanguage = Object.fromEntries(
     LANGUAGES.map((language) => [language, getText(language)]),
   );
-  for (let offset = 0; offset < userIds.length; offset += BATCH_SIZE) {
-    insertBatch(db, { ...notice, textByLanguage }, userIds.slice(offset, offset + BATCH_SIZE));
+  for (const batch of splitIntoBatches(userIds, BATCH_SIZE)) {
+    insertBatch(db, { ...notice, textByLanguage }, batch);
   }
   db.onCommit(() => scheduler.runJob(JOB_NAME));
 };

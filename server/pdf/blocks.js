@@ -1,4 +1,5 @@
 import { PALETTE } from "../../rules/palette.js";
+import { splitIntoBatches } from "../batching.js";
 import { drawText, measureText } from "./text.js";
 import { CONTENT_WIDTH, GAP, MARGIN } from "./theme.js";
 
@@ -32,8 +33,7 @@ export const drawSection = (document, title, contentHeight = HEADING_RESERVE) =>
  */
 export const drawGrid = (document, cells, { columnCount, measureCell, drawCell, rowGap = GAP }) => {
   const width = (CONTENT_WIDTH - (columnCount - 1) * GAP) / columnCount;
-  for (let start = 0; start < cells.length; start += columnCount) {
-    const row = cells.slice(start, start + columnCount);
+  for (const row of splitIntoBatches(cells, columnCount)) {
     const height = Math.max(...row.map((cell) => measureCell(cell, width)));
     reserveSpace(document, height);
     const { y } = document;

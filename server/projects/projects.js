@@ -1,4 +1,3 @@
-import { tzOffset } from "@date-fns/tz";
 import { createMessage } from "../../rules/validation.js";
 import { assertManagesProject } from "../access/delegation.js";
 import { assertInReach } from "../access/reach.js";
@@ -7,7 +6,7 @@ import { createId } from "../db/ids.js";
 import { createFieldConflict, createFieldError } from "../http/errors.js";
 import { revokeNotifications } from "../notifications/revocation.js";
 import { publishAccessChange } from "../realtime/publish.js";
-import { getZonedDate, isTimeZone } from "../timeZones.js";
+import { getOffsetMinutes, getZonedDate, isTimeZone } from "../timeZones.js";
 import {
   findProject,
   findProjectIdByName,
@@ -47,7 +46,7 @@ export const getProject = (db, actor, id) => {
 /** The app derives the project's date from this offset, because Hermes lacks named time zones. */
 export const addUtcOffset = (project, now) => ({
   ...project,
-  utcOffsetMinutes: tzOffset(project.timeZone, new Date(now)),
+  utcOffsetMinutes: getOffsetMinutes(now, project.timeZone),
 });
 
 /** Today's date in the project's time zone. */

@@ -1,14 +1,12 @@
-import { tzOffset } from "@date-fns/tz";
 import Papa from "papaparse";
 import { isCaseOverdue } from "../../rules/cases.js";
-import { addDuration, MINUTE_MS } from "../../rules/time.js";
 import { getTranslator } from "../i18n.js";
+import { memoize } from "../memoize.js";
+import { getWallClock } from "../timeZones.js";
 import { listReportCases } from "./caseListStore.js";
 
 export const EXPORT_CHUNK_ROWS = 2000;
 
-// Without a byte order mark, Excel decodes the file in the system's legacy code page.
-const BYTE_ORDER_MARK = "\uFEFF";
 const NEWLINE = "\r\n";
 // Papa Parse's default pattern does not match a formula that contains a line break.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
@@ -22,15 +20,8 @@ const DIALECTS = {
 /** Formats `instant` as YYYY-MM-DD HH:mm in `timeZone`, which Excel reads as a date. */
 const formatZonedInstant = (instant, timeZone) => {
   if (!instant) return null;
-  const offsetMs = tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
-  return addDuration(instant, offsetMs).slice(0, 16).replace("T", " ");
-};
-
-/** Memoizes by key, because an i18next lookup costs more than the rest of a cell. */
-const createCachedTranslator = (language) => {
-  const translate = getTranslator(language);
-  const labels = {};
-  return (key) => (labels[key] ??= translate(key));
+  const { date, time } = getWallClock(instant, timeZone);
+  return `${date} ${time}`;
 };
 
 /** Maps each column's key under `reports.columns` to `(caseRecord) => cell`. */
@@ -60,7 +51,8 @@ const createCellFormatters = (t, { decimalSeparator }, now) => {
 
 /** A worker task: formats the page at `cursor` as `{text, next}`. The first page has the header. */
 export const buildCsvChunk = (db, { actor, query, now, language, cursor }) => {
-  const t = createCachedTranslator(language);
+  // An i18next lookup costs more than the rest of a cell.
+  const t = memoize(getTranslator(language));
   const dialect = DIALECTS[language];
   const columns = Object.entries(createCellFormatters(t, dialect, now));
   const { items, next } = listReportCases(db, {
@@ -75,7 +67,8 @@ export const buildCsvChunk = (db, { actor, query, now, language, cursor }) => {
     newline: NEWLINE,
     escapeFormulae: FORMULA_PATTERN,
   });
-  return { text: `${cursor ? "" : BYTE_ORDER_MARK}${text}${NEWLINE}`, next };
+  // Without a byte order mark, Excel decodes the file in the system's legacy code page.
+  return { text: `${cursor ? "" : Papa.BYTE_ORDER_MARK}${text}${NEWLINE}`, next };
 };
 
 /** Yields the export one chunk at a time, so a slow download holds one chunk in memory. */

@@ -1,10 +1,10 @@
 import { Piscina } from "piscina";
 import { MINUTE_MS } from "../../rules/time.js";
-import { ApiError } from "../http/errors.js";
+import { unwrapOutcome } from "./outcome.js";
 
 const MAX_THREADS = 2;
 
-/** Runs CPU-heavy read-only work (reports, PDFs) off the thread that serves requests. */
+/** Runs CPU-heavy work (reports, PDFs, videos) off the thread that serves requests. */
 export const createWorkerPool = (db) => {
   const pool = new Piscina({
     filename: new URL("./worker.js", import.meta.url).href,
@@ -16,14 +16,8 @@ export const createWorkerPool = (db) => {
   return {
     /** Calls the export `exportName` of `moduleUrl` as `(db, input)` with a read-only database. */
     async runTask(moduleUrl, exportName, input) {
-      const { result, refusal } = await pool.run({
-        moduleUrl: String(moduleUrl),
-        exportName,
-        input,
-        source: db.getSource(),
-      });
-      if (refusal) throw new ApiError(refusal.status, refusal.code, refusal);
-      return result;
+      const task = { moduleUrl: String(moduleUrl), exportName, input, source: db.getSource() };
+      return unwrapOutcome(await pool.run(task));
     },
     close: () => pool.destroy(),
   };

@@ -1,5 +1,6 @@
 import sharp from "sharp";
 import { buildSignedWalk } from "../../dev/demo/handover.js";
+import { splitIntoBatches } from "../../server/batching.js";
 
 export const TWO_DEFECTS = [
   { roomIndex: 2, itemIndex: 2, note: "Damp mark behind the sink." },
@@ -34,22 +35,17 @@ const ITEMS_PER_ROOM = 10;
 /** The `rooms` and `outcome` of a walk with one defect per entry of `fileKeyLists`. */
 export const buildDefectiveRooms = (fileKeyLists) => ({
   outcome: "accepted_with_defects",
-  rooms: Array.from(
-    { length: Math.ceil(fileKeyLists.length / ITEMS_PER_ROOM) },
-    (_room, index) => ({
-      name: `Room ${index + 1}`,
-      location: "other",
-      items: fileKeyLists
-        .slice(index * ITEMS_PER_ROOM, (index + 1) * ITEMS_PER_ROOM)
-        .map((fileKeys) => ({
-          name: "Wall",
-          category: "paint",
-          result: "defect",
-          note: "Scuffed.",
-          fileKeys,
-        })),
-    }),
-  ),
+  rooms: splitIntoBatches(fileKeyLists, ITEMS_PER_ROOM).map((batch, index) => ({
+    name: `Room ${index + 1}`,
+    location: "other",
+    items: batch.map((fileKeys) => ({
+      name: "Wall",
+      category: "paint",
+      result: "defect",
+      note: "Scuffed.",
+      fileKeys,
+    })),
+  })),
 });
 
 /** Random noise, which compresses worse than any photograph. */

@@ -33,7 +33,7 @@ const App = ({ device }) => {
           <I18nextProvider i18n={i18n}>
             <SessionProvider i18n={i18n}>
               <StatusBar style="light" />
-              {(areFontsLoaded || fontError) && <SessionGate i18n={i18n} />}
+              <SessionGate i18n={i18n} areFontsSettled={areFontsLoaded || Boolean(fontError)} />
               <ToastHost />
             </SessionProvider>
           </I18nextProvider>

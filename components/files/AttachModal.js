@@ -20,6 +20,21 @@ const SOURCES = [
   { name: "file", picker: "pickDocuments", icon: "document-outline" },
 ];
 
+const SourceButtons = ({ kinds, importingSource, disabled, onPick }) => {
+  const { t } = useTranslation();
+  return SOURCES.filter(({ kind }) => !kind || kinds.includes(kind)).map((source, index) => (
+    <Button
+      key={source.name}
+      title={t(`files.sources.${source.name}`)}
+      icon={source.icon}
+      variant={index === 0 ? "primary" : "secondary"}
+      loading={importingSource === source}
+      disabled={disabled}
+      onPress={() => onPick(source)}
+    />
+  ));
+};
+
 /**
  * Offers camera, gallery and file, and calls `onAttach` with local files, `{id, name, mime, bytes}`.
  * It stays open during the pick, because iOS cannot present a picker from a closing modal.
@@ -95,17 +110,12 @@ const AttachModal = ({
           onPress={device.openSettings}
         />
       )}
-      {SOURCES.filter(({ kind }) => !kind || kinds.includes(kind)).map((source, index) => (
-        <Button
-          key={source.name}
-          title={t(`files.sources.${source.name}`)}
-          icon={source.icon}
-          variant={index === 0 ? "primary" : "secondary"}
-          loading={importingSource === source}
-          disabled={freeCount <= 0 || importingSource !== null}
-          onPress={() => handlePick(source)}
-        />
-      ))}
+      <SourceButtons
+        kinds={kinds}
+        importingSource={importingSource}
+        disabled={freeCount <= 0 || importingSource !== null}
+        onPick={handlePick}
+      />
     </SheetModal>
   );
 };

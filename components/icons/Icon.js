@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { colors } from "../../styles/index.js";
 
 export const ICON_FONT = Ionicons.font;
@@ -8,4 +9,4 @@ const Icon = ({ name, size = 22, color = colors.teal }) => (
   <Ionicons name={name} size={size} color={color} aria-hidden />
 );
 
-export default Icon;
+export default memo(Icon);

@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { layout, spacing } from "../../styles/index.js";
 import Spinner from "../common/Spinner.js";
@@ -11,6 +12,10 @@ const getItemKey = (item) => item.id;
 
 // By default FlashList keeps the first visible row in place, which hides rows added above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
+
+// By default FlashList fills the first screen two rows at a time, with a layout pass for each pair.
+const FIRST_BATCH_PROPS = { initialDrawBatchSize: 12 };
+const DRAW_DISTANCE = 400;
 
 /**
  * A screen around one long list.
@@ -34,6 +39,8 @@ const ListScreen = ({
   const refreshControl = useRefreshControl();
   const columnStyle = useColumnStyle(frameProps.isFullWidth);
   const isLoaded = hasUsableData(query);
+  // Rows outside the viewport are mounted after the first frame.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   const handleEndReached = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
@@ -59,6 +66,8 @@ const ListScreen = ({
         }
         ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
         ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+        drawDistance={drawDistance}
+        overrideProps={FIRST_BATCH_PROPS}
         onEndReached={handleEndReached}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"

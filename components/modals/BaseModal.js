@@ -36,12 +36,16 @@ const DeferredModal = (props) => {
  */
 const BaseModal = ({ visible = true, opensSystemPicker, children, ...modalProps }) => {
   const isInsideModal = useContext(IsInsideModalContext);
+  // Most modals are never opened. One that was stays mounted, so that it can fade out.
+  const [wasOpened, setWasOpened] = useState(visible);
+  if (visible && !wasOpened) setWasOpened(true);
 
   useEffect(() => {
     // KeyboardAvoidingView does not account for a keyboard that was open before it mounted.
     if (visible && Keyboard.isVisible()) Keyboard.dismiss();
   }, [visible]);
 
+  if (!wasOpened) return null;
   if (Platform.OS !== "ios") {
     return (
       <Modal visible={visible} {...MODAL_PROPS} {...modalProps}>

@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useServices } from "../../context/ServicesContext.js";
 import { useBadges } from "./account.js";
 import { useApiMutation, useApiQuery, usePagedQuery } from "./apiHooks.js";
@@ -27,9 +27,10 @@ export const markLinkRead = (api, link) =>
 /** Marks the notifications that lead to `link` as read while its screen is focused. */
 export const useMarkLinkRead = (link) => {
   const { api } = useServices();
-  const isFocused = useIsFocused();
   const unreadCount = useBadges().notifications;
-  useEffect(() => {
-    if (isFocused && unreadCount) markLinkRead(api, link);
-  }, [api, link, isFocused, unreadCount]);
+  useFocusEffect(
+    useCallback(() => {
+      if (unreadCount) markLinkRead(api, link);
+    }, [api, link, unreadCount]),
+  );
 };

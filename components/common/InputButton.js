@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { colors, layout } from "../../styles/index.js";
+import { StyleSheet } from "react-native";
+import { colors, layout, spacing } from "../../styles/index.js";
 import Icon from "../icons/Icon.js";
 import { inputStyles } from "./Field.js";
 import Text from "./Text.js";
@@ -18,7 +19,7 @@ const InputButton = ({ label, text, placeholder, icon = "chevron-down", isInvali
         variant="large"
         color={text ? colors.ink : colors.muted}
         numberOfLines={3}
-        style={layout.fill}
+        style={styles.text}
       >
         {text || placeholder || t("common.choose")}
       </Text>
@@ -26,5 +27,7 @@ const InputButton = ({ label, text, placeholder, icon = "chevron-down", isInvali
     </Touchable>
   );
 };
+
+const styles = StyleSheet.create({ text: { flex: 1, marginVertical: spacing.sm } });
 
 export default InputButton;

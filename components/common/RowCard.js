@@ -4,10 +4,10 @@ import Icon from "../icons/Icon.js";
 import Card from "./Card.js";
 import Text from "./Text.js";
 
-/** A one-row card: `icon` or `leading`, a title over a subtitle, then `trailing` or a chevron. */
-const RowCard = ({ icon, leading, title, subtitle, trailing, ...props }) => (
+/** A one-row card: an `icon`, a title over a subtitle, then `trailing` or a chevron. */
+const RowCard = ({ icon, title, subtitle, trailing, ...props }) => (
   <Card style={[layout.row, styles.card]} {...props}>
-    {icon ? <Icon name={icon} /> : leading}
+    {icon && <Icon name={icon} />}
     <View style={layout.fill}>
       <Text variant="strong">{title}</Text>
       {Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}

@@ -4,52 +4,36 @@ import { colors, layout, sizes, spacing } from "../../styles/index.js";
 import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
-const getCellStyle = ({ flex = 1, width }) => [styles.cell, width ? { width } : { flex }];
+const getCellStyle = ({ flex = 1, width }) => (width ? { width } : { flex });
 
-export const TableHeader = ({ columns, hasTableRoles }) => (
-  <View role={hasTableRoles ? "row" : undefined} style={[layout.row, styles.header]}>
+export const TableHeader = ({ columns }) => (
+  <View style={[layout.row, styles.header]}>
     {columns.map((column) => (
-      <View
-        key={column.key}
-        role={hasTableRoles ? "columnheader" : undefined}
-        style={getCellStyle(column)}
-      >
-        <Text variant="label">{column.title}</Text>
-      </View>
+      <Text key={column.key} variant="label" style={getCellStyle(column)}>
+        {column.title}
+      </Text>
     ))}
   </View>
 );
 
-const TableCell = ({ column, row, role }) => {
+const TableCell = ({ column, row }) => {
   const content = column.render ? column.render(row) : row[column.key];
-  return (
-    <View role={role} style={getCellStyle(column)}>
-      {isValidElement(content) ? (
-        content
-      ) : (
-        <Text variant={column.variant} numberOfLines={2} style={styles.text}>
-          {content}
-        </Text>
-      )}
-    </View>
+  return isValidElement(content) ? (
+    <View style={[styles.elementCell, getCellStyle(column)]}>{content}</View>
+  ) : (
+    <Text variant={column.variant} numberOfLines={2} style={getCellStyle(column)}>
+      {content}
+    </Text>
   );
 };
 
-/** With `onPress` the row is one button. */
-export const TableRow = ({ columns, row, onPress }) => {
-  const cells = columns.map((column) => (
-    <TableCell key={column.key} column={column} row={row} role={onPress ? undefined : "cell"} />
-  ));
-  return onPress ? (
-    <Touchable onPress={() => onPress(row)} style={[layout.row, styles.row]}>
-      {cells}
-    </Touchable>
-  ) : (
-    <View role="row" style={[layout.row, styles.row]}>
-      {cells}
-    </View>
-  );
-};
+export const TableRow = ({ columns, row, onPress }) => (
+  <Touchable onPress={() => onPress(row)} style={[layout.row, styles.row]}>
+    {columns.map((column) => (
+      <TableCell key={column.key} column={column} row={row} />
+    ))}
+  </Touchable>
+);
 
 /**
  * A short table, for use inside a Card. TableScreen shows a long one.
@@ -57,11 +41,11 @@ export const TableRow = ({ columns, row, onPress }) => {
  * @param props.columns `{key, title, flex?, width?, variant?, render?}`; a cell shows `row[key]`,
  *   or `render(row)`, which returns text or an element
  * @param props.rows each with an `id`
- * @param props.onRowPress `(row) => void`; the rows are then buttons, which cannot hold table roles
+ * @param props.onRowPress `(row) => void`; each row is one button, which cannot hold table roles
  */
 const Table = ({ label, columns, rows, onRowPress }) => (
-  <View role={onRowPress ? "group" : "table"} aria-label={label}>
-    <TableHeader columns={columns} hasTableRoles={!onRowPress} />
+  <View role="group" aria-label={label}>
+    <TableHeader columns={columns} />
     {rows.map((row) => (
       <TableRow key={row.id} columns={columns} row={row} onPress={onRowPress} />
     ))}
@@ -77,8 +61,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },
-  cell: { alignItems: "flex-start" },
-  text: { maxWidth: "100%" },
+  elementCell: { alignItems: "flex-start" },
 });
 
 export default Table;

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import SelectField from "./SelectField.js";
 
 /**
@@ -9,12 +10,18 @@ import SelectField from "./SelectField.js";
  */
 const RecordField = ({ query, describeRecord, value, onChange, multiple, ...props }) => {
   const selectedRecords = multiple ? value : [value].filter(Boolean);
+  // The initial selection stays first, so that it can be unticked without searching.
+  const [pinnedRecords] = useState(multiple ? value : []);
   const results = query.data ?? [];
   const unlistedRecords = selectedRecords.filter(
     ({ id }) => !results.some((record) => record.id === id),
   );
-  const records = [...unlistedRecords, ...results];
-  const findRecord = (id) => records.find((record) => record.id === id);
+  // A Map keeps the first position and the last value of a repeated id.
+  const recordsById = new Map(
+    [...pinnedRecords, ...unlistedRecords, ...results].map((record) => [record.id, record]),
+  );
+  const records = [...recordsById.values()];
+  const findRecord = (id) => recordsById.get(id);
 
   return (
     <SelectField

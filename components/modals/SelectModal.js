@@ -58,7 +58,10 @@ const SelectModal = ({
     >
       {!isLoaded && <QueryState query={query} />}
       {isLoaded && matches.length === 0 && (
-        <EmptyState icon="search-outline" title={t("common.noMatches")} />
+        <EmptyState
+          icon="search-outline"
+          title={t(searchField.value ? "common.noMatches" : "common.noOptions")}
+        />
       )}
       <View role={multiple ? "group" : "radiogroup"} aria-label={sheetProps.title}>
         {matches.slice(0, MAX_VISIBLE_OPTIONS).map((option) => (

@@ -22,12 +22,7 @@ const SheetPanel = ({ title, header, footer, onClose, children }) => {
   return (
     <Animated.View style={[styles.panel, { transform: [{ translateY }] }]}>
       <View style={styles.titleRow}>
-        <Text
-          variant="cardTitle"
-          role="heading"
-          aria-level={2}
-          style={[layout.fill, layout.centerText]}
-        >
+        <Text variant="cardTitle" role="heading" aria-level={2} style={styles.title}>
           {title}
         </Text>
         <IconButton
@@ -106,6 +101,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingLeft: spacing.md + sizes.touchTarget,
   },
+  title: { flex: 1, paddingVertical: spacing.sm, textAlign: "center" },
   scroll: { flexGrow: 0 },
   section: { gap: spacing.md, paddingVertical: spacing.md / 2, paddingHorizontal: spacing.xl },
 });

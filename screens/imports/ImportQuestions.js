@@ -1,11 +1,15 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
 import CheckRow from "../../components/common/CheckRow.js";
-import DetailRow from "../../components/common/DetailRow.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
+import Text from "../../components/common/Text.js";
 import SelectField from "../../components/forms/SelectField.js";
+import Grid from "../../components/layout/Grid.js";
+import MenuLinkButton from "../../components/layout/MenuLinkButton.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
 import {
   DATE_ORDERS,
   getColumnParam,
@@ -13,9 +17,13 @@ import {
   REQUIRED_IMPORT_FIELDS,
 } from "../../rules/imports.js";
 import { useShareDownload } from "../../services/queries/files.js";
+import { useProjects } from "../../services/queries/projects.js";
+import { describeCells } from "./CellMessages.js";
 
 export const FileStep = () => {
   const { t } = useTranslation();
+  const isWide = useIsWide();
+  const projects = useProjects().data;
   const shareDownload = useShareDownload();
   const template = {
     path: "/admin/imports/template.csv",
@@ -24,15 +32,21 @@ export const FileStep = () => {
   };
   return (
     <>
+      {projects?.length === 0 && (
+        <Banner message={t("imports.noProjects")}>
+          <MenuLinkButton name="AdminProjects" />
+        </Banner>
+      )}
       <SectionLabel>{t("imports.columns")}</SectionLabel>
       <Card>
-        {IMPORT_FIELDS.map((field) => (
-          <DetailRow
-            key={field}
-            label={t(`importFields.${field}`)}
-            value={t(`imports.fieldHints.${field}`)}
-          />
-        ))}
+        <Grid columnCount={isWide ? 3 : 1}>
+          {IMPORT_FIELDS.map((field) => (
+            <View key={field}>
+              <Text variant="strong">{t(`importFields.${field}`)}</Text>
+              <Text variant="meta">{t(`imports.fieldHints.${field}`)}</Text>
+            </View>
+          ))}
+        </Grid>
       </Card>
       <Button
         title={t("imports.template")}
@@ -73,10 +87,10 @@ export const ColumnsStep = ({ result, options, onChange }) => {
 
 export const DateOrderStep = ({ result, options, onChange }) => {
   const { t } = useTranslation();
-  const [problem] = result.problems;
+  const [{ row, column, message }] = result.problems;
   return (
     <>
-      <Banner title={t("imports.cell", problem)} message={problem.message} />
+      <Banner title={describeCells(t, { rows: [row], column })} message={message} />
       <Card role="radiogroup">
         {DATE_ORDERS.map((dateOrder) => (
           <CheckRow

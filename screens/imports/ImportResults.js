@@ -1,20 +1,18 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Banner from "../../components/common/Banner.js";
-import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
 import DetailRow from "../../components/common/DetailRow.js";
 import RowCard from "../../components/common/RowCard.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import Text from "../../components/common/Text.js";
-import { useRouter } from "../../context/RouterContext.js";
-import { useSession } from "../../context/SessionContext.js";
+import MenuLinkButton from "../../components/layout/MenuLinkButton.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { joinDetails } from "../../utils/format.js";
+import CellMessages from "./CellMessages.js";
 
 const COUNT_NAMES = ["newUnits", "newClients", "newOwnerships", "newDeliveries", "newAssignments"];
-const ENTRY_PAGE_SIZE = 50;
+
+export const hasChanges = (result) => COUNT_NAMES.some((name) => result[name] > 0);
 
 const ChangeCounts = ({ result }) => {
   const { t } = useTranslation();
@@ -32,29 +30,7 @@ const ChangeCounts = ({ result }) => {
   );
 };
 
-/** Messages about single cells, `{row, column, message}`. */
-const CellMessages = ({ title, entries, tone }) => {
-  const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(ENTRY_PAGE_SIZE);
-  if (entries.length === 0) return null;
-  return (
-    <>
-      <SectionLabel>{title}</SectionLabel>
-      {entries.slice(0, visibleCount).map((entry, index) => (
-        <Banner key={index} tone={tone} title={t("imports.cell", entry)} message={entry.message} />
-      ))}
-      {entries.length > visibleCount && (
-        <Button
-          title={t("imports.showMore")}
-          variant="plain"
-          onPress={() => setVisibleCount(visibleCount + ENTRY_PAGE_SIZE)}
-        />
-      )}
-    </>
-  );
-};
-
-const SkippedCells = ({ result: { skipped } }) => {
+export const SkippedCells = ({ result: { skipped } }) => {
   const { t } = useTranslation();
   return (
     <CellMessages
@@ -65,15 +41,10 @@ const SkippedCells = ({ result: { skipped } }) => {
   );
 };
 
-export const ProblemsStep = ({ result: { problems, problemCount }, onMatchColumns }) => {
+export const ProblemsStep = ({ result: { problems, problemCount } }) => {
   const { t } = useTranslation();
   return (
     <>
-      <Button
-        title={t("imports.steps.columns.title")}
-        variant="secondary"
-        onPress={onMatchColumns}
-      />
       <CellMessages
         title={t("imports.problemCount", { count: problemCount })}
         entries={problems}
@@ -86,7 +57,7 @@ export const ProblemsStep = ({ result: { problems, problemCount }, onMatchColumn
   );
 };
 
-export const PreviewStep = ({ result, onMatchColumns, onPickFile }) => {
+export const PreviewStep = ({ result }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   return (
@@ -98,49 +69,25 @@ export const PreviewStep = ({ result, onMatchColumns, onPickFile }) => {
         <RowCard
           key={record.row}
           variant="flat"
-          icon="key-outline"
           title={joinDetails(record.unit, record.project)}
-          subtitle={joinDetails(
-            record.name,
-            record.email ?? t("imports.unsold"),
-            record.deliveredAt && formatDate(record.deliveredAt),
-          )}
+          subtitle={joinDetails(record.name, record.email ?? t("adminProjects.unsold"))}
+          trailing={
+            record.deliveredAt && <Text variant="meta">{formatDate(record.deliveredAt)}</Text>
+          }
         />
       ))}
-      <ButtonRow>
-        <Button
-          title={t("imports.steps.columns.title")}
-          variant="secondary"
-          onPress={onMatchColumns}
-        />
-        <Button title={t("imports.otherFile")} variant="secondary" onPress={onPickFile} />
-      </ButtonRow>
     </>
   );
 };
 
 export const DoneStep = ({ result }) => {
   const { t } = useTranslation();
-  const { hasPermission } = useSession();
-  const { openLink } = useRouter();
   return (
     <>
       <ChangeCounts result={result} />
       <ButtonRow>
-        {hasPermission("admin.assignments") && (
-          <Button
-            title={t("imports.assignNext")}
-            variant="secondary"
-            onPress={() => openLink("/admin/assignments")}
-          />
-        )}
-        {hasPermission("admin.users") && (
-          <Button
-            title={t("imports.inviteNext")}
-            variant="secondary"
-            onPress={() => openLink("/admin/invitations")}
-          />
-        )}
+        <MenuLinkButton name="Assignments" title={t("imports.assignNext")} />
+        <MenuLinkButton name="Invitations" title={t("invitations.inviteOwners")} />
       </ButtonRow>
       <SkippedCells result={result} />
     </>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
+import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
 import ErrorBanner from "../../components/common/ErrorBanner.js";
 import ProgressBar from "../../components/common/ProgressBar.js";
@@ -15,7 +16,7 @@ import { colors } from "../../styles/index.js";
 import { getErrorMessage } from "../../utils/errors.js";
 import { showErrorToast } from "../../utils/toasts.js";
 import { ColumnsStep, DateOrderStep, FileStep } from "./ImportQuestions.js";
-import { DoneStep, PreviewStep, ProblemsStep } from "./ImportResults.js";
+import { DoneStep, hasChanges, PreviewStep, ProblemsStep, SkippedCells } from "./ImportResults.js";
 
 // Android reports a CSV file under several types. The server checks the content.
 const SPREADSHEET_MIME_TYPES = [
@@ -26,18 +27,21 @@ const SPREADSHEET_MIME_TYPES = [
   "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 ];
 
-const STEP_COMPONENTS = {
-  file: FileStep,
-  columns: ColumnsStep,
-  dateOrder: DateOrderStep,
-  problems: ProblemsStep,
-  preview: PreviewStep,
-  done: DoneStep,
+const STEPS = {
+  file: { Content: FileStep },
+  columns: { Content: ColumnsStep, offersOtherFile: true },
+  dateOrder: { Content: DateOrderStep, offersOtherFile: true },
+  problems: { Content: ProblemsStep, offersColumns: true },
+  preview: { Content: PreviewStep, offersColumns: true, offersOtherFile: true },
+  unchanged: { Content: SkippedCells, offersColumns: true, offersOtherFile: true },
+  done: { Content: DoneStep },
 };
 
 const getNextStep = (result) => {
   if (result.committed) return "done";
-  return result.question ?? (result.problemCount > 0 ? "problems" : "preview");
+  if (result.question) return result.question;
+  if (result.problemCount > 0) return "problems";
+  return hasChanges(result) ? "preview" : "unchanged";
 };
 
 const buildColumnOptions = (columns) =>
@@ -50,7 +54,7 @@ const ImportScreen = () => {
   const sendImport = useSendImport();
   const [state, setState] = useState({ step: "file" });
   const { step, asset, options, result } = state;
-  const Step = STEP_COMPONENTS[step];
+  const { Content, offersColumns, offersOtherFile } = STEPS[step];
 
   const sendFile = (input) =>
     sendImport.mutate(input, {
@@ -78,7 +82,7 @@ const ImportScreen = () => {
   };
 
   const handleNext = () => {
-    if (step === "done") goBack();
+    if (step === "done" || step === "unchanged") goBack();
     else if (step === "file" || step === "problems") handlePickFile();
     else sendFile({ asset, options: { ...options, commit: step === "preview" } });
   };
@@ -99,6 +103,8 @@ const ImportScreen = () => {
 
   return (
     <ScrollScreen
+      // Each step starts scrolled to the top.
+      key={step}
       hasHero
       title={t("imports.title")}
       footer={footer}
@@ -115,13 +121,23 @@ const ImportScreen = () => {
         )}
       </Card>
       <ErrorBanner message={sendImport.error && getErrorMessage(sendImport.error, t)} />
-      <Step
+      <Content
         result={result}
         options={options}
         onChange={(changes) => setState({ ...state, options: { ...options, ...changes } })}
-        onMatchColumns={() => setState({ ...state, step: "columns" })}
-        onPickFile={handlePickFile}
       />
+      <ButtonRow>
+        {offersColumns && (
+          <Button
+            title={t("imports.steps.columns.title")}
+            variant="secondary"
+            onPress={() => setState({ ...state, step: "columns" })}
+          />
+        )}
+        {offersOtherFile && (
+          <Button title={t("imports.otherFile")} variant="secondary" onPress={handlePickFile} />
+        )}
+      </ButtonRow>
     </ScrollScreen>
   );
 };

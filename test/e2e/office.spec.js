@@ -80,7 +80,7 @@ test("an office goes from a spreadsheet of 2,000 units to a client's case in Rep
   await expect(findText(office, "With measurements, please.")).toBeVisible();
 });
 
-test("the import asks for an unknown column and the date order, then names the bad cell", async ({
+test("the import asks for an unknown column and the date order, then names the bad cells", async ({
   server,
   openApp,
 }) => {
@@ -89,11 +89,12 @@ test("the import asks for an unknown column and the date order, then names the b
     "Project,Ref,Name,E-mail,Delivered",
     "Los Cedros,A-1,,,03/04/2026",
     "Los Cerdos,A-2,,,",
+    "Los Cerdos,A-3,,,",
   ];
   await pickFiles(page, "Choose file", [buildCsvFile(lines)]);
   await chooseOption(page, "Unit", "Ref");
   await pressButton(page, "Continue");
   await page.getByRole("radio", { name: "Day first" }).click();
   await pressButton(page, "Continue");
-  await expect(page.getByRole("alert")).toContainText("Row 3 · Project");
+  await expect(page.getByRole("alert")).toContainText("Rows 3, 4 · Project");
 });

@@ -1,12 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useRouter } from "../../context/RouterContext.js";
-import { useSession } from "../../context/SessionContext.js";
 import { useWalkDraft } from "../../hooks/useWalkDraft.js";
-import {
-  useUnitHandovers,
-  useUnsentHandovers,
-  useWalkSetup,
-} from "../../services/queries/handover.js";
+import { useUnsentHandovers, useWalkSetup } from "../../services/queries/handover.js";
 import { colors } from "../../styles/index.js";
 import Button from "../common/Button.js";
 import Card from "../common/Card.js";
@@ -44,9 +39,9 @@ const StartCard = ({ unit }) => {
   );
 };
 
-const UnitHandovers = ({ unit }) => {
+/** The handovers of a unit for staff, from `query`, and the way to start or resume one. */
+const UnitHandoverSection = ({ unit, query }) => {
   const { t } = useTranslation();
-  const query = useUnitHandovers(unit.id);
   const unsentItems = useUnsentHandovers().filter((item) => item.body.unitId === unit.id);
   const isAccepted = query.data?.some((handover) => handover.outcome !== "refused");
   return (
@@ -58,9 +53,5 @@ const UnitHandovers = ({ unit }) => {
     </>
   );
 };
-
-/** The handovers of a unit for staff, and the way to start or resume one. */
-const UnitHandoverSection = ({ unit }) =>
-  useSession().hasPermission("handover.manage") && <UnitHandovers unit={unit} />;
 
 export default UnitHandoverSection;

@@ -4,6 +4,7 @@ export default {
     menuHint: "What each kind of user may do",
     new: "New role",
     builtIn: "Built in",
+    seeUsers: "See its users",
     userCount_one: "{{count}} user",
     userCount_other: "{{count}} users",
     permissionCount_one: "{{count}} permission",

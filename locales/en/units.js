@@ -10,11 +10,15 @@ export default {
     emptyMessage: "You will see the units of the projects, clients and cases that you look after.",
     edit: "Edit unit",
     changeOwner: "Change owner",
+    addOwner: "Add owner",
+    newClient: "New client",
+    addClient: "Add client",
     openOwner: "Open {{name}}",
-    ownersHint:
-      "For a resale, untick the seller and tick the buyer. Add a new buyer in Users first.",
+    ownersHint: "For a resale, untick the seller, then tick or add the buyer.",
     ownersSaved: "Owners saved",
-    resaleWarning:
+    resaleWarning_one:
+      "{{names}} will lose this unit and its cases, and their future appointments for it will be cancelled. Staff keep the whole history.",
+    resaleWarning_other:
       "{{names}} will lose this unit and its cases, and their future appointments for it will be cancelled. Staff keep the whole history.",
     coOwnerWarning:
       "A co-owner also sees the cases, appointments and handover of {{names}} for this unit.",
@@ -27,6 +31,5 @@ export default {
     noWarranties: "No warranties yet. They start on the delivery date.",
     allWarranties: "See all {{total}} warranties",
     openWarranties: "Open warranties",
-    showMore: "Show more",
   },
 };

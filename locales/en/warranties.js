@@ -48,7 +48,6 @@ export default {
     deliveredOn: "Delivery: {{date}}",
     notDelivered: "Not delivered yet",
     chooseUnit: "Choose a unit to see its warranties",
-    noUnitsMessage: "The units of your projects and clients appear here.",
     caseField: "Warranty component",
     notSure: "Not sure",
     outsideMessage:

@@ -51,7 +51,7 @@ export default {
       roleDeleted: "Se eliminó el rol {{subject}}",
       ownersChanged: "{{subject}} cambió de propietarios",
       importApplied: "Se importó {{subject}}",
-      ruleUpdated: "Se cambió la regla “{{subject}}”",
+      ruleUpdated: "Se cambió la regla «{{subject}}»",
       deletionRequested: "{{subject}} pidió eliminar su cuenta",
       deletionWithdrawn: "{{subject}} retiró su solicitud de eliminación",
       userAnonymized: "Se anonimizó a un cliente a petición suya",

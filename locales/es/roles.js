@@ -4,6 +4,7 @@ export default {
     menuHint: "Qué puede hacer cada tipo de usuario",
     new: "Nuevo rol",
     builtIn: "Predefinido",
+    seeUsers: "Ver sus usuarios",
     userCount_one: "{{count}} usuario",
     userCount_other: "{{count}} usuarios",
     permissionCount_one: "{{count}} permiso",

@@ -10,12 +10,16 @@ export default {
     emptyMessage: "Verás las unidades de los proyectos, clientes y casos que atiendes.",
     edit: "Editar unidad",
     changeOwner: "Cambiar propietario",
+    addOwner: "Agregar propietario",
+    newClient: "Nuevo cliente",
+    addClient: "Agregar cliente",
     openOwner: "Abrir a {{name}}",
-    ownersHint:
-      "En una reventa, desmarca al vendedor y marca al comprador. Si es nuevo, agrégalo primero en Usuarios.",
+    ownersHint: "En una reventa, desmarca al vendedor y marca o agrega al comprador.",
     ownersSaved: "Propietarios guardados",
-    resaleWarning:
-      "{{names}}: se les quita el acceso a esta unidad y a sus casos, y se cancelan sus próximas citas en ella. El equipo conserva todo el historial.",
+    resaleWarning_one:
+      "{{names}} perderá el acceso a esta unidad y a sus casos, y se cancelarán sus próximas citas en ella. El equipo conserva todo el historial.",
+    resaleWarning_other:
+      "{{names}} perderán el acceso a esta unidad y a sus casos, y se cancelarán sus próximas citas en ella. El equipo conserva todo el historial.",
     coOwnerWarning:
       "Un copropietario también ve los casos, las citas y la entrega de {{names}} en esta unidad.",
     noOpenCases: "No hay casos abiertos.",
@@ -27,6 +31,5 @@ export default {
     noWarranties: "Aún no hay garantías. Empiezan en la fecha de entrega.",
     allWarranties: "Ver las {{total}} garantías",
     openWarranties: "Abrir garantías",
-    showMore: "Ver más",
   },
 };

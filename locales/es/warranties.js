@@ -49,7 +49,6 @@ export default {
     deliveredOn: "Entrega: {{date}}",
     notDelivered: "Aún sin entregar",
     chooseUnit: "Elige una unidad para ver sus garantías",
-    noUnitsMessage: "Aquí aparecen las unidades de tus proyectos y clientes.",
     caseField: "Componente de la garantía",
     notSure: "No lo sé",
     outsideMessage:

@@ -3,18 +3,21 @@ import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
 import DetailRow from "../../components/common/DetailRow.js";
-import EmptyState from "../../components/common/EmptyState.js";
+import NoMatches from "../../components/common/NoMatches.js";
 import RowCard from "../../components/common/RowCard.js";
 import SearchField from "../../components/common/SearchField.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
-import Tag from "../../components/common/Tag.js";
 import ChecklistButton from "../../components/handover/ChecklistButton.js";
+import HeaderButton from "../../components/layout/HeaderButton.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import QueryState from "../../components/layout/QueryState.js";
+import NoUnits from "../../components/projects/NoUnits.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { useProject, useUnits } from "../../services/queries/projects.js";
+import { layout } from "../../styles/index.js";
 import { formatTimeZone, joinNames } from "../../utils/format.js";
+import UnitStatusTag from "./UnitStatusTag.js";
 
 const ProjectDetails = ({ project }) => {
   const { t } = useTranslation();
@@ -27,12 +30,10 @@ const ProjectDetails = ({ project }) => {
         label={t("adminProjects.managers")}
         value={joinNames(project.managers) || t("common.none")}
       />
+      {Boolean(project.emergencyPhone) && (
+        <DetailRow label={t("adminProjects.emergencyPhone")} value={project.emergencyPhone} />
+      )}
       <ButtonRow>
-        <Button
-          title={t("common.edit")}
-          variant="secondary"
-          onPress={() => openLink(`/admin/projects/${project.id}/edit`)}
-        />
         <Button
           title={t("phases.title")}
           variant="secondary"
@@ -60,7 +61,7 @@ const AdminProjectScreen = ({ params: { projectId } }) => {
       icon="key-outline"
       title={unit.code}
       subtitle={joinNames(unit.owners) || t("adminProjects.unsold")}
-      trailing={unit.deliveredAt && <Tag label={t("adminProjects.delivered")} tone="success" />}
+      trailing={<UnitStatusTag unit={unit} />}
       onPress={() => openLink(`/units/${unit.id}`)}
     />
   );
@@ -69,11 +70,18 @@ const AdminProjectScreen = ({ params: { projectId } }) => {
     <ListScreen
       hasHero
       title={projectQuery.data?.name ?? t("projects.project")}
+      actions={
+        <HeaderButton
+          icon="create-outline"
+          label={t("common.edit")}
+          onPress={() => openLink(`/admin/projects/${projectId}/edit`)}
+        />
+      }
       query={useUnits({ projectId, q: search.q })}
       renderItem={renderUnit}
       header={
         <>
-          <Card>
+          <Card style={layout.stack}>
             <QueryState query={projectQuery}>
               {(project) => <ProjectDetails project={project} />}
             </QueryState>
@@ -82,13 +90,7 @@ const AdminProjectScreen = ({ params: { projectId } }) => {
           <SearchField label={t("adminProjects.searchUnits")} {...search.field} />
         </>
       }
-      empty={
-        <EmptyState
-          icon="key-outline"
-          title={t(search.q ? "common.noMatches" : "adminProjects.noUnits")}
-          message={t("adminProjects.noUnitsHint")}
-        />
-      }
+      empty={search.q ? <NoMatches /> : <NoUnits />}
       primaryAction={
         <Button
           title={t("adminProjects.newUnit")}

@@ -10,10 +10,11 @@ import { joinDetails, joinNames } from "../../utils/format.js";
 const AdminProjectsScreen = () => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
+  const query = useProjects();
   return (
     <ListScreen
       title={t("adminProjects.title")}
-      query={useProjects()}
+      query={query}
       renderItem={(project) => (
         <RowCard
           icon="business-outline"
@@ -24,11 +25,13 @@ const AdminProjectsScreen = () => {
       )}
       empty={<NoProjects />}
       primaryAction={
-        <Button
-          title={t("adminProjects.new")}
-          icon="add"
-          onPress={() => openLink("/admin/projects/new")}
-        />
+        query.data?.length > 0 && (
+          <Button
+            title={t("adminProjects.new")}
+            icon="add"
+            onPress={() => openLink("/admin/projects/new")}
+          />
+        )
       }
     />
   );

@@ -8,26 +8,21 @@ import StaffChoice from "./StaffChoice.js";
 
 const representativeSchema = representativeAssignmentSchema.pick(["repUserId"]);
 
-const AssignRepresentativeModal = ({ clientIds, onAssigned, onClose }) => {
+/** `repUserId` is the initial choice: null for no representative, undefined for no choice. */
+const AssignRepresentativeModal = ({ title, clientIds, repUserId, onAssigned, onClose }) => {
   const { t } = useTranslation();
   const assignRepresentative = useAssignRepresentative();
-  const count = clientIds.length;
   const form = useForm({
     schema: representativeSchema,
-    initialValues: {},
-    onSubmit: async ({ repUserId }) => {
-      await assignRepresentative.mutateAsync({ clientIds, repUserId });
-      showToast(t("assignments.saved", { count }));
-      onAssigned();
+    initialValues: { repUserId },
+    onSubmit: async (input) => {
+      await assignRepresentative.mutateAsync({ ...input, clientIds });
+      showToast(t("assignments.saved", { count: clientIds.length }));
+      onAssigned?.();
     },
   });
   return (
-    <FormModal
-      form={form}
-      title={t("assignments.selectedCount", { count })}
-      submitTitle={t("assignments.assign")}
-      onClose={onClose}
-    >
+    <FormModal form={form} title={title} submitTitle={t("assignments.assign")} onClose={onClose}>
       <StaffChoice
         label={t("users.representative")}
         hint={t("assignments.hint")}

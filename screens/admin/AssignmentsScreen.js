@@ -1,11 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import Button from "../../components/common/Button.js";
-import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
 import CheckRow from "../../components/common/CheckRow.js";
 import ChipRow from "../../components/common/ChipRow.js";
 import EmptyState from "../../components/common/EmptyState.js";
+import NoMatches from "../../components/common/NoMatches.js";
 import SearchField from "../../components/common/SearchField.js";
 import FilterChip from "../../components/forms/FilterChip.js";
 import ProjectFilter from "../../components/forms/ProjectFilter.js";
@@ -15,7 +16,7 @@ import StepFooter from "../../components/layout/StepFooter.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { useClients, useFetchClientIds, useStaff } from "../../services/queries/users.js";
-import { spacing } from "../../styles/index.js";
+import { layout, spacing } from "../../styles/index.js";
 import { joinDetails, joinUnitCodes } from "../../utils/format.js";
 import { buildRecordOptions, toggleItem } from "../../utils/lists.js";
 import AssignRepresentativeModal from "./AssignRepresentativeModal.js";
@@ -27,6 +28,19 @@ const buildFilters = ({ projectId, repUserId }, q) =>
     ? { q, projectId, hasRepresentative: false }
     : { q, projectId, repUserId };
 
+const NoClients = () => {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="people-outline"
+      title={t("assignments.emptyTitle")}
+      message={t("assignments.emptyMessage")}
+    >
+      <MenuLinkButton name="Import" />
+    </EmptyState>
+  );
+};
+
 const AssignmentsScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
   const search = useSearch();
@@ -37,12 +51,17 @@ const AssignmentsScreen = ({ params, setParams }) => {
   const staffQuery = useStaff("case.manage");
   const fetchClientIds = useFetchClientIds();
   const isFiltered = Object.values(filters).some((value) => value !== undefined);
+  const hasSelection = selectedIds.length > 0;
+  const selectionTitle = t("assignments.selectedCount", { count: selectedIds.length });
+
   const clearSelection = () => setSelectedIds([]);
+  const selectAllMatches = () =>
+    fetchClientIds.mutate(filters, { onSuccess: (clientIds) => setSelectedIds(clientIds) });
 
   const renderClient = (client) => {
     const isSelected = selectedIds.includes(client.id);
     return (
-      <Card variant="flat" isSelected={isSelected} style={{ paddingVertical: spacing.xs }}>
+      <Card variant="flat" isSelected={isSelected} style={styles.card}>
         <CheckRow
           label={client.fullName}
           detail={joinDetails(
@@ -74,23 +93,20 @@ const AssignmentsScreen = ({ params, setParams }) => {
           onChange={(repUserId) => setParams({ repUserId })}
         />
       </ChipRow>
-      <ButtonRow>
-        <Button
-          title={t("assignments.selectAll")}
-          variant="secondary"
-          loading={fetchClientIds.isPending}
-          disabled={!query.data?.length}
-          onPress={() =>
-            fetchClientIds.mutate(filters, { onSuccess: (clientIds) => setSelectedIds(clientIds) })
-          }
-        />
-        <Button
-          title={t("assignments.clear")}
-          variant="secondary"
-          disabled={selectedIds.length === 0}
-          onPress={clearSelection}
-        />
-      </ButtonRow>
+      {(hasSelection || query.data?.length > 0) && (
+        <View style={[layout.wrapRow, styles.listHeader]}>
+          <Button
+            title={t("assignments.selectAll")}
+            icon="checkmark-done-outline"
+            variant="plain"
+            loading={fetchClientIds.isPending}
+            onPress={selectAllMatches}
+          />
+          {hasSelection && (
+            <Button title={t("assignments.clear")} variant="plain" onPress={clearSelection} />
+          )}
+        </View>
+      )}
     </>
   );
 
@@ -102,28 +118,19 @@ const AssignmentsScreen = ({ params, setParams }) => {
         header={header}
         rowGap={spacing.sm}
         renderItem={renderClient}
-        empty={
-          <EmptyState
-            icon="people-outline"
-            title={t(isFiltered ? "common.noMatches" : "assignments.emptyTitle")}
-            message={t(isFiltered ? "common.noMatchesHint" : "assignments.emptyMessage")}
-          >
-            {!isFiltered && <MenuLinkButton name="Import" />}
-          </EmptyState>
-        }
+        empty={isFiltered ? <NoMatches /> : <NoClients />}
         footerVariant="ink"
         footer={
-          <StepFooter title={t("assignments.selectedCount", { count: selectedIds.length })}>
-            <Button
-              title={t("assignments.assign")}
-              disabled={selectedIds.length === 0}
-              onPress={assignModal.open}
-            />
-          </StepFooter>
+          hasSelection && (
+            <StepFooter title={selectionTitle}>
+              <Button title={t("assignments.assign")} onPress={assignModal.open} />
+            </StepFooter>
+          )
         }
       />
       {assignModal.visible && (
         <AssignRepresentativeModal
+          title={selectionTitle}
           clientIds={selectedIds}
           onAssigned={clearSelection}
           onClose={assignModal.close}
@@ -132,5 +139,10 @@ const AssignmentsScreen = ({ params, setParams }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs },
+  listHeader: { justifyContent: "space-between", marginVertical: -spacing.sm },
+});
 
 export default AssignmentsScreen;

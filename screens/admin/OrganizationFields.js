@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import SelectField from "../../components/forms/SelectField.js";
+import Columns from "../../components/layout/Columns.js";
 import { useDepartments, usePositions } from "../../services/queries/admin.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 
@@ -20,7 +21,7 @@ const OrganizationFields = ({ form }) => {
   };
 
   return (
-    <>
+    <Columns>
       <SelectField
         label={t("organization.department")}
         query={departmentsQuery}
@@ -35,7 +36,7 @@ const OrganizationFields = ({ form }) => {
         options={[noneOption, ...buildRecordOptions(positions)]}
         {...form.getField("positionId")}
       />
-    </>
+    </Columns>
   );
 };
 

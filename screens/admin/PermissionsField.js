@@ -3,6 +3,7 @@ import { View } from "react-native";
 import Card from "../../components/common/Card.js";
 import CheckRow from "../../components/common/CheckRow.js";
 import Text from "../../components/common/Text.js";
+import Columns from "../../components/layout/Columns.js";
 import { useSession } from "../../context/SessionContext.js";
 import { canGrantPermissions, PERMISSION_GROUPS } from "../../rules/permissions.js";
 import { toggleItem } from "../../utils/lists.js";
@@ -11,7 +12,8 @@ import { toggleItem } from "../../utils/lists.js";
 const PermissionsField = ({ value, onChange, disabled }) => {
   const { t } = useTranslation();
   const heldPermissions = useSession().permissions;
-  return Object.entries(PERMISSION_GROUPS).map(([group, permissions]) => (
+
+  const renderGroup = ([group, permissions]) => (
     <Card key={group} role="group" aria-label={t(`permissionGroups.${group}.title`)}>
       <View>
         <Text variant="cardTitle">{t(`permissionGroups.${group}.title`)}</Text>
@@ -29,7 +31,9 @@ const PermissionsField = ({ value, onChange, disabled }) => {
         ))}
       </View>
     </Card>
-  ));
+  );
+
+  return <Columns>{Object.entries(PERMISSION_GROUPS).map(renderGroup)}</Columns>;
 };
 
 export default PermissionsField;

@@ -3,6 +3,7 @@ import TextField from "../../components/common/TextField.js";
 import SelectField from "../../components/forms/SelectField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
+import { useDevice } from "../../context/DeviceContext.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
@@ -11,8 +12,6 @@ import { useProject, useSaveProject, useTimeZones } from "../../services/queries
 import { useStaff } from "../../services/queries/users.js";
 import { formatTimeZone } from "../../utils/format.js";
 import { buildRecordOptions } from "../../utils/lists.js";
-
-const BLANK_PROJECT = { name: "", city: "", timeZone: null };
 
 const ProjectForm = ({ project }) => {
   const { t } = useTranslation();
@@ -70,10 +69,17 @@ const ProjectForm = ({ project }) => {
 
 const ProjectFormScreen = ({ params }) => {
   const { t } = useTranslation();
+  const { getTimeZone } = useDevice();
   const { user, hasPermission } = useSession();
   // Without `reach.all`, the author reaches a new project only as one of its managers.
   const managers = hasPermission("reach.all") ? [] : [user];
-  const blankProject = { ...BLANK_PROJECT, managers, managerIds: managers.map(({ id }) => id) };
+  const blankProject = {
+    name: "",
+    city: "",
+    timeZone: getTimeZone(),
+    managers,
+    managerIds: managers.map(({ id }) => id),
+  };
   return (
     <RecordLoader title={t("projects.project")} query={useProject(params.projectId)}>
       {(project = blankProject) => <ProjectForm project={project} />}

@@ -4,6 +4,7 @@ import EmptyState from "../../components/common/EmptyState.js";
 import TextField from "../../components/common/TextField.js";
 import DeleteButton from "../../components/forms/DeleteButton.js";
 import FormScreen from "../../components/layout/FormScreen.js";
+import HeaderButton from "../../components/layout/HeaderButton.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
@@ -20,9 +21,25 @@ import { useDeleteRole, useSaveRole } from "../../services/queries/admin.js";
 import { useRoles } from "../../services/queries/users.js";
 import { formatRoleName } from "../../utils/format.js";
 import { showToast } from "../../utils/toasts.js";
+import HistoryCard from "./HistoryCard.js";
 import PermissionsField from "./PermissionsField.js";
 
 const BLANK_ROLE = { name: "", permissions: PERMISSION_GROUPS.client };
+
+/** Opens the users who hold `role`. It needs `admin.users`. */
+const HoldersButton = ({ role }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const { hasPermission } = useSession();
+  if (!role.userCount || !hasPermission("admin.users")) return null;
+  return (
+    <HeaderButton
+      icon="people-outline"
+      label={t("adminRoles.seeUsers")}
+      onPress={() => openLink(`/admin/users?roleId=${role.id}`)}
+    />
+  );
+};
 
 const RoleForm = ({ role, onDelete }) => {
   const { t } = useTranslation();
@@ -39,15 +56,18 @@ const RoleForm = ({ role, onDelete }) => {
 
   return (
     <FormScreen
+      isFullWidth
       form={form}
       title={formatRoleName(t, role.systemKey, role.name) || t("adminRoles.new")}
       subtitle={role.id && t("adminRoles.userCount", { count: role.userCount })}
+      actions={<HoldersButton role={role} />}
     >
       {!role.isSystem && <TextField label={t("common.name")} {...form.getField("name")} />}
       <PermissionsField {...form.getField("permissions")} />
       {role.userCount > 0 && isStaff !== role.isStaff && (
         <Banner message={t(isStaff ? "adminRoles.becomesStaff" : "adminRoles.becomesClient")} />
       )}
+      {role.id && <HistoryCard subjectId={role.id} />}
       {role.id && !role.isSystem && (
         <DeleteButton
           title={t("adminRoles.delete")}
@@ -62,7 +82,11 @@ const RoleForm = ({ role, onDelete }) => {
 const ReadOnlyRole = ({ role, reason }) => {
   const { t } = useTranslation();
   return (
-    <ScrollScreen title={formatRoleName(t, role.systemKey, role.name)}>
+    <ScrollScreen
+      isFullWidth
+      title={formatRoleName(t, role.systemKey, role.name)}
+      actions={<HoldersButton role={role} />}
+    >
       <Banner tone="info" message={reason} />
       <PermissionsField disabled value={role.permissions} />
     </ScrollScreen>

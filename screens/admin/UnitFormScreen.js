@@ -5,12 +5,13 @@ import FormScreen from "../../components/layout/FormScreen.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useForm } from "../../hooks/useForm.js";
 import { unitSchema } from "../../rules/projects.js";
-import { useSaveUnit, useUnit } from "../../services/queries/projects.js";
+import { useProject, useSaveUnit, useUnit } from "../../services/queries/projects.js";
 import OwnersField, { buildUnitInput } from "./OwnersField.js";
 
 const UnitForm = ({ unit }) => {
   const { t } = useTranslation();
   const saveUnit = useSaveUnit(unit.id);
+  const project = useProject(unit.projectId).data;
   const form = useForm({
     schema: unitSchema,
     initialValues: unit,
@@ -21,7 +22,7 @@ const UnitForm = ({ unit }) => {
     <FormScreen
       form={form}
       title={unit.code || t("adminProjects.newUnit")}
-      subtitle={unit.projectName}
+      subtitle={unit.projectName ?? project?.name}
     >
       <TextField
         label={t("adminProjects.unitCode")}

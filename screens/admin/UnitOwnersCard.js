@@ -16,13 +16,15 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useModal } from "../../hooks/useModal.js";
 import { unitSchema } from "../../rules/projects.js";
 import { useSaveUnit } from "../../services/queries/projects.js";
-import { useClients } from "../../services/queries/users.js";
 import { colors, layout } from "../../styles/index.js";
 import { showToast } from "../../utils/toasts.js";
 import OwnersField, { buildUnitInput } from "./OwnersField.js";
 import UnitStatusTag from "./UnitStatusTag.js";
 
 const ownersSchema = unitSchema.pick(["ownerIds"]);
+
+const getChangeTitle = (t, unit) =>
+  t(unit.owners.length > 0 ? "units.changeOwner" : "units.addOwner");
 
 const ChangeOwnerModal = ({ unit, onClose }) => {
   const { t } = useTranslation();
@@ -37,12 +39,8 @@ const ChangeOwnerModal = ({ unit, onClose }) => {
     },
   });
   return (
-    <FormModal form={form} title={t("units.changeOwner")} onClose={onClose}>
-      <OwnersField
-        savedOwners={unit.owners}
-        hint={t("units.ownersHint")}
-        {...form.getField("owners", "ownerIds")}
-      />
+    <FormModal form={form} title={getChangeTitle(t, unit)} onClose={onClose}>
+      <OwnersField savedOwners={unit.owners} {...form.getField("owners", "ownerIds")} />
     </FormModal>
   );
 };
@@ -79,13 +77,11 @@ const OwnerRow = ({ owner, client }) => {
   );
 };
 
-const UnitOwnersCard = ({ unit }) => {
+const UnitOwnersCard = ({ unit, clients }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { openLink } = useRouter();
-  const { hasPermission } = useSession();
+  const canChangeOwners = useSession().hasPermission("admin.projects");
   const ownerModal = useModal();
-  const clients = useClients({ unitId: unit.id }).data ?? [];
   return (
     <Card style={layout.stack}>
       <View style={layout.row}>
@@ -101,17 +97,14 @@ const UnitOwnersCard = ({ unit }) => {
       {unit.deliveredAt && (
         <DetailRow label={t("adminProjects.deliveryDate")} value={formatDate(unit.deliveredAt)} />
       )}
-      {clients.map((client) => (
-        <ChatButton key={client.id} userId={client.id} name={client.fullName} />
-      ))}
-      {hasPermission("admin.projects") && (
+      {(clients.length > 0 || canChangeOwners) && (
         <ButtonRow>
-          <Button title={t("units.changeOwner")} variant="secondary" onPress={ownerModal.open} />
-          <Button
-            title={t("units.edit")}
-            variant="secondary"
-            onPress={() => openLink(`/admin/units/${unit.id}`)}
-          />
+          {clients.map((client) => (
+            <ChatButton key={client.id} userId={client.id} name={client.fullName} />
+          ))}
+          {canChangeOwners && (
+            <Button title={getChangeTitle(t, unit)} variant="secondary" onPress={ownerModal.open} />
+          )}
         </ButtonRow>
       )}
       {ownerModal.visible && <ChangeOwnerModal unit={unit} onClose={ownerModal.close} />}

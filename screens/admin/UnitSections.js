@@ -9,12 +9,8 @@ import Text from "../../components/common/Text.js";
 import QueryState from "../../components/layout/QueryState.js";
 import WarrantyCard from "../../components/warranties/WarrantyCard.js";
 import { useRouter } from "../../context/RouterContext.js";
-import { useAppointments } from "../../services/queries/appointments.js";
-import { useCases } from "../../services/queries/cases.js";
-import { useWarranties } from "../../services/queries/warranties.js";
 import { colors } from "../../styles/index.js";
-
-const PREVIEW_COUNT = 3;
+import { PREVIEW_COUNT } from "./useUnitQueries.js";
 
 const EmptyCard = ({ message }) => (
   <Card variant="flat">
@@ -35,7 +31,7 @@ const PagedSection = ({ title, query, renderItem, emptyMessage }) => {
       {query.data?.length === 0 && <EmptyCard message={emptyMessage} />}
       {query.hasNextPage && (
         <Button
-          title={t("units.showMore")}
+          title={t("common.showMore")}
           variant="plain"
           loading={query.isFetchingNextPage}
           onPress={() => query.fetchNextPage()}
@@ -47,11 +43,9 @@ const PagedSection = ({ title, query, renderItem, emptyMessage }) => {
 
 const renderCase = (caseRecord) => <CaseCard caseRecord={caseRecord} />;
 
-export const UnitCases = ({ unit }) => {
+export const UnitCases = ({ unit, openQuery, finishedQuery }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
-  const openQuery = useCases({ unitId: unit.id, active: true, sort: "due" });
-  const finishedQuery = useCases({ unitId: unit.id, active: false, limit: PREVIEW_COUNT });
   return (
     <>
       <PagedSection
@@ -79,11 +73,9 @@ export const UnitCases = ({ unit }) => {
 
 const renderAppointment = (appointment) => <AppointmentRow appointment={appointment} />;
 
-export const UnitAppointments = ({ unit }) => {
+export const UnitAppointments = ({ unit, upcomingQuery, pastQuery }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
-  const upcomingQuery = useAppointments({ unitId: unit.id, view: "upcoming" });
-  const pastQuery = useAppointments({ unitId: unit.id, view: "past", limit: PREVIEW_COUNT });
   const bookingLink = `/appointments/book?projectId=${unit.projectId}&unitId=${unit.id}`;
   return (
     <>
@@ -110,10 +102,9 @@ export const UnitAppointments = ({ unit }) => {
   );
 };
 
-export const UnitWarranties = ({ unit }) => {
+export const UnitWarranties = ({ unit, query }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
-  const query = useWarranties(unit.id);
 
   const renderItems = (items) => (
     <>

@@ -1,15 +1,14 @@
 import { useTranslation } from "react-i18next";
-import Button from "../../components/common/Button.js";
 import ChipRow from "../../components/common/ChipRow.js";
-import EmptyState from "../../components/common/EmptyState.js";
 import NoMatches from "../../components/common/NoMatches.js";
 import RowCard from "../../components/common/RowCard.js";
 import SearchField from "../../components/common/SearchField.js";
 import FilterChip from "../../components/forms/FilterChip.js";
 import ProjectFilter from "../../components/forms/ProjectFilter.js";
+import MenuLinkButton from "../../components/layout/MenuLinkButton.js";
 import TableScreen from "../../components/layout/TableScreen.js";
+import NoUnits from "../../components/projects/NoUnits.js";
 import { useRouter } from "../../context/RouterContext.js";
-import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { useUnits } from "../../services/queries/projects.js";
@@ -21,23 +20,6 @@ const STATUS_FILTERS = {
   unsold: { sold: false },
   sold: { sold: true, delivered: false },
   delivered: { sold: true, delivered: true },
-};
-
-const NoUnits = () => {
-  const { t } = useTranslation();
-  const { openLink } = useRouter();
-  const canAddUnits = useSession().hasPermission("admin.projects");
-  return (
-    <EmptyState
-      icon="key-outline"
-      title={t("adminProjects.noUnits")}
-      message={t(canAddUnits ? "adminProjects.noUnitsHint" : "units.emptyMessage")}
-    >
-      {canAddUnits && (
-        <Button title={t("adminProjects.title")} onPress={() => openLink("/admin/projects")} />
-      )}
-    </EmptyState>
-  );
 };
 
 const UnitsScreen = ({ params, setParams }) => {
@@ -101,7 +83,15 @@ const UnitsScreen = ({ params, setParams }) => {
           </ChipRow>
         </>
       }
-      empty={search.q || projectId || status ? <NoMatches /> : <NoUnits />}
+      empty={
+        search.q || projectId || status ? (
+          <NoMatches />
+        ) : (
+          <NoUnits>
+            <MenuLinkButton name="AdminProjects" />
+          </NoUnits>
+        )
+      }
     />
   );
 };

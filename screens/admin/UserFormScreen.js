@@ -1,16 +1,17 @@
 import { useTranslation } from "react-i18next";
-import TextField from "../../components/common/TextField.js";
 import LanguageField from "../../components/forms/LanguageField.js";
 import SelectField from "../../components/forms/SelectField.js";
 import UnitField from "../../components/forms/UnitField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
+import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
 import { canGrantPermissions } from "../../rules/permissions.js";
 import { userSchema } from "../../rules/users.js";
 import { useRoles, useSaveUser, useUser } from "../../services/queries/users.js";
 import { showToast } from "../../utils/toasts.js";
+import IdentityFields from "./IdentityFields.js";
 import OrganizationFields from "./OrganizationFields.js";
 import { buildRoleOptions } from "./roleOptions.js";
 
@@ -26,6 +27,7 @@ const BLANK_USER = {
 
 const UserForm = ({ user }) => {
   const { t } = useTranslation();
+  const { openLink, goBack } = useRouter();
   const { permissions } = useSession();
   const rolesQuery = useRoles();
   const saveUser = useSaveUser(user?.id);
@@ -34,29 +36,22 @@ const UserForm = ({ user }) => {
     initialValues: user ?? BLANK_USER,
     buildInput: (values) => ({ ...values, unitIds: values.units.map((unit) => unit.id) }),
     onSubmit: async (input) => {
-      await saveUser.mutateAsync(input);
+      const savedUser = await saveUser.mutateAsync(input);
       showToast(t("users.saved"));
+      return savedUser;
     },
   });
   const grantableRoles = rolesQuery.data?.filter((role) =>
     canGrantPermissions(permissions, role.permissions),
   );
 
+  // A new user's page offers the next step, their invitation.
+  const handleSaved = ({ id }) =>
+    user ? goBack() : openLink(`/admin/users/${id}`, { replace: true });
+
   return (
-    <FormScreen form={form} title={user?.fullName ?? t("users.new")}>
-      <TextField
-        label={t("users.fullName")}
-        autoCapitalize="words"
-        {...form.getField("fullName")}
-      />
-      <TextField
-        label={t("users.email")}
-        hint={t(user ? "users.emailChangeHint" : "users.emailHint")}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...form.getField("email")}
-      />
+    <FormScreen form={form} title={user?.fullName ?? t("users.new")} onSaved={handleSaved}>
+      <IdentityFields form={form} />
       <SelectField
         label={t("users.role")}
         query={rolesQuery}
@@ -66,7 +61,7 @@ const UserForm = ({ user }) => {
       <UnitField
         multiple
         label={t("projects.units")}
-        placeholder={t("common.none")}
+        placeholder={t("users.noUnits")}
         {...form.getField("units", "unitIds")}
       />
       <OrganizationFields form={form} />

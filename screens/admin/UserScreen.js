@@ -14,12 +14,14 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useModal } from "../../hooks/useModal.js";
+import { getAccountStatus } from "../../rules/admin.js";
 import { canGrantPermissions } from "../../rules/permissions.js";
 import { useRoles, useUser } from "../../services/queries/users.js";
 import { colors, layout } from "../../styles/index.js";
 import { formatRoleName } from "../../utils/format.js";
 import AccountStatusTag from "./AccountStatusTag.js";
 import ActivationButton from "./ActivationButton.js";
+import AssignRepresentativeModal from "./AssignRepresentativeModal.js";
 import HistoryCard from "./HistoryCard.js";
 import InviteUserModal from "./InviteUserModal.js";
 import WorkloadBanner from "./WorkloadBanner.js";
@@ -28,7 +30,10 @@ const UserCard = ({ user, isEditable }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { openLink } = useRouter();
+  const { hasPermission } = useSession();
   const inviteModal = useModal();
+  const representativeModal = useModal();
+  const isActiveClient = user.active && !user.isStaff;
   const details = [
     { label: t("users.role"), value: formatRoleName(t, user.roleKey, user.roleName) },
     { label: t("organization.department"), value: user.departmentName },
@@ -60,27 +65,45 @@ const UserCard = ({ user, isEditable }) => {
       {details.map((detail) => (
         <DetailRow key={detail.label} {...detail} />
       ))}
-      {isEditable ? (
-        <ButtonRow>
-          <Button
-            title={t("common.edit")}
-            variant="secondary"
-            onPress={() => openLink(`/admin/users/${user.id}/edit`)}
-          />
-          {user.active && (
-            <Button
-              title={t("invitations.send")}
-              variant={user.authSubject ? "secondary" : "primary"}
-              onPress={inviteModal.open}
-            />
-          )}
-        </ButtonRow>
-      ) : (
+      {!isEditable && (
         <Text variant="meta">
           {t(user.isAnonymized ? "errors.user_anonymized" : "users.notEditable")}
         </Text>
       )}
-      {user.active && !user.isStaff && <ChatButton userId={user.id} name={user.fullName} />}
+      {(isEditable || isActiveClient) && (
+        <ButtonRow>
+          {isEditable && user.active && (
+            <Button
+              title={t("invitations.send")}
+              variant={getAccountStatus(user) === "notInvited" ? "primary" : "secondary"}
+              onPress={inviteModal.open}
+            />
+          )}
+          {isEditable && (
+            <Button
+              title={t("common.edit")}
+              variant="secondary"
+              onPress={() => openLink(`/admin/users/${user.id}/edit`)}
+            />
+          )}
+          {isActiveClient && hasPermission("admin.assignments") && (
+            <Button
+              title={t("assignments.title")}
+              variant="secondary"
+              onPress={representativeModal.open}
+            />
+          )}
+          {isActiveClient && <ChatButton userId={user.id} name={user.fullName} />}
+        </ButtonRow>
+      )}
+      {representativeModal.visible && (
+        <AssignRepresentativeModal
+          title={user.fullName}
+          clientIds={[user.id]}
+          repUserId={user.repUserId}
+          onClose={representativeModal.close}
+        />
+      )}
       {inviteModal.visible && <InviteUserModal user={user} onClose={inviteModal.close} />}
     </Card>
   );

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
-import EmptyState from "../../components/common/EmptyState.js";
+import NoMatches from "../../components/common/NoMatches.js";
 import RowCard from "../../components/common/RowCard.js";
 import SearchField from "../../components/common/SearchField.js";
 import ProjectSwitcher from "../../components/forms/ProjectSwitcher.js";
 import ListScreen from "../../components/layout/ListScreen.js";
+import NoUnits from "../../components/projects/NoUnits.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
@@ -58,13 +59,7 @@ const WarrantyUnitList = ({ selection, selectedUnitId }) => {
           <SearchField label={t("adminProjects.searchUnits")} {...search.field} />
         </>
       }
-      empty={
-        <EmptyState
-          icon="key-outline"
-          title={t(search.q ? "common.noMatches" : "adminProjects.noUnits")}
-          message={t(search.q ? "common.noMatchesHint" : "warranties.noUnitsMessage")}
-        />
-      }
+      empty={search.q ? <NoMatches /> : <NoUnits />}
     />
   );
 };

@@ -1,5 +1,5 @@
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from "expo-crypto";
-import { getLocales } from "expo-localization";
+import { getCalendars, getLocales } from "expo-localization";
 import { AppState, Linking } from "react-native";
 import { pickers, resizePhoto } from "./pickers.js";
 
@@ -23,6 +23,7 @@ export const commonAdapters = {
   createCodeChallenge,
   createWebSocket: (url) => new WebSocket(url),
   getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode),
+  getTimeZone: () => getCalendars()[0].timeZone,
   dialPhoneNumber: (phoneNumber) => Linking.openURL(`tel:${phoneNumber.replace(/[^+\d]/g, "")}`),
   subscribeToForeground,
   pickers,

@@ -39,7 +39,8 @@ export const useWalkPrefetch = () => {
   });
 };
 
-export const useUnitHandovers = (unitId) => useFullListQuery("/handovers", { unitId });
+export const useUnitHandovers = (unitId, options) =>
+  useFullListQuery("/handovers", { unitId }, options);
 export const useHandover = (id) => useRecordQuery("/handovers", id);
 
 /** The signed walks in the outbox. Each item's `preview` is its draft. */

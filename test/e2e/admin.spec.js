@@ -144,10 +144,15 @@ test("a unit's page keeps its history through a resale, open cases first", async
   await pressButton(page, /T2-804/);
 
   await pressButton(page, "Change owner");
-  await toggleOptions(page, "Owners", ["Clara Núñez", "Nico Vega"]);
+  await toggleOptions(page, "Owners", ["Clara Núñez"]);
+  await pressButton(page, "New client");
+  await fillField(page, "Full name", "Nora Paz");
+  await fillField(page, "E-mail", "nora@example.com");
+  await pressButton(page, "Add client");
+  await expect(findButton(page, "Owners: Nora Paz")).toBeVisible();
   await expect(page.getByText(/^Clara Núñez will lose this unit/)).toBeVisible();
   await pressButton(page, "Save");
-  await expect(findButton(page, "Open Nico Vega")).toBeVisible();
+  await expect(findButton(page, "Open Nora Paz")).toBeVisible();
   await expect(findButton(page, /CTG-/)).toHaveText([/Open leak/, /Fixed door/]);
   await expect(findText(page, "Windows")).toBeVisible();
   await pressButton(page, /See who changed what/);

@@ -4,6 +4,7 @@ import {
   buildPhotoFile,
   chooseOption,
   fillField,
+  findButton,
   findText,
   pickFiles,
   pressButton,
@@ -51,11 +52,13 @@ test("a defect goes from an empty production server to resolved", async ({ signI
       role: "Project manager",
     });
     await pressButton(admin, "Save");
+    await expect(findButton(admin, "Send invitation")).toBeVisible();
+    await pressButton(admin, "Back");
 
     await pressButton(admin, "Create a project");
     await fillField(admin, "Name", "Mirador del Río");
     await fillField(admin, "City", "Medellín");
-    await pressButton(admin, "Time zone");
+    await pressButton(admin, /^Time zone: /);
     await admin.getByRole("searchbox").fill("bogotá");
     await admin.getByRole("radio", { name: "America / Bogota" }).click();
     await toggleOptions(admin, "Managers", ["Marta Mejía"]);

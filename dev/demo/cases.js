@@ -1,5 +1,6 @@
 import { HOUR_MS } from "../../rules/time.js";
 import { getZonedInstant } from "../../server/timeZones.js";
+import { seedPastCases } from "./history.js";
 import { drawDefectPicture } from "./pictures.js";
 import { findWarrantyItemId } from "./warranties.js";
 
@@ -7,7 +8,7 @@ const STATUS_SEQUENCE = ["in_review", "in_progress", "resolved", "closed"];
 const UNREAD_FROM_DAY = -3;
 const STEP_HOURS = { in_review: 1.7, in_progress: 17.4, resolved: 52.3, closed: 22.6 };
 
-/** `day` is relative to today. `reply` is the staff comment on the last status change. */
+/** Oldest first. `day` is relative to today. `reply` is the comment on the last status change. */
 const DEMO_CASES = {
   door: {
     unit: "T1-302",
@@ -133,12 +134,15 @@ const DEMO_CASES = {
 };
 
 export const seedCases = async (demo) => {
+  const now = demo.context.clock.now();
   for (const [key, { unit, day, status, reply, pictures = [], ...fields }] of Object.entries(
     DEMO_CASES,
   )) {
     const { id: unitId, ownerIds } = demo.units[unit];
     const client = Object.values(demo.users).find((user) => user.id === ownerIds[0]);
-    demo.context.clock.setInstant(getZonedInstant(demo.getDate(day), "15:10", demo.timeZone));
+    const openedAt = getZonedInstant(demo.getDate(day), "15:10", demo.timeZone);
+    await seedPastCases(demo, openedAt);
+    demo.context.clock.setInstant(openedAt);
     const fileKeys = await Promise.all(
       pictures.map(async (defect) =>
         client.uploadFile(await drawDefectPicture(defect), `${defect}.jpg`),
@@ -162,4 +166,5 @@ export const seedCases = async (demo) => {
     }
     if (day < UNREAD_FROM_DAY) await demo.markAllRead();
   }
+  await seedPastCases(demo, now);
 };

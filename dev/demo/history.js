@@ -22,6 +22,7 @@ import {
 } from "./historyTemplates.js";
 
 const HISTORY_DAYS = 330;
+const PAST_CASE_COUNT = 350;
 const OFFICE_MINUTES = 9 * 60;
 const TOWERS = [
   {
@@ -106,23 +107,35 @@ const insertHomes = ({ context: { db }, users, projects, units }, createdAt) => 
   return homes;
 };
 
-/** Opens a case on the first of `workdayStarts`, and advances it until those run out. */
-const insertPastCase = (context, random, { tower, ...home }, workdayStarts) => {
+/** The instant `officeMinute` working minutes into the history, or undefined past its end. */
+const getOfficeInstant = (workdayStarts, officeMinute) => {
+  const dayStart = workdayStarts[Math.floor(officeMinute / OFFICE_MINUTES)];
+  return dayStart && addDuration(dayStart, (officeMinute % OFFICE_MINUTES) * MINUTE_MS);
+};
+
+/** The office minutes at which the past cases were opened, in ascending order. */
+const listOpeningMinutes = (random, workdayCount) =>
+  Array.from({ length: PAST_CASE_COUNT }, () =>
+    random.getInteger(workdayCount * OFFICE_MINUTES),
+  ).sort((first, second) => first - second);
+
+/** Opens a case at `openingMinute`, and advances it until it is finished or the history ends. */
+const insertPastCase = (context, { random, homes, workdayStarts }, openingMinute) => {
   const { db, clock } = context;
+  const { tower, ...home } = random.pickItem(homes);
   const client = { id: home.clientId };
   const { fields, reply } = random.pickWeighted(tower.templates);
   const { statuses, ratings } = random.pickWeighted(CASE_OUTCOMES);
   const texts = { resolved: reply, rejected: "This repeats a case that we are already handling." };
-  let officeMinute = 0;
+  let officeMinute = openingMinute;
   const advanceClock = (maxDays) => {
     officeMinute += random.getInteger(maxDays * OFFICE_MINUTES);
-    const dayStart = workdayStarts[Math.floor(officeMinute / OFFICE_MINUTES)];
-    if (dayStart)
-      clock.setInstant(addDuration(dayStart, (officeMinute % OFFICE_MINUTES) * MINUTE_MS));
-    return Boolean(dayStart);
+    const instant = getOfficeInstant(workdayStarts, officeMinute);
+    if (instant) clock.setInstant(instant);
+    return Boolean(instant);
   };
 
-  advanceClock(1);
+  clock.setInstant(getOfficeInstant(workdayStarts, openingMinute));
   const { id, assigneeId } = openCase(context, client, { ...fields, ...home, fileKeys: [] });
   let fromStatus = "open";
   let resolvedAt = null;
@@ -169,20 +182,32 @@ const insertPastAppointment = (db, random, { tower, ...home }, workdayStart) => 
 };
 
 /**
- * Adds the neighbours' past cases and appointments, which fill the reports. It writes through the
- * stores in one transaction, because the API would take seconds and notify everyone.
+ * Adds the neighbours and their past appointments, and plans their past cases, which fill the
+ * reports. It writes through the stores, because the API would take seconds and notify everyone.
  */
 export const seedHistory = (demo) => {
-  const { context } = demo;
+  const { db } = demo.context;
   const random = createRandom(11);
   const workdayStarts = listWorkdayStarts(demo);
-  return context.db.write(() => {
+  const openingMinutes = listOpeningMinutes(random, workdayStarts.length);
+  return db.write(() => {
     const homes = insertHomes(demo, workdayStarts[0]);
-    for (const [index, workdayStart] of workdayStarts.entries()) {
-      for (let count = random.getInteger(4); count > 0; count -= 1) {
-        insertPastCase(context, random, random.pickItem(homes), workdayStarts.slice(index));
-      }
-      insertPastAppointment(context.db, random, random.pickItem(homes), workdayStart);
+    for (const workdayStart of workdayStarts) {
+      insertPastAppointment(db, random, random.pickItem(homes), workdayStart);
+    }
+    demo.history = { random, homes, workdayStarts, openingMinutes };
+  });
+};
+
+/** Adds the planned cases opened before `instant`, so that case numbers follow their dates. */
+export const seedPastCases = ({ context, history }, instant) => {
+  const { workdayStarts, openingMinutes } = history;
+  return context.db.write(() => {
+    while (
+      openingMinutes.length > 0 &&
+      getOfficeInstant(workdayStarts, openingMinutes[0]) < instant
+    ) {
+      insertPastCase(context, history, openingMinutes.shift());
     }
   });
 };

@@ -22,3 +22,13 @@ for (let dayOffset = 0; dayOffset < 7; dayOffset += 1) {
     assert.deepEqual(server.db.getValues(sql, { now }), []);
   });
 }
+
+test("demo cases are numbered in the order of their dates", async (t) => {
+  const server = await startTestServer({ now: null });
+  t.after(() => server.close());
+
+  await seedDemoData(server.context, server.url);
+
+  const instants = server.db.getValues("SELECT createdAt FROM cases ORDER BY seq");
+  assert.deepEqual(instants, instants.toSorted());
+});

@@ -16,6 +16,7 @@ const ChangeActions = ({ appointment }) => {
   const { openLink } = useRouter();
   const now = useNow();
   const cancelModal = useModal();
+  const { id, projectId, type } = appointment;
 
   const isChangeable = hasPermission("appointment.manage")
     ? appointment.status === "booked"
@@ -31,7 +32,9 @@ const ChangeActions = ({ appointment }) => {
         <Button
           title={t("appointments.reschedule")}
           variant="secondary"
-          onPress={() => openLink(`/appointments/${appointment.id}/reschedule`)}
+          onPress={() =>
+            openLink(`/appointments/${id}/reschedule?projectId=${projectId}&type=${type}`)
+          }
         />
         <Button title={t("common.cancel")} variant="danger" onPress={cancelModal.open} />
       </ButtonRow>

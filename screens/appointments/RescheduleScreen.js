@@ -9,6 +9,7 @@ import {
   useClientBookings,
   useRescheduleAppointment,
 } from "../../services/queries/appointments.js";
+import { useCurrentSlots } from "../../services/queries/slots.js";
 import { joinDetails } from "../../utils/format.js";
 import { showToast } from "../../utils/toasts.js";
 import SlotFormScreen from "./SlotFormScreen.js";
@@ -34,6 +35,7 @@ const RescheduleForm = ({ appointment }) => {
   return (
     <SlotFormScreen
       title={t("appointments.reschedule")}
+      subtitle={joinDetails(appointment.clientName, appointment.unitCode)}
       form={form}
       selection={selection}
       summary={joinDetails(t(`appointmentTypes.${type}`), appointment.projectName)}
@@ -52,6 +54,8 @@ const RescheduleForm = ({ appointment }) => {
 const RescheduleScreen = ({ params }) => {
   const { t } = useTranslation();
   const query = useAppointment(params.appointmentId);
+  // The link names the project and type, so that the slots load together with the appointment.
+  useCurrentSlots(params);
   return (
     <RecordLoader query={query} title={t("appointments.reschedule")}>
       {(appointment) => <RescheduleForm appointment={appointment} />}

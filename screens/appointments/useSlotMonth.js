@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useNow } from "../../hooks/useNow.js";
 import { isSlotOpen } from "../../rules/appointments.js";
-import { useMonthSlots } from "../../services/queries/slots.js";
+import { useCurrentSlots, useMonthSlots } from "../../services/queries/slots.js";
 import { getMonth } from "../../utils/months.js";
 
 const groupByDate = (slots) => {
@@ -22,9 +22,7 @@ export const useSlotMonth = ({ projectId, type, isSlotListed = () => true }) => 
   const [storedChoice, setStoredChoice] = useState({});
   const choice = storedChoice.scope === scope ? storedChoice : {};
 
-  const currentMonth = getMonth(now);
-  const { today, firstOpenDate } =
-    useMonthSlots({ projectId, type, month: currentMonth }).data ?? {};
+  const { today, firstOpenDate } = useCurrentSlots({ projectId, type }).data ?? {};
   const month = choice.month ?? getMonth(firstOpenDate ?? now);
   const query = useMonthSlots({ projectId, type, month });
   const slots = (query.data?.items ?? []).filter((slot) => isSlotListed(slot, now));

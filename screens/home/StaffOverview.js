@@ -6,6 +6,7 @@ import Columns from "../../components/layout/Columns.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useUnsentHandovers } from "../../services/queries/handover.js";
+import { useProjects } from "../../services/queries/projects.js";
 import { formatRoleName } from "../../utils/format.js";
 import { TodaysVisits } from "./AppointmentPreview.js";
 import CasePreview from "./CasePreview.js";
@@ -16,6 +17,8 @@ const StaffOverview = () => {
   const { user, hasPermission } = useSession();
   const { openLink } = useRouter();
   const unsentHandovers = useUnsentHandovers();
+  // Most staff screens need a project before they can request their content.
+  useProjects();
   return (
     <>
       {hasPermission("admin.users") && hasPermission("admin.projects") && <SetupChecklist />}

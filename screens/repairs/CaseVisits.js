@@ -63,7 +63,8 @@ const CaseVisits = ({ caseRecord }) => {
 
   const visits = data.items.filter((visit) => isUpcoming(visit, now));
   const canManage = hasPermission("case.manage");
-  const handlePickTime = () => openLink(`/cases/${caseRecord.id}/visit`);
+  const handlePickTime = () =>
+    openLink(`/cases/${caseRecord.id}/visit?projectId=${caseRecord.projectId}`);
 
   return (
     <>

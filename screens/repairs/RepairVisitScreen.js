@@ -18,6 +18,7 @@ import {
 import { useCase } from "../../services/queries/cases.js";
 import { useActiveUnitCases } from "../../services/queries/repairs.js";
 import { useProject } from "../../services/queries/projects.js";
+import { useCurrentSlots } from "../../services/queries/slots.js";
 import { joinDetails } from "../../utils/format.js";
 import { toggleItem } from "../../utils/lists.js";
 import SlotFormScreen from "../appointments/SlotFormScreen.js";
@@ -25,6 +26,8 @@ import SlotPicker from "../appointments/SlotPicker.js";
 import { useBookingLimit } from "../appointments/useBookingLimit.js";
 import { useOpenSlots } from "../appointments/useSlotMonth.js";
 import BookedVisitOffers from "./BookedVisitOffers.js";
+
+const SLOT_TYPE = "inspection";
 
 const OtherCasesField = ({ caseRecord, value, onChange }) => {
   const { t } = useTranslation();
@@ -57,7 +60,7 @@ const RepairVisitForm = ({ caseRecord }) => {
   const bookAppointment = useBookAppointment();
   const bookings = useClientBookings(projectId, clientId);
   const unitBookings = useUnitBookings(unitId);
-  const selection = useOpenSlots({ projectId, type: "inspection", bookings });
+  const selection = useOpenSlots({ projectId, type: SLOT_TYPE, bookings });
   const form = useForm({
     schema: unitBookingSchema,
     initialValues: { caseIds: [caseRecord.id], note: "" },
@@ -66,7 +69,7 @@ const RepairVisitForm = ({ caseRecord }) => {
   });
   const isAtLimit = useBookingLimit(form, bookings);
   const offeredVisits = unitBookings
-    .filter(({ type }) => isAtLimit || type === "inspection")
+    .filter(({ type }) => isAtLimit || type === SLOT_TYPE)
     .filter(({ cases }) => !cases.some(({ id }) => id === caseRecord.id));
 
   return (
@@ -103,6 +106,8 @@ const RepairVisitForm = ({ caseRecord }) => {
 const RepairVisitScreen = ({ params }) => {
   const { t } = useTranslation();
   const caseQuery = useCase(params.caseId);
+  // The link names the project, so that the slots load together with the case.
+  useCurrentSlots({ projectId: params.projectId, type: SLOT_TYPE });
   return (
     <RecordLoader query={caseQuery} title={t("repairs.visit")}>
       {(caseRecord) => <RepairVisitForm caseRecord={caseRecord} />}

@@ -1,4 +1,5 @@
-import { getMonthRange } from "../../utils/months.js";
+import { useNow } from "../../hooks/useNow.js";
+import { getMonth, getMonthRange, shiftMonth } from "../../utils/months.js";
 import { buildQueryKey, refreshQueries } from "../QueryService.js";
 import { useApiMutation, useApiQuery, useDeleteMutation, useSaveMutation } from "./apiHooks.js";
 
@@ -6,7 +7,18 @@ const SLOT_PATHS = ["/slots", "/appointments"];
 
 /** `month` is YYYY-MM. */
 export const useMonthSlots = ({ projectId, type, month }) =>
-  useApiQuery("/slots", { projectId, type, ...getMonthRange(month) });
+  useApiQuery(
+    "/slots",
+    { projectId, type, ...getMonthRange(month) },
+    { enabled: Boolean(projectId) },
+  );
+
+/** This month's slots. It also loads the next month, which is shown first once this one is full. */
+export const useCurrentSlots = ({ projectId, type }) => {
+  const month = getMonth(useNow());
+  useMonthSlots({ projectId, type, month: shiftMonth(month, 1) });
+  return useMonthSlots({ projectId, type, month });
+};
 
 export const useCreateSlots = () => useSaveMutation("/slots");
 export const useEditSlot = (id) => useSaveMutation("/slots", id, SLOT_PATHS);

@@ -7,12 +7,14 @@ const loadLinkParams = async (demo, role) => {
   const { id: unitId, projectId } = demo.units[isBuyer ? "T2-804" : "T1-302"];
   const phases = await admin.getItems(`/phases?projectId=${projectId}`);
   const [manual] = await admin.getItems(`/manuals?projectId=${demo.projects.delivered.id}`);
+  const appointment = demo.appointments[isBuyer ? "nextVisit" : "nextInspection"];
   return {
     unitId,
     projectId,
     phaseId: (phases.findLast((phase) => phase.photos.length > 0) ?? phases[0]).id,
     caseId: demo.cases[isBuyer ? "sockets" : "leak"].id,
-    appointmentId: demo.appointments[isBuyer ? "nextVisit" : "nextInspection"].id,
+    appointmentId: appointment.id,
+    appointmentType: appointment.type,
     conversationId: demo.conversations[CHAT_CLIENTS[role] ?? role].id,
     newsId: Object.values(demo.news).find((item) => item.projectId === projectId).id,
     handoverId: demo.handover.id,

@@ -13,7 +13,7 @@ const SELECTED_TONE = { background: colors.teal, text: colors.onInk };
 // Seven columns must fit on the narrowest phone.
 const MAX_FONT_SCALE = 1.4;
 
-const DayCell = ({ date, mark, isSelected, isToday, onSelect }) => {
+const DayCell = ({ date, mark, isSelectable, isSelected, isToday, onSelect }) => {
   const { formatPattern } = useFormat();
   const tone = isSelected ? SELECTED_TONE : tones[mark?.tone];
   const disc = (
@@ -27,7 +27,7 @@ const DayCell = ({ date, mark, isSelected, isToday, onSelect }) => {
     >
       <Text
         variant={mark ? "strong" : "body"}
-        color={tone?.text ?? colors.muted}
+        color={tone?.text ?? (isSelectable ? colors.ink : colors.muted)}
         style={mark?.isStruck && styles.struck}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
@@ -35,7 +35,7 @@ const DayCell = ({ date, mark, isSelected, isToday, onSelect }) => {
       </Text>
     </View>
   );
-  if (!mark)
+  if (!isSelectable)
     return (
       <View aria-hidden style={styles.cell}>
         {disc}
@@ -45,7 +45,7 @@ const DayCell = ({ date, mark, isSelected, isToday, onSelect }) => {
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${formatPattern(date, "EEEE d MMMM")}, ${mark.label}`}
+      aria-label={[formatPattern(date, "EEEE d MMMM"), mark?.label].filter(Boolean).join(", ")}
       onPress={() => onSelect(date)}
       style={styles.cell}
     >
@@ -54,12 +54,28 @@ const DayCell = ({ date, mark, isSelected, isToday, onSelect }) => {
   );
 };
 
-/** A month (YYYY-MM). `marks` holds its selectable dates, as `{[date]: {tone, label, isStruck?}}`. */
-const MonthCalendar = ({ month, minMonth, marks, today, date, onChangeMonth, onChangeDate }) => {
+/**
+ * A month (YYYY-MM).
+ *
+ * @param props.marks the highlighted dates, as `{[date]: {tone, label, isStruck?}}`
+ * @param props.isSelectable `(date) => boolean`; by default only highlighted dates are selectable
+ */
+const MonthCalendar = ({
+  month,
+  minMonth,
+  marks = {},
+  isSelectable = (cellDate) => cellDate in marks,
+  today,
+  date,
+  onChangeMonth,
+  onChangeDate,
+  variant,
+  style,
+}) => {
   const { t } = useTranslation();
   const { formatPattern } = useFormat();
   return (
-    <Card style={styles.card}>
+    <Card variant={variant} style={[styles.card, style]}>
       <View style={layout.tightRow}>
         <IconButton
           icon="chevron-back"
@@ -96,6 +112,7 @@ const MonthCalendar = ({ month, minMonth, marks, today, date, onChangeMonth, onC
                   key={cellDate}
                   date={cellDate}
                   mark={marks[cellDate]}
+                  isSelectable={isSelectable(cellDate)}
                   isSelected={cellDate === date}
                   isToday={cellDate === today}
                   onSelect={onChangeDate}

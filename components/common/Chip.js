@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: 36,
     minWidth: sizes.touchTarget,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md + 2,
     borderWidth: 1,
     borderColor: colors.teal,

@@ -2,14 +2,16 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "./EmptyState.js";
 
 /** The empty state of a list whose search or filters exclude every row. */
-const NoMatches = () => {
+const NoMatches = ({ children }) => {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="search-outline"
       title={t("common.noMatches")}
       message={t("common.noMatchesHint")}
-    />
+    >
+      {children}
+    </EmptyState>
   );
 };
 

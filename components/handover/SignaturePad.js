@@ -77,6 +77,11 @@ const SignaturePad = ({ signerName, value, onChange }) => {
               strokeLinejoin="round"
             />
           </Svg>
+          {!path && (
+            <Text variant="meta" style={styles.hint}>
+              {t("handover.signHere")}
+            </Text>
+          )}
         </View>
       </GestureDetector>
       <View style={layout.row}>
@@ -96,6 +101,7 @@ const SignaturePad = ({ signerName, value, onChange }) => {
 
 const styles = StyleSheet.create({
   container: { width: "100%", maxWidth: sizes.sheet, alignSelf: "center" },
+  hint: { position: "absolute", bottom: "7%", alignSelf: "center", pointerEvents: "none" },
   pad: {
     aspectRatio: WIDTH / HEIGHT,
     borderWidth: 1,

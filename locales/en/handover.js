@@ -107,6 +107,7 @@ export default {
     refusalReason: "Reason for refusing",
     signer: "Who signs?",
     signatureOf: "Signature of {{name}}",
+    signHere: "Sign here",
     clearSignature: "Clear",
     finalWarning:
       "Once you finish, this handover cannot be edited. Changing an earlier step clears both signatures.",

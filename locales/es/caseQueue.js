@@ -4,7 +4,7 @@ export default {
     search: "Número, unidad, cliente o texto",
     assignee: "Responsable",
     me: "Yo",
-    allActive: "Todos sin resolver",
+    allActive: "Sin resolver",
     needsReassigning: "Por reasignar",
     views: {
       overdue: "Vencidos",
@@ -21,16 +21,17 @@ export default {
     rejectionReason: "Motivo para el cliente",
     closeWarning:
       "El cliente aún puede reabrir este caso hasta el {{date}}. Si lo cierras, ya no podrá.",
-    chooseCase: "Elige un caso para verlo aquí",
+    clearFilters: "Quitar filtros",
     emptyTitle: "La bandeja está al día",
     emptyMessage: "Los casos nuevos aparecen aquí cuando los clientes los envían.",
     select: "Seleccionar casos",
     endSelection: "Dejar de seleccionar",
     selectAll: "Todos",
     selectionLimit: "Hasta {{max}} a la vez.",
-    selected_one: "{{count}} elegido",
-    selected_other: "{{count}} elegidos",
+    selected_one: "{{count}} seleccionado",
+    selected_other: "{{count}} seleccionados",
     assign: "Asignar",
+    assignToMe: "Asignármelo",
     updated_one: "{{count}} caso actualizado",
     updated_other: "{{count}} casos actualizados",
     bulkCloseWarning_one:
@@ -58,7 +59,7 @@ export default {
     urgent: "Urgente",
     label: "Es urgente",
     hint: "Olor a gas, inundación o falta de energía.",
-    staffHint: "Los casos urgentes van de primeros.",
+    staffHint: "Los casos urgentes encabezan la bandeja.",
     callTitle: "No esperes una respuesta",
     callMessage:
       "Llama ya a la línea de emergencias del proyecto y luego envía el caso. Si huele a gas, llama desde afuera.",

@@ -105,6 +105,7 @@ export default {
     refusalReason: "Motivo del rechazo",
     signer: "¿Quién firma?",
     signatureOf: "Firma de {{name}}",
+    signHere: "Firma aquí",
     clearSignature: "Borrar",
     finalWarning:
       "Al finalizar, esta entrega no se podrá editar. Si cambias un paso anterior, se borran las dos firmas.",

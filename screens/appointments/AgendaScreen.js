@@ -1,22 +1,31 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { getAppointmentTitle } from "../../components/appointments/appointmentText.js";
+import { View } from "react-native";
+import {
+  describeTimes,
+  getAppointmentTitle,
+} from "../../components/appointments/appointmentText.js";
+import ChipRow from "../../components/common/ChipRow.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import SegmentedTabs from "../../components/common/SegmentedTabs.js";
 import Tag from "../../components/common/Tag.js";
-import DateTimeField from "../../components/forms/DateTimeField.js";
-import SelectField from "../../components/forms/SelectField.js";
+import ProjectFilter from "../../components/forms/ProjectFilter.js";
+import HeaderButton from "../../components/layout/HeaderButton.js";
 import ListScreen from "../../components/layout/ListScreen.js";
+import SplitView from "../../components/layout/SplitView.js";
+import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useSplitSelection } from "../../hooks/useSplitSelection.js";
+import { useToday } from "../../hooks/useToday.js";
 import { isCalendarDate } from "../../rules/validation.js";
 import { useAppointments } from "../../services/queries/appointments.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
-import { buildEnumOptions, buildRecordOptions } from "../../utils/lists.js";
+import { buildEnumOptions } from "../../utils/lists.js";
 import AppointmentCard from "./AppointmentCard.js";
-import BookButton from "./BookButton.js";
+import AppointmentScreen from "./AppointmentScreen.js";
+import DayFilter from "./DayFilter.js";
 import OutcomeActions from "./OutcomeActions.js";
 
 const VIEWS = ["fromToday", "unrecorded", "past"];
@@ -27,88 +36,104 @@ const buildFilters = ({ view, date, projectId }) => {
   return { projectId, view: "fromToday", cancelled: false };
 };
 
-const AgendaItem = ({ appointment, isFirstOfDay }) => {
+const DayLabel = ({ date, today }) => {
   const { t } = useTranslation();
   const { formatPattern } = useFormat();
-  const { date, startTime, endTime, projectCity } = appointment;
   return (
-    <View style={layout.stack}>
-      {isFirstOfDay && <SectionLabel>{formatPattern(date, "EEEE d MMM yyyy")}</SectionLabel>}
-      <AppointmentCard
-        appointment={appointment}
-        overline={joinDetails(`${startTime} – ${endTime}`, getAppointmentTitle(t, appointment))}
-        title={joinDetails(appointment.clientName, appointment.unitCode)}
-        subtitle={joinDetails(
-          appointment.projectName,
-          t("appointments.cityTime", { city: projectCity }),
-        )}
-      >
-        {appointment.status === "booked" && appointment.isSlotBlocked && (
-          <Tag tone="warning" label={t("agenda.slotBlockedHint")} />
-        )}
-        <OutcomeActions key={appointment.id} appointment={appointment} />
-      </AppointmentCard>
-    </View>
+    <SectionLabel>
+      {joinDetails(date === today && t("agenda.today"), formatPattern(date, "EEEE d MMM yyyy"))}
+    </SectionLabel>
+  );
+};
+
+const AgendaCard = ({ appointment, ...cardProps }) => {
+  const { t } = useTranslation();
+  const isBooked = appointment.status === "booked";
+  const location = joinDetails(
+    appointment.projectName,
+    t("appointments.cityTime", { city: appointment.projectCity }),
+  );
+  return (
+    <AppointmentCard
+      appointment={appointment}
+      overline={describeTimes(appointment)}
+      title={joinDetails(appointment.clientName, appointment.unitCode)}
+      subtitle={`${getAppointmentTitle(t, appointment)}\n${location}`}
+      {...cardProps}
+    >
+      {isBooked && appointment.isSlotBlocked && (
+        <Tag tone="warning" label={t("agenda.slotBlockedHint")} />
+      )}
+      {isBooked && <OutcomeActions key={appointment.id} appointment={appointment} />}
+    </AppointmentCard>
   );
 };
 
 const AgendaScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const { appointmentId, projectId } = params;
+  const today = useToday(useProjects().data ?? []);
   const filters = buildFilters(params);
   const query = useAppointments(filters);
-  const projectOptions = buildRecordOptions(useProjects().data);
+  const getRowProps = useSplitSelection(query, appointmentId, (id) =>
+    setParams({ appointmentId: id }),
+  );
+
+  const changeFilters = (changes) => setParams({ ...changes, appointmentId: undefined });
 
   const header = (
     <>
       <SegmentedTabs
         options={buildEnumOptions(t, "agenda.views", VIEWS)}
         value={filters.view}
-        onChange={(view) => setParams({ view, date: undefined })}
+        onChange={(view) => changeFilters({ view, date: undefined })}
       />
-      <View style={layout.wrapRow}>
-        {projectOptions.length > 1 && (
-          <SelectField
-            label={t("projects.project")}
-            options={[{ value: undefined, label: t("common.all") }, ...projectOptions]}
-            value={params.projectId}
-            onChange={(projectId) => setParams({ projectId })}
-            style={styles.filter}
-          />
-        )}
-        <DateTimeField
-          isOptional
-          label={t("agenda.singleDay")}
-          value={params.date}
-          onChange={(date) => setParams({ date: date ?? undefined })}
-          style={styles.filter}
-        />
-      </View>
+      <ChipRow>
+        <DayFilter date={filters.from} today={today} onChange={(date) => changeFilters({ date })} />
+        <ProjectFilter params={params} setParams={changeFilters} />
+      </ChipRow>
     </>
   );
 
-  return (
-    <ListScreen
-      title={t("agenda.title")}
-      query={query}
-      header={header}
-      renderItem={(appointment, index) => (
-        <AgendaItem
-          appointment={appointment}
-          isFirstOfDay={query.data[index - 1]?.date !== appointment.date}
-        />
+  const renderItem = (appointment, index) => (
+    <View style={layout.stack}>
+      {query.data[index - 1]?.date !== appointment.date && (
+        <DayLabel date={appointment.date} today={today} />
       )}
-      empty={
-        <EmptyState
-          icon="today-outline"
-          title={t(`agenda.emptyTitles.${filters.view ?? "day"}`)}
-          message={t("agenda.emptyMessage")}
-        />
-      }
-      primaryAction={<BookButton title={t("agenda.bookForClient")} />}
-    />
+      <AgendaCard appointment={appointment} {...getRowProps(appointment)} />
+    </View>
+  );
+
+  return (
+    <SplitView
+      detail={appointmentId && <AppointmentScreen key={appointmentId} params={{ appointmentId }} />}
+    >
+      <ListScreen
+        title={t("agenda.title")}
+        actions={
+          <HeaderButton
+            isIconOnly
+            icon="add-circle-outline"
+            label={t("agenda.bookForClient")}
+            onPress={() =>
+              openLink(`/appointments/book${projectId ? `?projectId=${projectId}` : ""}`)
+            }
+          />
+        }
+        query={query}
+        header={header}
+        renderItem={renderItem}
+        empty={
+          <EmptyState
+            icon="today-outline"
+            title={t(`agenda.emptyTitles.${filters.view ?? "day"}`)}
+            message={t("agenda.emptyMessage")}
+          />
+        }
+      />
+    </SplitView>
   );
 };
-
-const styles = StyleSheet.create({ filter: { flexGrow: 1, flexBasis: 170 } });
 
 export default AgendaScreen;

@@ -8,14 +8,26 @@ import { useRouter } from "../../context/RouterContext.js";
 import { colors, layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 
-/** An appointment in a list, with its actions as children. The rest of it opens its screen. */
-const AppointmentCard = ({ appointment, overline, title, subtitle, children }) => {
+/** An appointment in a list, with its actions as children. Without `onPress` it opens its screen. */
+const AppointmentCard = ({
+  appointment,
+  overline,
+  title,
+  subtitle,
+  isSelected,
+  onPress,
+  children,
+}) => {
   const { openLink } = useRouter();
   return (
-    <Card variant={appointment.status === "booked" ? "raised" : "flat"} style={layout.stack}>
+    <Card
+      variant={appointment.status === "booked" ? "raised" : "flat"}
+      isSelected={isSelected}
+      style={layout.stack}
+    >
       <Touchable
         style={layout.tightStack}
-        onPress={() => openLink(`/appointments/${appointment.id}`)}
+        onPress={onPress ?? (() => openLink(`/appointments/${appointment.id}`))}
       >
         <View style={layout.tightRow}>
           <Text variant="strong" color={colors.tealText} style={layout.fill}>

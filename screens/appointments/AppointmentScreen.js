@@ -1,8 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppointmentStatusTag from "../../components/appointments/AppointmentStatusTag.js";
-import { getAppointmentTitle } from "../../components/appointments/appointmentText.js";
-import ChatButton from "../../components/chat/ChatButton.js";
+import {
+  describeTimes,
+  getAppointmentTitle,
+} from "../../components/appointments/appointmentText.js";
+import ClientRow from "../../components/clients/ClientRow.js";
 import Banner from "../../components/common/Banner.js";
 import Card from "../../components/common/Card.js";
 import DetailRow from "../../components/common/DetailRow.js";
@@ -23,7 +26,7 @@ import CalendarButton from "./CalendarButton.js";
 import ChangeActions from "./ChangeActions.js";
 import OutcomeActions from "./OutcomeActions.js";
 
-const AppointmentSummary = ({ appointment }) => {
+const AppointmentSummary = ({ appointment, canManage }) => {
   const { t } = useTranslation();
   const { formatPattern } = useFormat();
   const now = useNow();
@@ -41,21 +44,29 @@ const AppointmentSummary = ({ appointment }) => {
         </Text>
         <Text variant="large">
           {joinDetails(
-            `${appointment.startTime} – ${appointment.endTime}`,
+            describeTimes(appointment),
             t("appointments.cityTime", { city: appointment.projectCity }),
           )}
         </Text>
       </View>
-      <DetailRow label={t("projects.project")} value={appointment.projectName} />
-      <DetailRow label={t("projects.unit")} value={appointment.unitCode} />
-      <DetailRow label={t("cases.client")} value={appointment.clientName} />
+      {canManage ? (
+        <ClientRow record={appointment} />
+      ) : (
+        <>
+          <DetailRow label={t("projects.project")} value={appointment.projectName} />
+          <DetailRow label={t("projects.unit")} value={appointment.unitCode} />
+          <DetailRow label={t("cases.client")} value={appointment.clientName} />
+        </>
+      )}
       {Boolean(appointment.note) && (
         <View>
           <Text color={colors.muted}>{t("appointments.note")}</Text>
           <Text selectable>{appointment.note}</Text>
         </View>
       )}
-      {isUpcoming(appointment, now) && <CalendarButton appointment={appointment} />}
+      {isUpcoming(appointment, now) && (
+        <CalendarButton appointment={appointment} variant={canManage ? "secondary" : "primary"} />
+      )}
     </Card>
   );
 };
@@ -76,7 +87,7 @@ const AppointmentScreen = ({ params: { appointmentId, confirmed } }) => {
     >
       {(appointment) => (
         <>
-          <AppointmentSummary appointment={appointment} />
+          <AppointmentSummary appointment={appointment} canManage={canManage} />
           {Boolean(appointment.cancelReason) && (
             <Banner title={t("appointments.cancelReason")} message={appointment.cancelReason} />
           )}
@@ -85,7 +96,6 @@ const AppointmentScreen = ({ params: { appointmentId, confirmed } }) => {
           )}
           {canManage && <OutcomeActions appointment={appointment} />}
           <ChangeActions appointment={appointment} />
-          {canManage && <ChatButton userId={appointment.clientId} name={appointment.clientName} />}
           {appointment.cases.length > 0 && <SectionLabel>{t("repairs.coveredCases")}</SectionLabel>}
           {appointment.cases.map(({ id, number, title }) => (
             <RowCard

@@ -1,16 +1,21 @@
 import { useTranslation } from "react-i18next";
+import { describeTimes } from "../../components/appointments/appointmentText.js";
 import MonthCalendar from "../../components/appointments/MonthCalendar.js";
 import TypeTabs, { parseTypeParam } from "../../components/appointments/TypeTabs.js";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import RowCard from "../../components/common/RowCard.js";
+import SectionLabel from "../../components/common/SectionLabel.js";
 import Tag from "../../components/common/Tag.js";
 import ProjectSwitcher from "../../components/forms/ProjectSwitcher.js";
-import ListScreen from "../../components/layout/ListScreen.js";
+import Columns from "../../components/layout/Columns.js";
+import QueryState from "../../components/layout/QueryState.js";
+import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import DayActions from "./DayActions.js";
 import ProjectLoader from "./ProjectLoader.js";
 import SlotModal from "./SlotModal.js";
+import { useDayHeading } from "./useDayHeading.js";
 import { useSlotMonth } from "./useSlotMonth.js";
 
 const buildMarks = (t, slotsByDate) =>
@@ -23,12 +28,13 @@ const buildMarks = (t, slotsByDate) =>
     ]),
   );
 
-const SlotRow = ({ slot: { startTime, endTime, booked, capacity, blocked }, onPress }) => {
+const SlotRow = ({ slot, onPress }) => {
   const { t } = useTranslation();
+  const { booked, capacity, blocked } = slot;
   return (
     <RowCard
       icon={blocked ? "lock-closed-outline" : "time-outline"}
-      title={`${startTime} – ${endTime}`}
+      title={describeTimes(slot)}
       subtitle={t("availability.occupancy", { booked, capacity })}
       trailing={
         blocked ? (
@@ -42,55 +48,71 @@ const SlotRow = ({ slot: { startTime, endTime, booked, capacity, blocked }, onPr
   );
 };
 
+const DaySlots = ({ project, type, selection: { date, daySlots, selectSlot, calendarProps } }) => {
+  const { t } = useTranslation();
+  const heading = useDayHeading(date, project.city);
+  if (daySlots.length === 0) {
+    return (
+      <EmptyState
+        icon="time-outline"
+        title={t(date ? "availability.emptyDay" : "availability.emptyMonth")}
+        message={t("availability.emptyMessage")}
+      />
+    );
+  }
+  return (
+    <>
+      <SectionLabel>{heading}</SectionLabel>
+      {daySlots.map((slot) => (
+        <SlotRow key={slot.id} slot={slot} onPress={() => selectSlot(slot.id)} />
+      ))}
+      <DayActions
+        project={project}
+        type={type}
+        date={date}
+        slots={daySlots}
+        onAction={() => calendarProps.onChangeDate(date)}
+      />
+    </>
+  );
+};
+
 const ProjectAvailability = ({ projectSelection, type, onChangeType }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
   const { project } = projectSelection;
   const selection = useSlotMonth({ projectId: project.id, type });
-  const { date, daySlots, slot, selectSlot, calendarProps } = selection;
+  const { query, date, slot, slotsByDate, calendarProps } = selection;
+  const acceptsSlots = (day) => day >= calendarProps.today;
 
-  const header = (
-    <>
-      <ProjectSwitcher selection={projectSelection} />
-      <TypeTabs value={type} onChange={onChangeType} />
-      <MonthCalendar {...calendarProps} marks={buildMarks(t, selection.slotsByDate)} />
-      {daySlots.length > 0 && (
-        <DayActions
-          project={project}
-          type={type}
-          date={date}
-          slots={daySlots}
-          onAction={() => calendarProps.onChangeDate(date)}
-        />
-      )}
-    </>
-  );
+  const handleAdd = () => {
+    const path = `/availability/new?projectId=${project.id}&type=${type}`;
+    openLink(acceptsSlots(date) ? `${path}&date=${date}` : path);
+  };
 
   return (
-    <>
-      <ListScreen
-        title={t("availability.title")}
-        query={selection.query}
-        items={daySlots}
-        header={header}
-        renderItem={(item) => <SlotRow slot={item} onPress={() => selectSlot(item.id)} />}
-        empty={
-          <EmptyState
-            icon="time-outline"
-            title={t("availability.emptyTitle")}
-            message={t("availability.emptyMessage")}
+    <ScrollScreen
+      isFullWidth
+      title={t("availability.title")}
+      isBusy={query.isRefetching}
+      primaryAction={<Button title={t("availability.add")} icon="add" onPress={handleAdd} />}
+    >
+      <Columns>
+        <>
+          <ProjectSwitcher selection={projectSelection} />
+          <TypeTabs value={type} onChange={onChangeType} />
+          <MonthCalendar
+            {...calendarProps}
+            marks={buildMarks(t, slotsByDate)}
+            isSelectable={(day) => day in slotsByDate || acceptsSlots(day)}
           />
-        }
-        primaryAction={
-          <Button
-            title={t("availability.add")}
-            icon="add"
-            onPress={() => openLink(`/availability/new?projectId=${project.id}&type=${type}`)}
-          />
-        }
-      />
-      {slot && <SlotModal slot={slot} onClose={() => selectSlot(undefined)} />}
-    </>
+        </>
+        <QueryState query={query}>
+          {() => <DaySlots project={project} type={type} selection={selection} />}
+        </QueryState>
+      </Columns>
+      {slot && <SlotModal slot={slot} onClose={() => selection.selectSlot(undefined)} />}
+    </ScrollScreen>
   );
 };
 

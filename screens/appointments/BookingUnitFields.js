@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import ChoiceField from "../../components/common/ChoiceField.js";
-import UnitField from "../../components/forms/UnitField.js";
+import UnitOwnerFields from "../../components/forms/UnitOwnerFields.js";
 import { useSession } from "../../context/SessionContext.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 
@@ -11,25 +11,7 @@ const BookingUnitFields = ({ form, projectId, ownUnits }) => {
   const { unit } = form.values;
 
   if (hasPermission("appointment.manage")) {
-    return (
-      <>
-        <UnitField
-          {...form.getField("unit", "unitId")}
-          label={t("projects.unit")}
-          filters={{ projectId, sold: true }}
-          onChange={(nextUnit) =>
-            form.setValues({ ...form.values, unit: nextUnit, clientId: nextUnit.ownerIds[0] })
-          }
-        />
-        {unit && (
-          <ChoiceField
-            label={t("cases.client")}
-            options={buildRecordOptions(unit.owners, "fullName")}
-            {...form.getField("clientId")}
-          />
-        )}
-      </>
-    );
+    return <UnitOwnerFields form={form} projectId={projectId} />;
   }
   return (
     ownUnits.length !== 1 && (

@@ -10,7 +10,7 @@ import { useAddToCalendar, useCalendarLinks } from "../../services/queries/calen
 import { colors, layout } from "../../styles/index.js";
 import { getErrorMessage } from "../../utils/errors.js";
 
-const CalendarButton = ({ appointment }) => {
+const CalendarButton = ({ appointment, variant }) => {
   const { t } = useTranslation();
   const { openSettings } = useDevice();
   const addToCalendar = useAddToCalendar();
@@ -40,6 +40,7 @@ const CalendarButton = ({ appointment }) => {
       <Button
         title={t("appointments.addToCalendar")}
         icon="calendar-outline"
+        variant={variant}
         loading={isAdding}
         onPress={handleAdd}
       />

@@ -2,18 +2,14 @@ import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
-import SectionLabel from "../../components/common/SectionLabel.js";
 import DeleteButton from "../../components/forms/DeleteButton.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
-import { useFormat } from "../../hooks/useFormat.js";
 import { useBlockDay, useClearDay } from "../../services/queries/slots.js";
-import { joinDetails } from "../../utils/format.js";
 
-/** The heading and bulk actions of one day's `slots`. `onAction` runs before each change. */
+/** The bulk actions of one day's `slots`. `onAction` runs before each change. */
 const DayActions = ({ project, type, date, slots, onAction }) => {
   const { t } = useTranslation();
-  const { formatPattern } = useFormat();
   const { hasPermission } = useSession();
   const { openLink } = useRouter();
   const day = { projectId: project.id, type, date };
@@ -36,12 +32,6 @@ const DayActions = ({ project, type, date, slots, onAction }) => {
 
   return (
     <>
-      <SectionLabel>
-        {joinDetails(
-          formatPattern(date, "EEEE d"),
-          t("appointments.cityTime", { city: project.city }),
-        )}
-      </SectionLabel>
       <ButtonRow>
         <Button
           title={t(isBlocked ? "availability.unblockDay" : "availability.blockDay")}

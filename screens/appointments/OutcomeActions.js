@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
-import { useRouter } from "../../context/RouterContext.js";
+import StartHandoverButton from "../../components/handover/StartHandoverButton.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useNow } from "../../hooks/useNow.js";
 import { APPOINTMENT_OUTCOMES, canRecordOutcome } from "../../rules/appointments.js";
@@ -11,7 +11,6 @@ import { useRecordOutcome } from "../../services/queries/appointments.js";
 const OutcomeActions = ({ appointment }) => {
   const { t } = useTranslation();
   const { hasPermission } = useSession();
-  const { openLink } = useRouter();
   const now = useNow();
   const { id, unitId, type, status } = appointment;
   const recordOutcome = useRecordOutcome(id);
@@ -24,13 +23,7 @@ const OutcomeActions = ({ appointment }) => {
   if (!canStartHandover && outcomes.length === 0) return null;
   return (
     <ButtonRow>
-      {canStartHandover && (
-        <Button
-          title={t("agenda.startHandover")}
-          icon="key-outline"
-          onPress={() => openLink(`/units/${unitId}/handover?appointmentId=${id}`)}
-        />
-      )}
+      {canStartHandover && <StartHandoverButton unitId={unitId} appointmentId={id} />}
       {outcomes.map((outcome) => (
         <Button
           key={outcome}

@@ -8,13 +8,13 @@ import Columns from "../../components/layout/Columns.js";
 import MenuLinkButton from "../../components/layout/MenuLinkButton.js";
 import QueryState from "../../components/layout/QueryState.js";
 import { useSession } from "../../context/SessionContext.js";
-import { useFormat } from "../../hooks/useFormat.js";
 import { layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
+import { useDayHeading } from "./useDayHeading.js";
 
 const TimeOptions = ({ selection: { date, daySlots, slotId, selectSlot }, city }) => {
   const { t } = useTranslation();
-  const { formatPattern } = useFormat();
+  const heading = useDayHeading(date, city);
   const { isStaff } = useSession();
   if (daySlots.length === 0) {
     return (
@@ -31,10 +31,6 @@ const TimeOptions = ({ selection: { date, daySlots, slotId, selectSlot }, city }
       </EmptyState>
     );
   }
-  const heading = joinDetails(
-    formatPattern(date, "EEEE d"),
-    city && t("appointments.cityTime", { city }),
-  );
   return (
     <>
       <SectionLabel>{heading}</SectionLabel>

@@ -16,7 +16,7 @@ import { useToday } from "../../hooks/useToday.js";
 import { listRangeDates, listStartTimes, WEEKDAYS } from "../../rules/slotRanges.js";
 import { slotRangeSchema } from "../../rules/slotSchemas.js";
 import { addCalendarDays } from "../../rules/time.js";
-import { validateInput } from "../../rules/validation.js";
+import { isCalendarDate, validateInput } from "../../rules/validation.js";
 import { useCreateSlots } from "../../services/queries/slots.js";
 import { joinDetails } from "../../utils/format.js";
 import { toggleItem } from "../../utils/lists.js";
@@ -31,8 +31,8 @@ const DEFAULT_VALUES = {
   capacity: "1",
   isRepeating: false,
   weekdays: [1, 2, 3, 4, 5],
-  repeatUntil: null,
 };
+const DEFAULT_REPEAT_DAYS = 28;
 
 const buildInput = ({ isRepeating, weekdays, repeatUntil, ...range }) =>
   isRepeating ? { ...range, weekdays, repeatUntil } : range;
@@ -79,13 +79,20 @@ const RangePreview = ({ values }) => {
   );
 };
 
-const SlotRangeForm = ({ project, type }) => {
+const SlotRangeForm = ({ project, params }) => {
   const { t } = useTranslation();
   const createSlots = useCreateSlots();
   const tomorrow = addCalendarDays(useToday([project]), 1);
+  const date = isCalendarDate(params.date) ? params.date : tomorrow;
   const form = useForm({
     schema: slotRangeSchema,
-    initialValues: { ...DEFAULT_VALUES, projectId: project.id, type, date: tomorrow },
+    initialValues: {
+      ...DEFAULT_VALUES,
+      projectId: project.id,
+      type: parseTypeParam(params),
+      date,
+      repeatUntil: addCalendarDays(date, DEFAULT_REPEAT_DAYS - 1),
+    },
     buildInput,
     onSubmit: async (input) => {
       const { items, skippedCount } = await createSlots.mutateAsync(input);
@@ -130,7 +137,7 @@ const SlotRangeScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
   return (
     <ProjectLoader title={t("availability.add")} params={params} setParams={setParams}>
-      {({ project }) => <SlotRangeForm project={project} type={parseTypeParam(params)} />}
+      {({ project }) => <SlotRangeForm project={project} params={params} />}
     </ProjectLoader>
   );
 };

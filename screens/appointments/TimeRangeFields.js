@@ -11,13 +11,11 @@ const TimeRangeFields = ({ form, dateHint }) => {
         <DateTimeField
           mode="time"
           label={t("availability.startTime")}
-
           {...form.getField("startTime")}
         />
         <DateTimeField
           mode="time"
           label={t("availability.endTime")}
-
           {...form.getField("endTime")}
         />
       </FieldRow>

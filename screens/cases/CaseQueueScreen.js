@@ -3,6 +3,7 @@ import CaseCard from "../../components/cases/CaseCard.js";
 import PendingCaseCard from "../../components/cases/PendingCaseCard.js";
 import QueueSummary from "../../components/cases/QueueSummary.js";
 import SelectableCaseCard from "../../components/cases/SelectableCaseCard.js";
+import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import NoMatches from "../../components/common/NoMatches.js";
 import SearchField from "../../components/common/SearchField.js";
@@ -12,8 +13,8 @@ import SplitView from "../../components/layout/SplitView.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
-import { useIsWide } from "../../hooks/useIsWide.js";
 import { useSearch } from "../../hooks/useSearch.js";
+import { useSplitSelection } from "../../hooks/useSplitSelection.js";
 import { isCaseActive } from "../../rules/cases.js";
 import { NEW_CASE_QUEUE_KEY, useCases } from "../../services/queries/cases.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";
@@ -31,15 +32,17 @@ const buildQueueQuery = (filters, q) => {
 const CaseQueueScreen = ({ params: { caseId, ...filters }, setParams }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
-  const isWide = useIsWide();
   const search = useSearch();
   const query = useCases(buildQueueQuery(filters, search.q));
   const selection = useCaseSelection(query.data);
   const unsentItems = useUnsentItems(NEW_CASE_QUEUE_KEY, query.data);
-  const isFiltered = Boolean(search.q) || Object.values(filters).some(Boolean);
+  const getRowProps = useSplitSelection(query, caseId, (id) => setParams({ caseId: id }));
+  const hasFilters = Object.values(filters).some(Boolean);
   useMarkLinkRead(`/queue?assigneeId=${useSession().user.id}`);
 
-  const handleOpen = ({ id }) => (isWide ? setParams({ caseId: id }) : openLink(`/cases/${id}`));
+  const changeFilters = (changes) => setParams({ ...changes, caseId: undefined });
+  const clearFilters = () =>
+    changeFilters(Object.fromEntries(Object.keys(filters).map((name) => [name, undefined])));
 
   const renderItem = (item) => {
     if (item.queueKey) return <PendingCaseCard item={item} />;
@@ -50,19 +53,12 @@ const CaseQueueScreen = ({ params: { caseId, ...filters }, setParams }) => {
         onPress={() => selection.toggleCase(item)}
       />
     ) : (
-      <CaseCard
-        caseRecord={item}
-        isSelected={isWide && item.id === caseId}
-        onPress={() => handleOpen(item)}
-      />
+      <CaseCard caseRecord={item} {...getRowProps(item)} />
     );
   };
 
   return (
-    <SplitView
-      detail={caseId && <CaseScreen key={caseId} params={{ caseId }} />}
-      placeholder={<EmptyState icon="file-tray-full-outline" title={t("caseQueue.chooseCase")} />}
-    >
+    <SplitView detail={caseId && <CaseScreen key={caseId} params={{ caseId }} />}>
       <ListScreen
         hasHero
         title={t("caseQueue.title")}
@@ -90,15 +86,23 @@ const CaseQueueScreen = ({ params: { caseId, ...filters }, setParams }) => {
           <>
             <QueueSummary
               selectedView={filters.view}
-              onSelect={(view) => setParams({ view: view === filters.view ? undefined : view })}
+              onSelect={(view) => changeFilters({ view: view === filters.view ? undefined : view })}
             />
             <SearchField label={t("caseQueue.search")} {...search.field} />
-            <QueueFilters filters={filters} onChange={setParams} />
+            <QueueFilters filters={filters} onChange={changeFilters} />
           </>
         }
         empty={
-          isFiltered ? (
-            <NoMatches />
+          search.q || hasFilters ? (
+            <NoMatches>
+              {hasFilters && (
+                <Button
+                  title={t("caseQueue.clearFilters")}
+                  variant="secondary"
+                  onPress={clearFilters}
+                />
+              )}
+            </NoMatches>
           ) : (
             <EmptyState
               icon="checkmark-done-outline"

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { describeAssignee } from "../../components/cases/CaseCard.js";
-import ChatButton from "../../components/chat/ChatButton.js";
+import ClientRow from "../../components/clients/ClientRow.js";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
 import CheckRow from "../../components/common/CheckRow.js";
-import DetailRow from "../../components/common/DetailRow.js";
 import SelectField from "../../components/forms/SelectField.js";
+import { useSession } from "../../context/SessionContext.js";
 import { canChangeUrgency, isCaseActive, STAFF_TRANSITIONS } from "../../rules/cases.js";
 import {
   useAssignCase,
@@ -18,14 +18,20 @@ import { layout } from "../../styles/index.js";
 import StatusChangeModal from "./StatusChangeModal.js";
 import { useAssigneeOptions } from "./useAssigneeOptions.js";
 
+// Closing is normally left to the owner.
+const MOVE_VARIANTS = { rejected: "danger", closed: "secondary" };
+
 const StaffActions = ({ caseRecord }) => {
   const { t } = useTranslation();
+  const { user } = useSession();
   const assigneeOptions = useAssigneeOptions();
   const changeUrgency = useChangeCaseUrgency(caseRecord.id);
   const assignCase = useAssignCase(caseRecord.id);
   const changeStatus = useChangeCaseStatus(caseRecord.id);
   const [statusToConfirm, setStatusToConfirm] = useState(null);
   const nextStatuses = STAFF_TRANSITIONS[caseRecord.status];
+  const needsAssignee =
+    isCaseActive(caseRecord) && (!caseRecord.assigneeId || caseRecord.needsReassigning);
 
   // A move that keeps the case active needs no confirmation.
   const handleMove = (status) =>
@@ -39,15 +45,14 @@ const StaffActions = ({ caseRecord }) => {
             <Button
               key={status}
               title={t(`caseQueue.moves.${status}`)}
-              variant={status === "rejected" ? "danger" : "primary"}
+              variant={MOVE_VARIANTS[status] ?? "primary"}
               disabled={changeStatus.isPending}
               onPress={() => handleMove(status)}
             />
           ))}
         </ButtonRow>
       )}
-      <DetailRow label={t("cases.client")} value={caseRecord.clientName} />
-      <DetailRow label={t("projects.project")} value={caseRecord.projectName} />
+      <ClientRow record={caseRecord} />
       <SelectField
         label={t("caseQueue.assignee")}
         placeholder={describeAssignee(t, caseRecord)}
@@ -55,6 +60,15 @@ const StaffActions = ({ caseRecord }) => {
         value={caseRecord.assigneeId}
         onChange={assignCase.mutate}
       />
+      {needsAssignee && (
+        <Button
+          title={t("caseQueue.assignToMe")}
+          icon="person-add-outline"
+          variant="secondary"
+          loading={assignCase.isPending}
+          onPress={() => assignCase.mutate(user.id)}
+        />
+      )}
       {canChangeUrgency(caseRecord) && (
         <CheckRow
           label={t("urgency.urgent")}
@@ -64,7 +78,6 @@ const StaffActions = ({ caseRecord }) => {
           onChange={changeUrgency.mutate}
         />
       )}
-      <ChatButton userId={caseRecord.clientId} name={caseRecord.clientName} variant="plain" />
       {statusToConfirm && (
         <StatusChangeModal
           cases={[caseRecord]}

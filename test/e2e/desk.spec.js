@@ -49,11 +49,13 @@ test("a reload keeps a table's filter", async ({ scenario, openApp }) => {
   await expect(findButton(page, /@example\.com/)).toHaveText([/Marta Mejía/]);
 });
 
-test("a copied link opens the same case beside the queue", async ({ scenario, openApp }) => {
+test("the queue opens its first case beside it, under a link that can be copied", async ({
+  scenario,
+  openApp,
+}) => {
   const { client, manager, admin, unit } = scenario;
-  const { id, title, description } = await client.postBody("/cases", buildCaseInput(unit));
+  const { id, description } = await client.postBody("/cases", buildCaseInput(unit));
   const page = await openApp(manager, "/queue", DESK);
-  await pressButton(page, new RegExp(title));
   await expect(page).toHaveURL(new RegExp(id));
 
   const colleaguePage = await openApp(admin, page.url().split("/app")[1], DESK);

@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { useRouter } from "../../context/RouterContext.js";
+import { useWalkDraft } from "../../hooks/useWalkDraft.js";
+import Button from "../common/Button.js";
+
+/** Starts the walk of a unit, or resumes the one saved on this device. */
+const StartHandoverButton = ({ unitId, appointmentId, variant }) => {
+  const { t } = useTranslation();
+  const { openLink } = useRouter();
+  const { draft } = useWalkDraft(unitId);
+  const query = appointmentId ? `?appointmentId=${appointmentId}` : "";
+  return (
+    <Button
+      title={t(draft ? "handover.resume" : "handover.start")}
+      icon="key-outline"
+      variant={variant}
+      onPress={() => openLink(`/units/${unitId}/handover${query}`)}
+    />
+  );
+};
+
+export default StartHandoverButton;

@@ -1,5 +1,5 @@
 import { createReadStream } from "node:fs";
-import { Zip, ZipPassThrough } from "fflate";
+import { Readable } from "node:stream";
 import { findUser } from "../admin/userStore.js";
 import { APPOINTMENT_REACH, findAppointment } from "../appointments/store.js";
 import { listCaseEvents } from "../cases/eventStore.js";
@@ -8,6 +8,7 @@ import { findMessage, MESSAGE_REACH } from "../chat/messageStore.js";
 import { listAttachments } from "../files/store.js";
 import { findHandover, findHandoverContent, HANDOVER_REACH } from "../handover/store.js";
 import { listOwnNotifications, listReadableIds, listUploadedFiles } from "./exportStore.js";
+import { generateZip } from "./zip.js";
 
 // With the key prefix, a name of three-byte characters stays under the usual limit of 255 bytes.
 const MAX_FILENAME_LENGTH = 70;
@@ -50,36 +51,16 @@ const collectFiles = (db, actor, { cases, messages, handovers }) => {
   }));
 };
 
-/** Yields a ZIP archive of `entries`, `{path, openChunks()}`, holding one chunk at a time. */
-async function* generateZip(entries) {
-  const output = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    output.push(chunk);
-  });
-  for (const { path, openChunks } of entries) {
-    const entry = new ZipPassThrough(path);
-    zip.add(entry);
-    for await (const chunk of openChunks()) {
-      entry.push(chunk);
-      yield* output.splice(0);
-    }
-    entry.push(new Uint8Array(), true);
-  }
-  zip.end();
-  yield* output;
-}
-
 /** Returns the chunks of a ZIP archive with `data.json` and the files of the client `actor`. */
 export const generateDataArchive = ({ db, fileStore, clock }, actor) => {
   const records = collectRecords(db, actor);
   const files = collectFiles(db, actor, records);
   const json = JSON.stringify({ exportedAt: clock.now(), ...records, files }, null, 2);
   return generateZip([
-    { path: "data.json", openChunks: () => [Buffer.from(json)] },
+    { path: "data.json", openStream: () => Readable.from(Buffer.from(json)) },
     ...files.map(({ fileKey, path }) => ({
       path,
-      openChunks: () => createReadStream(fileStore.getPath(fileKey)),
+      openStream: () => createReadStream(fileStore.getPath(fileKey)),
     })),
   ]);
 };

@@ -4,7 +4,8 @@ import { assertInReach, assertPermission } from "../access/reach.js";
 import { findUser, isActiveStaff, USER_REACH } from "../admin/userStore.js";
 import { createId } from "../db/ids.js";
 import { attachFiles } from "../files/attachments.js";
-import { ApiError, createFieldError } from "../http/errors.js";
+import { createFieldError } from "../http/errors.js";
+import { isRepeatedRequest } from "../http/repeatedRequests.js";
 import { getProjectToday } from "../projects/projects.js";
 import { getUnit } from "../projects/units.js";
 import { buildCaseWarrantyFields } from "../warranties/items.js";
@@ -57,10 +58,7 @@ const resolveClientId = (db, actor, unit, requestedClientId) => {
 export const createCase = (context, actor, input) => {
   const { db } = context;
   const existingCase = input.id && findCase(db, input.id);
-  if (existingCase) {
-    if (existingCase.authorId !== actor.id) throw new ApiError(409, "id_taken");
-    return getCase(db, actor, input.id);
-  }
+  if (isRepeatedRequest(existingCase, { authorId: actor.id })) return getCase(db, actor, input.id);
 
   const unit = getUnit(db, actor, input.unitId);
   const clientId = resolveClientId(db, actor, unit, input.clientId);

@@ -3,6 +3,7 @@ import { createMessage } from "../../rules/validation.js";
 import { assertPermission } from "../access/reach.js";
 import { isActiveStaff } from "../admin/userStore.js";
 import { ApiError, createFieldError } from "../http/errors.js";
+import { isRepeatedRequest } from "../http/repeatedRequests.js";
 import { revokeAssigneeNotifications } from "../notifications/revocation.js";
 import { listOwnerIds } from "../projects/unitStore.js";
 import { publishAccessChange } from "../realtime/publish.js";
@@ -89,11 +90,7 @@ export const addComment = (context, actor, caseId, input) => {
   }
 
   const existingComment = input.id && findCaseEvent(db, input.id);
-  if (existingComment) {
-    const isRepeat = existingComment.authorId === actor.id && existingComment.caseId === caseId;
-    if (!isRepeat) throw new ApiError(409, "id_taken");
-    return existingComment;
-  }
+  if (isRepeatedRequest(existingComment, { authorId: actor.id, caseId })) return existingComment;
 
   const id = appendCaseEvent(context, actor, { ...input, caseId, kind: "comment" });
   const comment = findCaseEvent(db, id);

@@ -4,6 +4,7 @@ import { createId } from "../db/ids.js";
 import { attachFiles } from "../files/attachments.js";
 import { listAttachments } from "../files/store.js";
 import { ApiError } from "../http/errors.js";
+import { isRepeatedRequest } from "../http/repeatedRequests.js";
 import { markNotificationsRead } from "../notifications/inbox.js";
 import { sendNotification } from "../notifications/send.js";
 import { publishToUsers } from "../realtime/publish.js";
@@ -62,13 +63,7 @@ export const sendMessage = (context, actor, conversationId, input) => {
   const { db, clock } = context;
   const participants = getParticipants(db, actor, conversationId);
   const existingMessage = input.id && findMessage(db, input.id);
-  if (existingMessage) {
-    if (
-      existingMessage.senderId !== actor.id ||
-      existingMessage.conversationId !== conversationId
-    ) {
-      throw new ApiError(409, "id_taken");
-    }
+  if (isRepeatedRequest(existingMessage, { senderId: actor.id, conversationId })) {
     return existingMessage;
   }
   if (!isConversationOpen(db, participants)) throw new ApiError(409, "conversation_closed");

@@ -5,6 +5,7 @@ import { assertInReach } from "../access/reach.js";
 import { USER_REACH } from "../admin/userStore.js";
 import { createId } from "../db/ids.js";
 import { ApiError, createFieldError } from "../http/errors.js";
+import { isRepeatedRequest } from "../http/repeatedRequests.js";
 import { findProjectTimeZone } from "../projects/projectStore.js";
 import { getUnit } from "../projects/units.js";
 import { publishRecord } from "../realtime/publish.js";
@@ -84,8 +85,7 @@ const buildHandover = ({ db, clock }, actor, unit, input) => {
 export const submitHandover = (context, actor, input) => {
   const { db, scheduler } = context;
   const existingHandover = input.id && findHandover(db, input.id);
-  if (existingHandover) {
-    if (existingHandover.authorId !== actor.id) throw new ApiError(409, "id_taken");
+  if (isRepeatedRequest(existingHandover, { authorId: actor.id })) {
     return getHandover(db, actor, input.id);
   }
 

@@ -15,6 +15,8 @@ export default {
     unsupported_file_type: "Only photos, videos and PDFs can be attached.",
     heic_unsupported: "HEIC photos are not supported. Save the photo as JPEG.",
     unreadable_image: "The picture is damaged and cannot be opened.",
+    video_has_location:
+      "The location cannot be removed from this video. Record it again in the app.",
     file_not_found: "An attachment is no longer available. Attach it again.",
     image_required: "Choose a photo.",
     pdf_required: "Choose a PDF.",

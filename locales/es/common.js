@@ -15,6 +15,8 @@ export default {
     unsupported_file_type: "Solo se pueden adjuntar fotos, videos y PDF.",
     heic_unsupported: "Las fotos HEIC no son compatibles. Guarda la foto como JPEG.",
     unreadable_image: "La imagen está dañada y no se puede abrir.",
+    video_has_location:
+      "No se puede quitar la ubicación de este video. Grábalo de nuevo en la app.",
     file_not_found: "Un adjunto ya no está disponible. Adjúntalo de nuevo.",
     image_required: "Elige una foto.",
     pdf_required: "Elige un PDF.",

@@ -1,5 +1,5 @@
 import { hasPermission } from "../../rules/permissions.js";
-import { joinConditions } from "../db/sql.js";
+import { concatenateSelects, joinConditions, ROW_KEYS_SQL } from "../db/sql.js";
 import { ApiError } from "../http/errors.js";
 
 /*
@@ -9,16 +9,18 @@ import { ApiError } from "../http/errors.js";
  * reach: { table, alias, permission, ties, isPrivate? }
  *   permission  needed to read a row; any one of an array is sufficient
  *   isPrivate   `reach.all` does not apply
- * tie: { userColumn, through?, condition?, repeatedColumn?, isStaffTie? }
+ * tie: { userColumn, through?, condition?, repeatedColumn?, sortColumnCopy?, isStaffTie? }
  *   userColumn  the column that holds the tied user's id
  *   through     the tables between the user and the row, the user's side first
  *   condition   the join condition of those tables
  *   repeatedColumn  a column of the first table, and the only one that `condition` reads, whose
  *               values repeat for one user. Lists join each of its values once.
+ *   sortColumnCopy  `{column, copy}`: an indexed copy, in the second table, of the row's sort column
  *   isStaffTie  the tie counts only while the user has a staff role
  */
 
-const hasFullReach = (reach, actor) => !reach.isPrivate && actor.permissions.includes("reach.all");
+export const hasFullReach = (reach, actor) =>
+  !reach.isPrivate && actor.permissions.includes("reach.all");
 
 const listActorTies = (reach, actor) =>
   reach.ties.filter((tie) => actor.isStaff || !tie.isStaffTie);
@@ -28,64 +30,88 @@ const nameTable = ({ table, alias }) => `${table} ${alias}`;
 const buildActorCondition = (tie) =>
   `${tie.userColumn} = @actorId AND (${tie.condition ?? "TRUE"})`;
 
-const omitRepeatedRows = ({ through: [table, ...otherTables], userColumn, repeatedColumn }) => [
-  `(SELECT DISTINCT ${userColumn}, ${repeatedColumn} FROM ${table}
-    WHERE ${userColumn} = @actorId) ${table.split(" ").at(-1)}`,
-  ...otherTables,
-];
+// The ids ascend with time, so in a list's own direction its first rows tend to be found first.
+// Without a LIMIT, SQLite drops the ORDER BY of a subquery.
+const omitRepeatedRows = (tie, direction) => {
+  const {
+    through: [table, ...otherTables],
+    userColumn,
+    repeatedColumn,
+  } = tie;
+  const distinctRows = `SELECT DISTINCT ${userColumn}, ${repeatedColumn} FROM ${table}
+    WHERE ${userColumn} = @actorId ORDER BY ${repeatedColumn} ${direction} LIMIT -1`;
+  return [`(${distinctRows}) ${table.split(" ").at(-1)}`, ...otherTables];
+};
 
 // CROSS JOIN fixes the join order, so the planner always starts from the side that is known.
-const joinFromUser = (reach, tie) => {
-  const tables = tie.repeatedColumn ? omitRepeatedRows(tie) : (tie.through ?? []);
-  return `${[...tables, nameTable(reach)].join(" CROSS JOIN ")} WHERE ${buildActorCondition(tie)}`;
+const joinTables = (tables) => tables.join(" CROSS JOIN ");
+
+const joinFromUser = (reach, tie, { filter, direction = "ASC" }) => {
+  const tables = tie.repeatedColumn ? omitRepeatedRows(tie, direction) : (tie.through ?? []);
+  return `${joinTables([...tables, nameTable(reach)])}
+    WHERE ${buildActorCondition(tie)} AND ${filter}`;
+};
+
+/** Like `joinFromUser`, but reads only one page, in index order, per row of the first table. */
+const joinPagesFromUser = (reach, tie, { filter, suffix }) => {
+  const {
+    through: [table, ...otherTables],
+    sortColumnCopy: { column, copy },
+  } = tie;
+  const pageSql = `SELECT DISTINCT ${reach.alias}.rowid
+    FROM ${joinTables([...otherTables, nameTable(reach)])}
+    WHERE (${tie.condition}) AND ${filter} ${suffix}`;
+  return `${joinTables([table, nameTable(reach)])}
+    WHERE ${tie.userColumn} = @actorId
+      AND ${reach.alias}.rowid IN (${pageSql.replaceAll(column, copy)})`;
 };
 
 const joinFromRow = (reach, { through = [], condition = "TRUE" }) =>
-  `${[nameTable(reach), ...through.toReversed()].join(" CROSS JOIN ")}
+  `${joinTables([nameTable(reach), ...through.toReversed()])}
    WHERE ${reach.alias}.id = @id AND (${condition})`;
 
 /** SQL for whether the actor is tied to the current row. */
 const buildTieTest = (tie) =>
   tie.through
-    ? `EXISTS (SELECT 1 FROM ${tie.through.toReversed().join(" CROSS JOIN ")}
+    ? `EXISTS (SELECT 1 FROM ${joinTables(tie.through.toReversed())}
          WHERE ${buildActorCondition(tie)})`
     : `(${buildActorCondition(tie)})`;
 
 /**
  * Builds a SELECT of `rowKey` (the rowid) and any extra `columns` for each distinct row that
- * `actor` reaches and that meets `conditions`. `suffix` (ORDER BY, LIMIT) applies per tie.
- * The caller binds `@actorId`.
+ * `actor` reaches and that meets `conditions`. `suffix` (ORDER BY, LIMIT) applies per tie, and
+ * sorts in `direction`. The caller binds `@actorId`.
  *
  * `isSelective` says that `conditions` find a few rows through an index. The query then tests the
- * ties of those rows, instead of following each tie from the actor.
+ * ties of those rows, instead of following each tie from the actor. `hasRowKeys` does the same for
+ * the rowids in the JSON array `@rowKeys`.
  */
 export const buildReachableSql = (reach, actor, options = {}) => {
-  const { conditions = [], columns = [], suffix = "", isSelective = false } = options;
+  const { conditions = [], columns = [], suffix = "", direction } = options;
   const selection = [`${reach.alias}.rowid AS rowKey`, ...columns].join(", ");
   const filter = joinConditions(conditions);
-  const selectRows = `SELECT ${selection} FROM ${nameTable(reach)} WHERE ${filter}`;
+  const source = options.hasRowKeys
+    ? `(${ROW_KEYS_SQL}) given CROSS JOIN ${nameTable(reach)} ON ${reach.alias}.rowid = given.value`
+    : nameTable(reach);
+  const selectRows = `SELECT ${selection} FROM ${source} WHERE ${filter}`;
   if (hasFullReach(reach, actor)) return `${selectRows} ${suffix}`;
 
   const ties = listActorTies(reach, actor);
-  if (isSelective) return `${selectRows} AND (${ties.map(buildTieTest).join(" OR ")}) ${suffix}`;
+  if (options.isSelective || options.hasRowKeys) {
+    return `${selectRows} AND (${ties.map(buildTieTest).join(" OR ")}) ${suffix}`;
+  }
 
-  const tieSelects = ties.map(
-    (tie) =>
-      `SELECT DISTINCT ${selection} FROM ${joinFromUser(reach, tie)} AND ${filter} ${suffix}`,
-  );
+  // A tie's LIMIT must count distinct rows. Without one, the merge below removes the duplicates.
+  const quantifier = suffix || ties.length === 1 ? "DISTINCT" : "ALL";
+  const tieSelects = ties.map((tie) => {
+    const joinTie = suffix && tie.sortColumnCopy ? joinPagesFromUser : joinFromUser;
+    const rows = joinTie(reach, tie, { filter, suffix, direction });
+    return `SELECT ${quantifier} ${selection} FROM ${rows} ${suffix}`;
+  });
   if (tieSelects.length === 1) return tieSelects[0];
   // UNION would sort the rows of each tie before merging them.
-  const allRows = tieSelects.map((select) => `SELECT * FROM (${select})`).join(" UNION ALL ");
-  return `SELECT DISTINCT * FROM (${allRows})`;
+  return `SELECT DISTINCT * FROM (${concatenateSelects(tieSelects)})`;
 };
-
-/**
- * SQL for whether a row of `reach` matches `@q` in the FTS5 table `searchTable`. Within a tie, the
- * unary plus stops the planner from looping over every match for each row that the tie passes.
- */
-export const buildSearchCondition = (reach, actor, searchTable) =>
-  `${hasFullReach(reach, actor) ? "" : "+"}${reach.alias}.seq IN (
-     SELECT rowid FROM ${searchTable} WHERE ${searchTable} MATCH @q)`;
 
 /** Whether the row `id` exists and is in `actor`'s reach. It does not check permissions. */
 export const isInReach = (db, actor, reach, id) => {
@@ -94,6 +120,17 @@ export const isInReach = (db, actor, reach, id) => {
     isSelective: true,
   });
   return db.getValue(reachableSql, { id, actorId: actor.id }) !== undefined;
+};
+
+/** The Set of those `ids` for which `isInReach` holds. */
+export const selectReachedIds = (db, actor, reach, ids) => {
+  const reachableSql = buildReachableSql(reach, actor, {
+    conditions: [`${reach.alias}.id IN (SELECT value FROM json_each(@ids))`],
+    columns: [`${reach.alias}.id`],
+    isSelective: true,
+  });
+  const params = { ids: JSON.stringify(ids), actorId: actor.id };
+  return new Set(db.getValues(`SELECT id FROM (${reachableSql})`, params));
 };
 
 export const canReadRecord = (db, actor, reach, id) =>

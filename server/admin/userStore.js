@@ -1,9 +1,10 @@
 import { STAFF_PERMISSIONS } from "../../rules/permissions.js";
 import { buildSortKey } from "../../rules/text.js";
-import { buildReachableSql, buildSearchCondition, PERMITTED_ROLES_SQL } from "../access/reach.js";
+import { buildReachableSql, PERMITTED_ROLES_SQL } from "../access/reach.js";
 import { createId } from "../db/ids.js";
 import { selectItem, selectPage } from "../db/paging.js";
-import { buildFilter, buildSearchQuery } from "../db/sql.js";
+import { buildIndexFilter, USER_WORDS } from "../db/search.js";
+import { buildFilter } from "../db/sql.js";
 
 /** Staff reach the clients whom they manage, represent or handle a case for. */
 export const USER_REACH = {
@@ -18,6 +19,7 @@ export const USER_REACH = {
       userColumn: "management.userId",
       through: ["projectManagers management", "unitOwners ownership"],
       condition: "ownership.projectId = management.projectId AND u.id = ownership.userId",
+      sortColumnCopy: { column: "u.sortKey", copy: "ownership.ownerSortKey" },
     },
     {
       isStaffTie: true,
@@ -77,43 +79,42 @@ const USER_FILTERS = {
   projectId: "u.id IN (SELECT userId FROM unitOwners WHERE projectId = @projectId)",
 };
 
-const buildUserFilter = (actor, query) =>
-  buildFilter(
-    { ...USER_FILTERS, q: buildSearchCondition(USER_REACH, actor, "userSearch") },
-    { ...query, q: buildSearchQuery(query.q) },
-  );
+export const USER_SEARCH = { source: USER_WORDS };
+
+const buildListOptions = (query) => ({
+  view: USER_VIEW,
+  filter: buildFilter(USER_FILTERS, query),
+  search: USER_SEARCH,
+  order: { columns: ["u.sortKey", "u.seq"], direction: "ASC" },
+  query,
+});
 
 /** Returns the SQL and parameters that select `columns` of every matching user in reach. */
-const buildUserSelection = (actor, query, columns) => {
-  const { params, ...filter } = buildUserFilter(actor, query);
+const buildUserSelection = (db, actor, query, columns) => {
+  const options = buildListOptions(query);
+  const { params, ...filter } = query.q ? buildIndexFilter(db, actor, options) : options.filter;
   return {
     sql: buildReachableSql(USER_REACH, actor, { ...filter, columns }),
     params: { ...params, actorId: actor.id },
   };
 };
 
-export const listUsers = (db, actor, query) =>
-  selectPage(db, actor, {
-    view: USER_VIEW,
-    filter: buildUserFilter(actor, query),
-    order: { columns: ["u.sortKey", "u.seq"], direction: "ASC" },
-    query,
-  });
+export const listUsers = (db, actor, query) => selectPage(db, actor, buildListOptions(query));
 
 export const listUserIds = (db, actor, query) => {
-  const { sql, params } = buildUserSelection(actor, query, ["u.id"]);
+  const { sql, params } = buildUserSelection(db, actor, query, ["u.id"]);
   return db.getValues(`SELECT id FROM (${sql})`, params);
 };
 
 export const countUsers = (db, actor, query) => {
-  const { sql, params } = buildUserSelection(actor, query);
+  const { sql, params } = buildUserSelection(db, actor, query);
   return db.getValue(`SELECT count(*) FROM (${sql})`, params);
 };
 
 /** Lists a project's active owners with the fields that `getAccountStatus` reads. */
 export const listProjectOwnerAccounts = (db, actor, projectId) => {
   const columns = ["u.id", "u.active", "u.authSubject", "u.invitedAt"];
-  const { sql, params } = buildUserSelection(actor, { projectId, active: true }, columns);
+  const { sql, params } = buildUserSelection(db, actor, { projectId, active: true }, columns);
   return db.getRows(sql, params);
 };
 

@@ -1,11 +1,11 @@
-import { hasPermission } from "../../rules/permissions.js";
 import { INVALID } from "../../rules/validation.js";
 import { assertEmailEditable } from "../access/delegation.js";
-import { assertInReach, isInReach } from "../access/reach.js";
+import { assertInReach } from "../access/reach.js";
 import { endUserSessions } from "../auth/sessions.js";
 import { ApiError, createFieldConflict, createFieldError } from "../http/errors.js";
 import { isAnonymized } from "../privacy/requestStore.js";
 import { revokeRoleNotifications } from "../notifications/revocation.js";
+import { omitUnreachableUnits } from "../projects/ownedUnits.js";
 import { setOwnedUnits } from "../projects/ownership.js";
 import { PROJECT_REACH } from "../projects/projectStore.js";
 import { listOwnedUnitIds, UNIT_REACH } from "../projects/unitStore.js";
@@ -35,12 +35,11 @@ const assertEmailAvailable = (db, email) => {
   if (findUserIdByEmail(db, email)) throw createFieldConflict("email", "email_taken");
 };
 
-/** A client in `actor`'s reach can also own units outside it. */
-const omitUnreachableUnits = (db, actor, user) => {
-  if (hasPermission(actor.permissions, "reach.all")) return user;
-  const units = user.units.filter((unit) => isInReach(db, actor, UNIT_REACH, unit.id));
-  return { ...user, units, unitIds: units.map((unit) => unit.id) };
-};
+const redactUsers = (db, actor, users) =>
+  omitUnreachableUnits(db, actor, users).map((user) => ({
+    ...user,
+    unitIds: user.units.map((unit) => unit.id),
+  }));
 
 /** A filter by a project or unit out of reach would reveal which clients own a home there. */
 export const assertUserFilterInReach = (db, actor, { projectId, unitId }) => {
@@ -51,12 +50,12 @@ export const assertUserFilterInReach = (db, actor, { projectId, unitId }) => {
 export const searchUsers = (db, actor, query) => {
   assertUserFilterInReach(db, actor, query);
   const { items, next } = listUsers(db, actor, query);
-  return { items: items.map((user) => omitUnreachableUnits(db, actor, user)), next };
+  return { items: redactUsers(db, actor, items), next };
 };
 
 export const getUser = (db, actor, id) => {
   assertInReach(db, actor, USER_REACH, id);
-  const user = omitUnreachableUnits(db, actor, findUser(db, id));
+  const [user] = redactUsers(db, actor, [findUser(db, id)]);
   return { ...user, isAnonymized: isAnonymized(db, id) };
 };
 
@@ -107,5 +106,5 @@ export const editUser = (context, actor, id, { unitIds, ...changes }) => {
   if (isEmailChanged) queueEmailChangeNotice(context, actor, previous);
   if (isEmailChanged || !user.active) endUserSessions(context, id);
   else publishAccessChange(context, [id]);
-  return omitUnreachableUnits(db, actor, findUser(db, id));
+  return redactUsers(db, actor, [findUser(db, id)])[0];
 };

@@ -6,13 +6,13 @@ import { APPOINTMENT_REACH, findAppointment, listAppointments } from "./store.js
 
 // startsFrom and startsBefore bound the index range. dayStarts and dayEnds refine it per project.
 const buildLowerBound = (db, getDate) => {
-  const { json, sorted } = computeProjectInstants(db, (zone) => getDayStart(getDate(zone), zone));
-  return { dayStarts: json, startsFrom: sorted[0] };
+  const { json, min } = computeProjectInstants(db, (zone) => getDayStart(getDate(zone), zone));
+  return { dayStarts: json, startsFrom: min };
 };
 
 const buildUpperBound = (db, getDate) => {
-  const { json, sorted } = computeProjectInstants(db, (zone) => getDayEnd(getDate(zone), zone));
-  return { dayEnds: json, startsBefore: sorted.at(-1) };
+  const { json, max } = computeProjectInstants(db, (zone) => getDayEnd(getDate(zone), zone));
+  return { dayEnds: json, startsBefore: max };
 };
 
 const VIEW_FILTERS = {

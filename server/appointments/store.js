@@ -2,6 +2,7 @@ import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
 import { createHouseholdTie, createManagerTie } from "../access/ties.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildFilter } from "../db/sql.js";
+import { buildIsBeforeSql } from "../projects/projectInstants.js";
 import { getLocalTimes } from "./localTimes.js";
 
 export const APPOINTMENT_REACH = {
@@ -41,14 +42,17 @@ const APPOINTMENT_FILTERS = {
   pastAt: "a.status <> 'booked' OR a.endsAt <= @pastAt",
   startsFrom: "a.startsAt >= @startsFrom",
   startsBefore: "a.startsAt < @startsBefore",
-  dayStarts: `a.startsAt >= json_extract(@dayStarts, '$."' || a.projectId || '"')`,
-  dayEnds: `a.startsAt < json_extract(@dayEnds, '$."' || a.projectId || '"')`,
+  dayStarts: `NOT ${buildIsBeforeSql("a", "startsAt", "@dayStarts")}`,
+  dayEnds: buildIsBeforeSql("a", "startsAt", "@dayEnds"),
 };
+
+// As one range, the past would be read by skipping every future booking.
+const PAST_RANGES = ["a.startsAt <= @pastAt", "a.startsAt > @pastAt AND a.status <> 'booked'"];
 
 export const listAppointments = (db, actor, query) =>
   selectPage(db, actor, {
     view: APPOINTMENT_VIEW,
-    filter: buildFilter(APPOINTMENT_FILTERS, query),
+    filter: { ...buildFilter(APPOINTMENT_FILTERS, query), ranges: query.pastAt && PAST_RANGES },
     order: { columns: ["a.startsAt", "a.seq"], direction: query.view === "past" ? "DESC" : "ASC" },
     query,
   });

@@ -1,16 +1,17 @@
 import { QUEUE_VIEWS } from "../../rules/cases.js";
+import { hasFullReach } from "../access/reach.js";
 import { computeProjectInstants } from "../projects/projectInstants.js";
 import { getDayEnd, getZonedDate } from "../timeZones.js";
-import { countCases, listCasesAsJson } from "./store.js";
+import { CASE_REACH, countCases, listCasesAsJson, sumActiveCaseCounts } from "./store.js";
 
 const VIEW_FILTERS = {
   overdue: (_db, now) => ({ active: true, dueBefore: now }),
   dueToday: (db, now) => {
-    const { json, sorted } = computeProjectInstants(db, (zone) =>
+    const { json, max } = computeProjectInstants(db, (zone) =>
       getDayEnd(getZonedDate(now, zone), zone),
     );
     // dueBefore bounds the index range, and dayEnds refines it per project.
-    return { active: true, dueFrom: now, dueBefore: sorted.at(-1), dayEnds: json };
+    return { active: true, dueFrom: now, dueBefore: max, dayEnds: json };
   },
   unassigned: () => ({ active: true, unassigned: true }),
 };
@@ -18,7 +19,20 @@ const VIEW_FILTERS = {
 export const searchCases = ({ db, clock }, actor, query) =>
   listCasesAsJson(db, actor, { ...query, ...VIEW_FILTERS[query.view]?.(db, clock.now()) });
 
-export const getQueueSummary = ({ db, clock }, actor) =>
-  Object.fromEntries(
-    QUEUE_VIEWS.map((view) => [view, countCases(db, actor, VIEW_FILTERS[view](db, clock.now()))]),
-  );
+export const getQueueSummary = ({ db, clock }, actor) => {
+  const now = clock.now();
+  const countView = (view, query) =>
+    countCases(db, actor, { ...VIEW_FILTERS[view](db, now), ...query });
+  if (!hasFullReach(CASE_REACH, actor)) {
+    return Object.fromEntries(QUEUE_VIEWS.map((view) => [view, countView(view)]));
+  }
+
+  // The whole queue is too long to count case by case, so earlier days come from daily totals.
+  const utcDate = now.slice(0, 10);
+  const { unassigned, dueBeforeDate } = sumActiveCaseCounts(db, utcDate);
+  return {
+    overdue: dueBeforeDate + countView("overdue", { dueFrom: utcDate }),
+    dueToday: countView("dueToday"),
+    unassigned,
+  };
+};

@@ -1,8 +1,10 @@
 import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
-import { buildReachableSql, buildSearchCondition } from "../access/reach.js";
+import { buildReachableSql } from "../access/reach.js";
 import { createHouseholdTie, createManagerTie } from "../access/ties.js";
 import { selectItem, selectPageJson } from "../db/paging.js";
-import { buildFilter, buildSearchQuery } from "../db/sql.js";
+import { CASE_WORDS } from "../db/search.js";
+import { buildFilter } from "../db/sql.js";
+import { buildIsBeforeSql } from "../projects/projectInstants.js";
 
 export const CASE_REACH = {
   table: "cases",
@@ -16,10 +18,6 @@ export const CASE_REACH = {
   ],
 };
 
-/** SQL for whether the user aliased `assignee` is active and still holds `case.manage`. */
-const ASSIGNEE_IS_AVAILABLE_SQL = `assignee.active AND assignee.roleId IN (
-  SELECT roles.id FROM roles, json_each(roles.permissions) held WHERE held.value = 'case.manage')`;
-
 const BOOLEAN_COLUMNS = ["urgent", "reopened", "needsReassigning"];
 
 export const CASE_VIEW = {
@@ -29,8 +27,7 @@ export const CASE_VIEW = {
     c.resolvedAt, c.warrantyItemId, c.warrantyComponent, c.warrantyEndDate, c.warrantyStanding,
     unit.code AS unitCode, project.name AS projectName,
     c.urgent, c.reopened, c.rating,
-    client.fullName AS clientName, assignee.fullName AS assigneeName,
-    c.active AND (${ASSIGNEE_IS_AVAILABLE_SQL}) IS 0 AS needsReassigning`,
+    client.fullName AS clientName, assignee.fullName AS assigneeName, c.needsReassigning`,
   joins: `JOIN units unit ON unit.id = c.unitId
     JOIN projects project ON project.id = c.projectId
     JOIN users client ON client.id = c.clientId
@@ -44,7 +41,8 @@ export const CASE_VIEW = {
 
 const CASE_FILTERS = {
   status: "c.status = @status",
-  type: "c.type = @type",
+  // The unary plus keeps the planner off caseOutcomes, whose rows would all have to be sorted.
+  type: "+c.type = @type",
   projectId: "c.projectId = @projectId",
   unitId: "c.unitId = @unitId",
   assigneeId: "c.assigneeId = @assigneeId",
@@ -52,9 +50,8 @@ const CASE_FILTERS = {
   dueFrom: "c.dueAt >= @dueFrom",
   // Listing both priorities lets the queue indexes seek on dueAt.
   dueBefore: "c.priority IN (0, 1) AND c.dueAt < @dueBefore",
-  dayEnds: `c.dueAt < json_extract(@dayEnds, '$."' || c.projectId || '"')`,
-  unassigned: `c.assigneeId IS NULL OR c.assigneeId NOT IN (
-    SELECT assignee.id FROM users assignee WHERE ${ASSIGNEE_IS_AVAILABLE_SQL})`,
+  dayEnds: buildIsBeforeSql("c", "dueAt", "@dayEnds"),
+  unassigned: "c.unassigned",
 };
 
 const CASE_ORDERS = {
@@ -63,32 +60,36 @@ const CASE_ORDERS = {
 };
 
 /** "42" and "CTG-42" match whole tokens only, so that they do not also list 420 to 429. */
-const buildCaseSearchQuery = (text) => {
-  const match = text?.match(/^(?:#|(CTG|PQR)[ -]?)?(\d+)$/i);
-  if (!match) return buildSearchQuery(text);
+const buildNumberQuery = (text) => {
+  const match = text.match(/^(?:#|(CTG|PQR)[ -]?)?(\d+)$/i);
+  if (!match) return undefined;
   const [, prefix = "", digits] = match;
   return `"${prefix} ${digits}" OR "${prefix} ${digits.replace(/^0+/, "")}"`;
 };
 
-const buildCaseFilter = (actor, query) =>
-  buildFilter(
-    { ...CASE_FILTERS, q: buildSearchCondition(CASE_REACH, actor, "caseSearch") },
-    { ...query, q: buildCaseSearchQuery(query.q) },
-  );
-
 export const listCasesAsJson = (db, actor, query) =>
   selectPageJson(db, actor, {
     view: CASE_VIEW,
-    filter: buildCaseFilter(actor, query),
+    filter: buildFilter(CASE_FILTERS, query),
+    search: { source: CASE_WORDS, buildExactQuery: buildNumberQuery },
     order: CASE_ORDERS[query.sort ?? "newest"],
     query,
   });
 
 export const countCases = (db, actor, query) => {
-  const { params, ...filter } = buildCaseFilter(actor, query);
+  const { params, ...filter } = buildFilter(CASE_FILTERS, query);
   const reachableSql = buildReachableSql(CASE_REACH, actor, filter);
   return db.getValue(`SELECT count(*) FROM (${reachableSql})`, { ...params, actorId: actor.id });
 };
+
+/** Counts the active cases of all projects: `{unassigned, dueBeforeDate}`. `date` is in UTC. */
+export const sumActiveCaseCounts = (db, date) =>
+  db.getRow(
+    `SELECT total(unassignedCount) AS unassigned,
+       total(caseCount) FILTER (WHERE dueDate < @date) AS dueBeforeDate
+     FROM activeCaseCounts`,
+    { date },
+  );
 
 export const findCase = (db, id) => selectItem(db, CASE_VIEW, id);
 

@@ -1,7 +1,7 @@
-import { buildReachableSql, buildSearchCondition, PERMITTED_ROLES_SQL } from "../access/reach.js";
-import { USER_REACH } from "../admin/userStore.js";
+import { buildReachableSql, PERMITTED_ROLES_SQL } from "../access/reach.js";
+import { USER_REACH, USER_SEARCH } from "../admin/userStore.js";
 import { selectPage } from "../db/paging.js";
-import { buildFilter, buildSearchQuery } from "../db/sql.js";
+import { buildFilter } from "../db/sql.js";
 
 /** Ties a client to their representative and to the managers of their projects. */
 const TEAM_REACH = {
@@ -37,11 +37,8 @@ const CONTACT_FILTERS = {
 
 const getContactReach = (actor) => (actor.isStaff ? USER_REACH : TEAM_REACH);
 
-const buildContactFilter = (actor, query) => {
-  const filter = buildFilter(
-    { ...CONTACT_FILTERS, q: buildSearchCondition(getContactReach(actor), actor, "userSearch") },
-    { ...query, isStaff: !actor.isStaff },
-  );
+const buildContactFilter = (actor, id) => {
+  const filter = buildFilter(CONTACT_FILTERS, { id, isStaff: !actor.isStaff });
   return { ...filter, params: { ...filter.params, permissions: JSON.stringify(["chat.use"]) } };
 };
 
@@ -54,13 +51,14 @@ export const listContacts = (db, actor, query) =>
       joins: "JOIN roles role ON role.id = u.roleId",
       parseRow: (row) => JSON.parse(row.contact),
     },
-    filter: buildContactFilter(actor, { q: buildSearchQuery(query.q) }),
+    filter: buildContactFilter(actor),
+    search: USER_SEARCH,
     order: { columns: ["u.sortKey", "u.seq"], direction: "ASC" },
     query,
   });
 
 export const isContact = (db, actor, id) => {
-  const { params, ...filter } = buildContactFilter(actor, { id });
+  const { params, ...filter } = buildContactFilter(actor, id);
   const sql = buildReachableSql(getContactReach(actor), actor, filter);
   return db.getValue(sql, { ...params, actorId: actor.id }) !== undefined;
 };

@@ -1,5 +1,6 @@
 import { selectPage } from "../db/paging.js";
-import { buildFilter, buildSearchQuery } from "../db/sql.js";
+import { buildScanCondition, USER_WORDS } from "../db/search.js";
+import { buildFilter, ROW_KEYS_SQL } from "../db/sql.js";
 import { CONTACT_JSON_SQL } from "./contactStore.js";
 import { MESSAGE_JSON_SQL } from "./messageStore.js";
 
@@ -33,14 +34,21 @@ const CONVERSATION_VIEW = {
 const CONVERSATION_FILTERS = {
   id: "c.id = @id",
   listedForId: "c.lastMessageSeq > 0 OR c.creatorId = @listedForId",
-  q: `(SELECT seq FROM users WHERE id = ${CONTACT_ID_SQL}) IN (
-    SELECT rowid FROM userSearch WHERE userSearch MATCH @q)`,
+};
+
+const CONTACT_SEQ_SQL = `(SELECT seq FROM users WHERE id = ${CONTACT_ID_SQL})`;
+
+const CONVERSATION_SEARCH = {
+  source: USER_WORDS,
+  scanCondition: buildScanCondition(USER_WORDS, CONTACT_SEQ_SQL),
+  keyCondition: `${CONTACT_SEQ_SQL} IN (${ROW_KEYS_SQL})`,
 };
 
 const selectConversations = (db, actor, query) =>
   selectPage(db, actor, {
     view: CONVERSATION_VIEW,
-    filter: buildFilter(CONVERSATION_FILTERS, { ...query, q: buildSearchQuery(query.q) }),
+    filter: buildFilter(CONVERSATION_FILTERS, query),
+    search: CONVERSATION_SEARCH,
     order: { columns: ["c.lastMessageSeq", "c.seq"], direction: "DESC" },
     query,
   });

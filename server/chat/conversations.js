@@ -4,7 +4,7 @@ import { findActor } from "../access/store.js";
 import { USER_REACH } from "../admin/userStore.js";
 import { createId } from "../db/ids.js";
 import { ApiError } from "../http/errors.js";
-import { UNIT_REACH } from "../projects/unitStore.js";
+import { omitUnreachableUnits } from "../projects/ownedUnits.js";
 import { isContact, listContacts } from "./contactStore.js";
 import {
   findConversation,
@@ -22,32 +22,33 @@ export const isConversationOpen = (db, { clientId, staffId }) => {
   return canChat(client) && canChat(staff) && isInReach(db, staff, USER_REACH, clientId);
 };
 
-/** A client can own units outside the reach of the staff member who chats with them. */
-const omitUnreachableUnits = (db, actor, contact) => ({
-  ...contact,
-  units: contact.units.filter((unit) => isInReach(db, actor, UNIT_REACH, unit.id)),
-});
-
-const redactConversation = (db, actor, conversation) => ({
-  ...conversation,
-  contact: omitUnreachableUnits(db, actor, conversation.contact),
-});
+const redactConversations = (db, actor, conversations) => {
+  const contacts = omitUnreachableUnits(
+    db,
+    actor,
+    conversations.map(({ contact }) => contact),
+  );
+  return conversations.map((conversation, index) => ({
+    ...conversation,
+    contact: contacts[index],
+  }));
+};
 
 export const searchContacts = (db, actor, query) => {
   const { items, next } = listContacts(db, actor, query);
-  return { items: items.map((contact) => omitUnreachableUnits(db, actor, contact)), next };
+  return { items: omitUnreachableUnits(db, actor, items), next };
 };
 
 export const searchConversations = (db, actor, query) => {
   const { items, next } = listConversations(db, actor, query);
-  return { items: items.map((conversation) => redactConversation(db, actor, conversation)), next };
+  return { items: redactConversations(db, actor, items), next };
 };
 
 export const getConversation = (db, actor, id) => {
   const conversation = findConversation(db, actor, id);
   if (!conversation) throw new ApiError(404, "not_found");
   return {
-    ...redactConversation(db, actor, conversation),
+    ...redactConversations(db, actor, [conversation])[0],
     closed: !isConversationOpen(db, conversation),
   };
 };

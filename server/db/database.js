@@ -1,4 +1,5 @@
 import Database from "better-sqlite3";
+import { registerFunctions } from "./functions.js";
 import { migrateDatabase } from "./migrate.js";
 import { createWriteQueue } from "./writeQueue.js";
 
@@ -27,6 +28,7 @@ const createQueries = (connection) => {
 
   return {
     connection,
+    ...registerFunctions(connection),
     getRow(sql, params = {}) {
       const { statement, columnNames } = prepareQuery(sql);
       const values = statement.raw().get(params);
@@ -53,9 +55,10 @@ export const openDatabase = (filename) => {
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
   connection.pragma("temp_store = MEMORY");
+  const queries = createQueries(connection);
   migrateDatabase(connection);
   return {
-    ...createQueries(connection),
+    ...queries,
     ...createWriteQueue(connection),
     /** What another thread opens: the filename, or a copy if the database is in memory. */
     getSource: () => (connection.memory ? connection.serialize() : filename),

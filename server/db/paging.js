@@ -2,6 +2,8 @@ import { isUtf8 } from "node:buffer";
 import { DEFAULT_PAGE_SIZE } from "../../rules/validation.js";
 import { buildReachableSql } from "../access/reach.js";
 import { ApiError } from "../http/errors.js";
+import { searchRows } from "./search.js";
+import { concatenateSelects } from "./sql.js";
 
 // The unary plus stops SQLite from recompiling the statement each time @rowLimit is bound.
 const LIMIT_SQL = "LIMIT +@rowLimit";
@@ -51,12 +53,17 @@ const buildKeyQuery = (actor, { view, filter, order, query }) => {
   const { limit = DEFAULT_PAGE_SIZE, cursor } = query;
   const cursorFilter = buildCursorFilter(order, cursor);
   const sortAliases = order.columns.map((_column, index) => `sortValue${index}`);
-  const reachableSql = buildReachableSql(view.reach, actor, {
-    conditions: [...(filter?.conditions ?? []), ...cursorFilter.conditions],
-    columns: order.columns.map((column, index) => `${column} AS ${sortAliases[index]}`),
-    suffix: `${buildOrderBy(order.columns, order.direction)} ${LIMIT_SQL}`,
-    isSelective: filter?.isSelective,
-  });
+  const selectRange = (rangeCondition) =>
+    buildReachableSql(view.reach, actor, {
+      ...filter,
+      conditions: [...cursorFilter.conditions, ...(filter?.conditions ?? []), rangeCondition],
+      columns: order.columns.map((column, index) => `${column} AS ${sortAliases[index]}`),
+      suffix: `${buildOrderBy(order.columns, order.direction)} ${LIMIT_SQL}`,
+      direction: order.direction,
+    });
+  const reachableSql = filter?.ranges
+    ? concatenateSelects(filter.ranges.map(selectRange))
+    : selectRange("TRUE");
   const orderBy = buildOrderBy(sortAliases, order.direction);
   return {
     sql: `SELECT * FROM (${reachableSql}) ${orderBy} ${LIMIT_SQL}`,
@@ -66,22 +73,36 @@ const buildKeyQuery = (actor, { view, filter, order, query }) => {
   };
 };
 
+/** Returns the page's `limit`, and as `rows` the result of `selectRows(keyQuery)`. */
+const runKeyQuery = (db, actor, options, selectRows) => {
+  const runWithFilter = (filter) => {
+    const keyQuery = buildKeyQuery(actor, { ...options, filter });
+    return { rows: selectRows(keyQuery), limit: keyQuery.limit };
+  };
+  return options.search && options.query.q
+    ? searchRows(db, actor, options, runWithFilter)
+    : runWithFilter(options.filter);
+};
+
 /**
  * Returns one keyset page, `{items, next}`, of the rows in `actor`'s reach.
  *
  * @param options.view `{reach, columns, joins?, parseRow?}`: the table and the shape of its items
- * @param options.filter `{conditions, params, isSelective?}`, over the view's own table only
+ * @param options.filter `{conditions, params, isSelective?, ranges?}`, over the view's own table
+ *   only. `ranges` are disjoint conditions of which one must hold; each is read as an index range
+ * @param options.search optional: how `query.q` is matched. See search.js
  * @param options.order `{columns, direction}`: non-null columns of that table, unique together
  * @param options.query the validated query, with `cursor` and `limit`
  */
 export const selectPage = (db, actor, options) => {
   const { reach, columns, joins = "", parseRow } = options.view;
-  const { sql, params, orderBy, limit } = buildKeyQuery(actor, options);
-  const rows = db.getRows(
-    `SELECT ${columns} FROM (${sql}) page
-     CROSS JOIN ${reach.table} ${reach.alias} ON ${reach.alias}.rowid = page.rowKey
-     ${joins} ${orderBy}`,
-    params,
+  const { rows, limit } = runKeyQuery(db, actor, options, ({ sql, params, orderBy }) =>
+    db.getRows(
+      `SELECT ${columns} FROM (${sql}) page
+       CROSS JOIN ${reach.table} ${reach.alias} ON ${reach.alias}.rowid = page.rowKey
+       ${joins} ${orderBy}`,
+      params,
+    ),
   );
   const pageRows = rows.slice(0, limit);
   const hasMore = rows.length > limit;
@@ -117,8 +138,9 @@ const jsonSqlByView = new WeakMap();
  */
 export const selectPageJson = (db, actor, options) => {
   const { view, order } = options;
-  const { sql, params, limit } = buildKeyQuery(actor, options);
-  const rowKeys = db.getValues(sql, params);
+  const { rows: rowKeys, limit } = runKeyQuery(db, actor, options, ({ sql, params }) =>
+    db.getValues(sql, params),
+  );
   const pageKeys = rowKeys.slice(0, limit);
   const hasMore = rowKeys.length > limit;
   const next = hasMore ? encodeCursor(db, view.reach, order, "rowid", pageKeys.at(-1)) : null;

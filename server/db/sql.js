@@ -1,10 +1,18 @@
-const MAX_SEARCH_TERMS = 8;
+/** SQL for the values of the JSON array `@rowKeys`. */
+export const ROW_KEYS_SQL = "SELECT value FROM json_each(@rowKeys)";
 
 /** In every table, these filters match a few rows through an index. */
 const SELECTIVE_FILTERS = ["id", "unitId", "clientId", "ownerId", "slotId"];
 
+/** These match many rows. Unless told so, the planner can prefer their index to that of a tie. */
+const BROAD_FILTERS = ["projectId", "assigneeId", "status"];
+
 export const joinConditions = (conditions) =>
   conditions.length === 0 ? "TRUE" : conditions.map((condition) => `(${condition})`).join(" AND ");
+
+/** UNION ALL of `selects`, each of which may have its own ORDER BY and LIMIT. */
+export const concatenateSelects = (selects) =>
+  selects.map((select) => `SELECT * FROM (${select})`).join(" UNION ALL ");
 
 /**
  * Selects the entries of `filterConditions` whose key has a value in `query`, so that each
@@ -16,16 +24,14 @@ export const buildFilter = (filterConditions, query) => {
   for (const [name, condition] of Object.entries(filterConditions)) {
     const value = query[name];
     if (value === undefined || value === null) continue;
-    conditions.push(condition);
+    conditions.push(BROAD_FILTERS.includes(name) ? `likelihood(${condition}, 0.05)` : condition);
     params[name] = typeof value === "boolean" ? Number(value) : value;
   }
   return { conditions, params, isSelective: SELECTIVE_FILTERS.some((name) => name in params) };
 };
 
-/** Converts user input to an FTS5 query in which each term is a quoted prefix, never an operator. */
-export const buildSearchQuery = (text) =>
-  text
-    ?.split(/\s+/)
-    .slice(0, MAX_SEARCH_TERMS)
-    .map((term) => `"${term.replace(/[^\p{L}\p{M}\p{N}]+/gu, " ")}"*`)
-    .join(" ");
+export const extendFilter = (filter, conditions, params) => ({
+  ...filter,
+  conditions: [...filter.conditions, ...conditions],
+  params: { ...filter.params, ...params },
+});

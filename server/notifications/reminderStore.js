@@ -33,8 +33,6 @@ export const listUnitsToRemind = (db, params) =>
     params,
   );
 
-export const listDistinctTimeZones = (db) => db.getValues("SELECT DISTINCT timeZone FROM projects");
-
 export const listEndingWarrantyItems = (db, unitId, endDate) =>
   db.getRows(
     `SELECT w.component, unit.code AS unitCode

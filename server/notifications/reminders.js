@@ -2,13 +2,13 @@ import { addCalendarDays, addDuration, DAY_MS, HOUR_MS } from "../../rules/time.
 import { listTiedUserIds } from "../access/reach.js";
 import { APPOINTMENT_REACH, findAppointment } from "../appointments/store.js";
 import { CASE_REACH, findCase } from "../cases/store.js";
+import { listDistinctTimeZones } from "../projects/projectStore.js";
 import { listOwnerIds } from "../projects/unitStore.js";
 import { getZonedDate } from "../timeZones.js";
 import {
   listAppointmentsToRemind,
   listCasesToRemind,
   listEndingWarrantyItems,
-  listDistinctTimeZones,
   listUnitsToRemind,
 } from "./reminderStore.js";
 

@@ -45,7 +45,7 @@ export const findProject = (db, id) => selectItem(db, PROJECT_VIEW, id);
 export const findProjectTimeZone = (db, id) =>
   db.getValue("SELECT timeZone FROM projects WHERE id = @id", { id });
 
-export const listProjectTimeZones = (db) => db.getRows("SELECT id, timeZone FROM projects");
+export const listDistinctTimeZones = (db) => db.getValues("SELECT DISTINCT timeZone FROM projects");
 
 /** The comparison ignores letter case and diacritics. */
 export const findProjectIdByName = (db, name) =>

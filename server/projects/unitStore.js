@@ -3,7 +3,8 @@ import { buildSortKey } from "../../rules/text.js";
 import { createUnitTies } from "../access/ties.js";
 import { createId } from "../db/ids.js";
 import { selectItem, selectPage } from "../db/paging.js";
-import { buildFilter, buildSearchQuery } from "../db/sql.js";
+import { buildScanCondition, USER_WORDS } from "../db/search.js";
+import { buildFilter, extendFilter, ROW_KEYS_SQL } from "../db/sql.js";
 
 export const UNIT_REACH = {
   table: "units",
@@ -31,22 +32,28 @@ const UNIT_FILTERS = {
   ownerId: "unit.id IN (SELECT unitId FROM unitOwners WHERE userId = @ownerId)",
   sold: "EXISTS (SELECT 1 FROM unitOwners WHERE unitId = unit.id) = @sold",
   delivered: "(unit.deliveredAt IS NOT NULL) = @delivered",
-  q: `instr(lower(unit.code), lower(@q)) OR unit.id IN (
-    SELECT unitId FROM userSearch
-    JOIN users ON users.seq = userSearch.rowid
-    JOIN unitOwners ON unitOwners.userId = users.id
-    WHERE userSearch.fullName MATCH @ownerSearch)`,
 };
 
-const buildUnitFilter = (query) => {
-  const filter = buildFilter(UNIT_FILTERS, query);
-  return { ...filter, params: { ...filter.params, ownerSearch: buildSearchQuery(query.q) } };
+const OWNER_NAME_WORDS = { ...USER_WORDS, columns: ["fullName"] };
+const CODE_MATCHES_SQL = "instr(lower(unit.code), lower(@q))";
+
+const UNIT_SEARCH = {
+  source: OWNER_NAME_WORDS,
+  scanCondition: `${CODE_MATCHES_SQL} OR EXISTS (
+    SELECT 1 FROM unitOwners CROSS JOIN users ON users.id = unitOwners.userId
+    WHERE unitOwners.unitId = unit.id AND ${buildScanCondition(OWNER_NAME_WORDS, "users.seq")})`,
+  keyCondition: `${CODE_MATCHES_SQL} OR unit.seq IN (
+    SELECT owned.seq FROM users
+    CROSS JOIN unitOwners ON unitOwners.userId = users.id
+    CROSS JOIN units owned ON owned.id = unitOwners.unitId
+    WHERE users.seq IN (${ROW_KEYS_SQL}))`,
 };
 
 export const listUnits = (db, actor, query) =>
   selectPage(db, actor, {
     view: UNIT_VIEW,
-    filter: buildUnitFilter(query),
+    filter: extendFilter(buildFilter(UNIT_FILTERS, query), [], { q: query.q }),
+    search: UNIT_SEARCH,
     order: { columns: ["unit.sortKey", "unit.seq"], direction: "ASC" },
     query,
   });
@@ -85,9 +92,10 @@ export const listOwnedUnitIds = (db, userId) =>
 
 export const insertOwnership = (db, ownership) =>
   db.run(
-    `INSERT INTO unitOwners (unitId, userId, projectId, repUserId)
+    `INSERT INTO unitOwners (unitId, userId, projectId, repUserId, ownerSortKey)
      VALUES (@unitId, @userId, (SELECT projectId FROM units WHERE id = @unitId),
-       (SELECT repUserId FROM users WHERE id = @userId))`,
+       (SELECT repUserId FROM users WHERE id = @userId),
+       (SELECT sortKey FROM users WHERE id = @userId))`,
     ownership,
   );
 

@@ -1,7 +1,7 @@
 import { CASE_VIEW } from "../cases/store.js";
 import { selectPage } from "../db/paging.js";
 import { buildFilter } from "../db/sql.js";
-import { listProjectTimeZones } from "../projects/projectStore.js";
+import { buildIsBeforeSql, computeProjectInstants } from "../projects/projectInstants.js";
 import { getInstantRange } from "./dateRanges.js";
 
 const REPORT_CASE_VIEW = {
@@ -29,35 +29,26 @@ const SUBSET_CONDITIONS = {
 };
 
 /** Restricts `column` to the query's dates in each case's own project time zone. */
-const buildDateFilter = (db, actor, column, query) => {
-  const ranges = listProjectTimeZones(db).map(({ id, timeZone }) => [
-    id,
-    getInstantRange(query, timeZone),
-  ]);
-  const bounds = ranges.flatMap(([, { start, end }]) => [start, end]).sort();
-  const selectBound = (name) => `json_extract(@ranges, '$."' || c.projectId || '".${name}')`;
+const buildDateFilter = (db, column, query) => {
+  const starts = computeProjectInstants(db, (zone) => getInstantRange(query, zone).start);
+  const ends = computeProjectInstants(db, (zone) => getInstantRange(query, zone).end);
   return {
     conditions: [
-      // The date indexes start with projectId, which no tie constrains for `reach.all`.
-      actor.permissions.includes("reach.all") ? "c.projectId IN (SELECT id FROM projects)" : "TRUE",
       // These bound the index range. On later pages the cursor is the tighter upper bound.
-      `${column} >= @minStart`,
-      query.cursor ? "TRUE" : `${column} < @maxEnd`,
-      `${column} >= ${selectBound("start")} AND ${column} < ${selectBound("end")}`,
+      `c.${column} >= @minStart`,
+      query.cursor ? "TRUE" : `c.${column} < @maxEnd`,
+      `NOT ${buildIsBeforeSql("c", column, "@starts")}`,
+      buildIsBeforeSql("c", column, "@ends"),
     ],
-    params: {
-      ranges: JSON.stringify(Object.fromEntries(ranges)),
-      minStart: bounds.at(0),
-      maxEnd: bounds.at(-1),
-    },
+    params: { starts: starts.json, ends: ends.json, minStart: starts.min, maxEnd: ends.max },
   };
 };
 
 /** Returns one page of the cases behind a figure, newest first. */
 export const listReportCases = (db, { actor, query, now }) => {
   const fieldFilter = buildFilter(FIELD_FILTERS, query);
-  const dateColumn = query.subset === "resolvedInRange" ? "c.resolvedAt" : "c.createdAt";
-  const dateFilter = buildDateFilter(db, actor, dateColumn, query);
+  const dateColumn = query.subset === "resolvedInRange" ? "resolvedAt" : "createdAt";
+  const dateFilter = buildDateFilter(db, dateColumn, query);
   return selectPage(db, actor, {
     view: REPORT_CASE_VIEW,
     filter: {
@@ -68,7 +59,7 @@ export const listReportCases = (db, { actor, query, now }) => {
       ],
       params: { ...fieldFilter.params, ...dateFilter.params, now },
     },
-    order: { columns: [dateColumn, "c.seq"], direction: "DESC" },
+    order: { columns: [`c.${dateColumn}`, "c.seq"], direction: "DESC" },
     query,
   });
 };

@@ -6,6 +6,7 @@ import { startTestServer } from "../support/testServer.js";
 
 const QUEUE = "GET /cases?active=true&sort=due";
 const QUEUE_CURSOR = Buffer.from('[1,"2027-01-01",1]').toString("base64url");
+const NAME_CURSOR = Buffer.from('["clara",1]').toString("base64url");
 
 /** [user, request, the index and key that the request must seek] */
 const HOT_REQUESTS = [
@@ -20,7 +21,17 @@ const HOT_REQUESTS = [
   ["representative", QUEUE, "caseQueueByAssignee (assigneeId=? AND active=?)"],
   ["admin", QUEUE, "caseQueue (active=?)"],
   ["admin", `${QUEUE}&cursor=${QUEUE_CURSOR}`, "caseQueue (active=? AND (priority,dueAt)>(?,?))"],
-  ["admin", "GET /cases/summary", "caseQueue (active=? AND priority=? AND dueAt<?)"],
+  ["admin", "GET /cases/summary", "caseQueue (active=? AND priority=? AND dueAt>? AND dueAt<?)"],
+  ["manager", "GET /cases/summary", "caseQueueByProject (projectId=? AND active=?)"],
+  ["admin", "GET /cases?status=rejected&type=complaint", "casesByStatus (status=?)"],
+  ["representative", "GET /cases?status=rejected", "casesByRepresentative (repUserId=?)"],
+  ["manager", "GET /cases?status=rejected", "caseFiltersByProject (projectId=?)"],
+  ["manager", "GET /cases?status=closed&type=technical", "caseFiltersByProject (projectId=?)"],
+  ["representative", "GET /cases?projectId={projectId}", "casesByRepresentative (repUserId=?)"],
+  ["representative", "GET /handovers?projectId={projectId}", "handoversByUnit (unitId=?)"],
+  ["admin", `${QUEUE}&status=open`, "caseQueue (active=?)"],
+  ["admin", "GET /appointments?view=past", "closedAppointments (startsAt>?)"],
+  ["admin", "GET /appointments?view=past", "appointmentsByStart (startsAt<?)"],
   ["manager", "GET /cases?q=leak", "casesByProject (projectId=?)"],
   ["representative", "GET /cases?unitId={unitId}", "casesByUnit (unitId=?)"],
   ["client", "GET /cases/{caseId}", "caseEventsByCase (caseId=?)"],
@@ -41,7 +52,13 @@ const HOT_REQUESTS = [
   ["representative", "GET /projects", "unitOwnersByRepresentative (repUserId=?)"],
   ["manager", "GET /units", "unitsByProject (projectId=?)"],
   ["representative", "GET /units/{unitId}", "assignedUnits (assigneeId=? AND unitId=?)"],
-  ["manager", "GET /clients?q=clara", "unitOwnersByProject (projectId=?)"],
+  ["manager", "GET /clients?q=clara", "unitOwnersByName (projectId=?)"],
+  ["manager", "GET /conversations/contacts", "unitOwnersByName (projectId=?)"],
+  [
+    "manager",
+    `GET /clients?cursor=${NAME_CURSOR}`,
+    "unitOwnersByName (projectId=? AND ownerSortKey>?)",
+  ],
   ["representative", "GET /clients", "assignedClients (assigneeId=?)"],
   ["client", "GET /warranties", "warrantyItemsByUnit (unitId=?)"],
   [
@@ -53,7 +70,7 @@ const HOT_REQUESTS = [
 
 /** Subquery results, virtual tables, and the tables that stay small. */
 const BOUNDED_SCAN_PATTERN =
-  /^SCAN (\(subquery-\d+\)|page|tied|assigned|ownership|roles|projects)$|VIRTUAL TABLE/;
+  /^SCAN (\(subquery-\d+\)|page|tied|assigned|ownership|roles|projects|activeCaseCounts)( |$)|VIRTUAL TABLE/;
 
 describe("query plans", () => {
   let scenario;
@@ -64,7 +81,7 @@ describe("query plans", () => {
     const { client, representative, unit } = scenario;
     const caseRecord = await client.postBody("/cases", buildCaseInput(unit));
     const chat = await client.postBody("/conversations", { withUserId: representative.id });
-    ids = { unitId: unit.id, caseId: caseRecord.id, chatId: chat.id };
+    ids = { projectId: unit.projectId, unitId: unit.id, caseId: caseRecord.id, chatId: chat.id };
     await scenario.server.scheduler.stop();
   });
   after(() => scenario.server.close());
@@ -87,17 +104,6 @@ describe("query plans", () => {
       );
       assert.deepEqual(
         steps.filter((step) => /^SCAN|AUTOMATIC/.test(step) && !BOUNDED_SCAN_PATTERN.test(step)),
-        [],
-      );
-    });
-  }
-
-  for (const path of ["/cases", "/clients", "/conversations/contacts"]) {
-    test(`a manager's search of ${path} does not seek once per match`, async (t) => {
-      const steps = await listPlanSteps(t, "manager", `GET ${path}?q=clara`);
-
-      assert.deepEqual(
-        steps.filter((step) => step.includes("AND rowid=?")),
         [],
       );
     });

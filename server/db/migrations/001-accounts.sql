@@ -39,15 +39,27 @@ CREATE INDEX usersByName ON users (sortKey);
 CREATE INDEX usersByRole ON users (roleId, sortKey);
 CREATE INDEX usersByRepresentative ON users (repUserId, sortKey);
 
+-- A search scans these words or looks them up in userSearch. See server/db/search.js.
+CREATE TABLE userWords (
+  seq INTEGER PRIMARY KEY,
+  fullName TEXT NOT NULL,
+  email TEXT NOT NULL
+) STRICT;
 CREATE VIRTUAL TABLE userSearch USING fts5 (
   fullName, email,
-  content = '', contentless_delete = 1, tokenize = 'unicode61 remove_diacritics 2'
+  content = '', contentless_delete = 1, tokenize = 'ascii'
 );
-CREATE TRIGGER indexInsertedUser AFTER INSERT ON users BEGIN
-  INSERT INTO userSearch (rowid, fullName, email) VALUES (new.seq, new.fullName, new.email);
+CREATE TRIGGER indexUserWords AFTER INSERT ON userWords BEGIN
+  REPLACE INTO userSearch (rowid, fullName, email) VALUES (new.seq, new.fullName, new.email);
 END;
-CREATE TRIGGER indexUpdatedUser AFTER UPDATE OF fullName, email ON users BEGIN
-  UPDATE userSearch SET fullName = new.fullName, email = new.email WHERE rowid = new.seq;
+CREATE TRIGGER indexInsertedUser AFTER INSERT ON users BEGIN
+  INSERT INTO userWords
+  VALUES (new.seq, formatStoredWords(new.fullName), formatStoredWords(new.email));
+END;
+CREATE TRIGGER indexUpdatedUser AFTER UPDATE OF fullName, email ON users
+WHEN new.fullName <> old.fullName OR new.email <> old.email BEGIN
+  REPLACE INTO userWords
+  VALUES (new.seq, formatStoredWords(new.fullName), formatStoredWords(new.email));
 END;
 
 CREATE TABLE sessions (

@@ -6,6 +6,7 @@ CREATE TABLE projects (
   emergencyPhone TEXT,
   timeZone TEXT NOT NULL
 ) STRICT;
+CREATE INDEX projectsByTimeZone ON projects (timeZone);
 
 CREATE TABLE projectManagers (
   projectId TEXT NOT NULL REFERENCES projects (id),
@@ -24,7 +25,8 @@ CREATE TABLE units (
   UNIQUE (projectId, code)
 ) STRICT;
 CREATE INDEX unitsByProject ON units (projectId, sortKey);
-CREATE INDEX unitsByCode ON units (sortKey);
+-- The code lets a search skip a unit without reading its row.
+CREATE INDEX unitsByCode ON units (sortKey, seq, code);
 
 CREATE TABLE unitOwners (
   unitId TEXT NOT NULL REFERENCES units (id),
@@ -32,14 +34,20 @@ CREATE TABLE unitOwners (
   -- Copies of units.projectId and users.repUserId, so that each tie is one index range.
   projectId TEXT NOT NULL,
   repUserId TEXT,
+  -- A copy of users.sortKey, so that a project's owners are read in order.
+  ownerSortKey TEXT NOT NULL,
   PRIMARY KEY (unitId, userId)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX unitOwnersByUser ON unitOwners (userId, projectId);
 CREATE INDEX unitOwnersByProject ON unitOwners (projectId, repUserId);
 CREATE INDEX unitOwnersByRepresentative ON unitOwners (repUserId, projectId);
+CREATE INDEX unitOwnersByName ON unitOwners (projectId, ownerSortKey);
 
 CREATE TRIGGER copyRepresentativeToUnitOwners AFTER UPDATE OF repUserId ON users BEGIN
   UPDATE unitOwners SET repUserId = new.repUserId WHERE userId = new.id;
+END;
+CREATE TRIGGER copySortKeyToUnitOwners AFTER UPDATE OF sortKey ON users BEGIN
+  UPDATE unitOwners SET ownerSortKey = new.sortKey WHERE userId = new.id;
 END;
 
 CREATE TABLE phases (

@@ -36,6 +36,8 @@ CREATE UNIQUE INDEX bookingsBySlotAndClient ON appointments (slotId, clientId)
   WHERE status = 'booked';
 CREATE INDEX appointmentsBySlot ON appointments (slotId);
 CREATE INDEX appointmentsByStart ON appointments (startsAt, seq, status, endsAt);
+CREATE INDEX closedAppointments ON appointments (startsAt, seq, status, endsAt)
+  WHERE status <> 'booked';
 CREATE INDEX appointmentsByClient ON appointments (clientId, startsAt);
 CREATE INDEX appointmentsByUnit ON appointments (unitId, startsAt);
 CREATE INDEX appointmentsByProject ON appointments (projectId, startsAt);

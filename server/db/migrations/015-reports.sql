@@ -8,3 +8,7 @@ CREATE INDEX caseDefects ON cases (projectId, category, location, unitId, create
   WHERE category IS NOT NULL AND location IS NOT NULL;
 CREATE INDEX caseWorkload ON cases (projectId, assigneeId, createdAt, dueAt) WHERE active;
 CREATE INDEX appointmentOutcomes ON appointments (projectId, status, startsAt);
+
+-- The cases behind a figure, across all projects.
+CREATE INDEX allCasesByOpening ON cases (createdAt);
+CREATE INDEX allCasesByResolution ON cases (resolvedAt) WHERE resolvedAt IS NOT NULL;

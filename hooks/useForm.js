@@ -44,6 +44,7 @@ export const useForm = ({ schema, initialValues, buildInput = (values) => values
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
+    submitCount: formik.submitCount,
     savedState: formik.status?.savedState,
     errorMessage: hasFieldErrors ? t("errors.invalid") : formik.status?.errorMessage,
     setValue: formik.setFieldValue,

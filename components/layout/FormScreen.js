@@ -7,9 +7,11 @@ import { useIsWide } from "../../hooks/useIsWide.js";
 import { sizes } from "../../styles/index.js";
 import Button from "../common/Button.js";
 import ErrorBanner from "../common/ErrorBanner.js";
+import { InvalidFieldsContext } from "../common/InvalidFieldsContext.js";
 import { SubmitContext } from "../common/SubmitContext.js";
 import DiscardModal from "../modals/DiscardModal.js";
 import ScrollScreen from "./ScrollScreen.js";
+import { useScrollToError } from "./useScrollToError.js";
 
 /**
  * A screen around a `useForm` form. It asks before dropping unsaved changes, and then calls
@@ -22,6 +24,7 @@ const FormScreen = ({ form, submitTitle, onSaved, onDiscard, children, ...screen
   const isWide = useIsWide();
   // On a phone, the return key dismisses the keyboard to reveal the remaining fields.
   const submitsOnEnter = isWide && !form.savedState;
+  const { scrollRef, invalidFields } = useScrollToError(form);
   const [blockedAction, setBlockedAction] = useState(null);
   const handleSaved = useEffectEvent((result) => (onSaved ? onSaved(result) : goBack()));
 
@@ -50,8 +53,10 @@ const FormScreen = ({ form, submitTitle, onSaved, onDiscard, children, ...screen
   );
 
   return (
-    <ScrollScreen footer={footer} isRefreshable={false} {...screenProps}>
-      <SubmitContext value={submitsOnEnter ? form.submit : undefined}>{children}</SubmitContext>
+    <ScrollScreen scrollRef={scrollRef} footer={footer} isRefreshable={false} {...screenProps}>
+      <SubmitContext value={submitsOnEnter ? form.submit : undefined}>
+        <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+      </SubmitContext>
       <DiscardModal
         visible={blockedAction !== null}
         onConfirm={handleDiscard}

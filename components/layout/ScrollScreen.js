@@ -7,9 +7,16 @@ import { useRefreshControl } from "./useRefreshControl.js";
 
 /**
  * A scrolling screen. With `query`, `children` is `(data) => content`, and the other states are
- * handled here. With `hasHero`, the first card overlaps the header.
+ * handled here. With `hasHero`, the first card overlaps the header. `scrollRef` gets the ScrollView.
  */
-const ScrollScreen = ({ query, hasHero, isRefreshable = true, children, ...frameProps }) => {
+const ScrollScreen = ({
+  query,
+  hasHero,
+  isRefreshable = true,
+  scrollRef,
+  children,
+  ...frameProps
+}) => {
   const refreshControl = useRefreshControl();
   const columnStyle = useColumnStyle(frameProps.isFullWidth);
   const isLoaded = !query || hasUsableData(query);
@@ -18,6 +25,7 @@ const ScrollScreen = ({ query, hasHero, isRefreshable = true, children, ...frame
   return (
     <ScreenFrame isBusy={isLoaded && query?.isFetching} {...frameProps}>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         refreshControl={isRefreshable ? refreshControl : undefined}
       >

@@ -8,7 +8,7 @@ import { MAX_ATTACHMENTS } from "../../rules/files.js";
 import { useSubmitComment } from "../../services/queries/cases.js";
 
 /** A Composer whose `draft.internal`, set by staff, outlasts each send. */
-const CaseComposer = ({ caseId, isOwnCase }) => {
+const CaseComposer = ({ caseId, isOwnCase, onSent }) => {
   const { t } = useTranslation();
   const { hasPermission } = useSession();
   const submitComment = useSubmitComment(caseId);
@@ -33,7 +33,7 @@ const CaseComposer = ({ caseId, isOwnCase }) => {
         onChange={(nextDraft) => saveDraft({ ...nextDraft, internal })}
         maxFiles={MAX_ATTACHMENTS}
         maxLength={MAX_CASE_TEXT_LENGTH}
-        onSend={({ files, ...body }) => submitComment(body, files)}
+        onSend={({ files, ...body }) => submitComment(body, files).then(onSent)}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import { hasUsableData } from "../../components/layout/QueryState.js";
@@ -18,16 +19,24 @@ const CaseScreen = ({ params: { caseId } }) => {
   const { t } = useTranslation();
   const { user, hasPermission } = useSession();
   const query = useCase(caseId);
+  const scrollRef = useRef(null);
   useMarkLinkRead(`/cases/${caseId}`);
+
+  // The new comment is in the timeline by the next frame.
+  const handleSent = () =>
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd({ animated: false }));
 
   return (
     <ScrollScreen
       hasHero
+      scrollRef={scrollRef}
       title={query.data?.number ?? t("cases.case")}
       actions={hasUsableData(query) && <ShareRecordButton caseRecord={query.data} />}
       query={query}
       footer={
-        hasUsableData(query) && <CaseComposer caseId={caseId} isOwnCase={query.data.isOwnCase} />
+        hasUsableData(query) && (
+          <CaseComposer caseId={caseId} isOwnCase={query.data.isOwnCase} onSent={handleSent} />
+        )
       }
     >
       {(caseRecord) => (

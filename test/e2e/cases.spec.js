@@ -13,6 +13,8 @@ import {
 } from "./actions.js";
 import { expect, test } from "./fixtures.js";
 
+const SHORT_VIEWPORT = { width: 390, height: 400 };
+
 const buildPdfFile = (name, buffer) => ({ name, mimeType: "application/pdf", buffer });
 
 test("acceptance check 5: a technical issue with 2 photos gets a CTG number and notifies staff", async ({
@@ -53,16 +55,28 @@ test("acceptance check 6: an open case offers staff no move to closed, and the s
   ).toBeVisible();
 });
 
-test("a comment's attachment keeps its name", async ({
+test("a refused form scrolls to its first invalid field", async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.client, "/cases/new", { viewport: SHORT_VIEWPORT });
+  await fillField(page, "Title", "Damp wall");
+  await fillField(page, "Description", "A stain is spreading.");
+  await page.getByRole("radio", { name: "Request" }).scrollIntoViewIfNeeded();
+
+  await pressButton(page, "Send case");
+
+  await expect(findButton(page, "Location")).toBeInViewport();
+});
+
+test("a comment's attachment shows by name to its author and to staff", async ({
   scenario: { client, manager, unit },
   openApp,
 }) => {
   const { id } = await client.postBody("/cases", buildCaseInput(unit));
   const managerPage = await openApp(manager, `/cases/${id}`);
-  const page = await openApp(client, `/cases/${id}`);
+  const page = await openApp(client, `/cases/${id}`, { viewport: SHORT_VIEWPORT });
   await pressButton(page, "Add a photo or file");
   await pickFiles(page, "File", [buildPdfFile("Garantía ß 50%.pdf", await createPdf())]);
   await pressButton(page, "Send");
+  await expect(findButton(page, /^Garantía ß 50%\.pdf/)).toBeInViewport();
   await expect(findText(managerPage, "Garantía ß 50%.pdf")).toBeVisible();
 });
 

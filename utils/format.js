@@ -28,6 +28,10 @@ export const createFormatters = (language) => {
     formatDate,
     formatShortDate,
     formatTime,
+    formatDateRange: (start, end) => {
+      const isOneYear = parseISO(start).getFullYear() === parseISO(end).getFullYear();
+      return `${isOneYear ? formatPattern(start, "d MMM") : formatDate(start)} – ${formatDate(end)}`;
+    },
     formatDateTime: (value) => `${formatShortDate(value)}, ${formatTime(value)}`,
     formatBytes: (bytes) =>
       bytes < KILOBYTE ** 2
@@ -46,13 +50,12 @@ export const joinNames = (people) => people.map((person) => person.fullName).joi
 
 export const joinUnitCodes = (units) => units.map((unit) => unit.code).join(", ");
 
-export const getInitials = (name) =>
-  name
-    .split(/\s+/)
-    .slice(0, 2)
-    .map(([firstCharacter]) => firstCharacter)
-    .join("")
-    .toUpperCase();
+/** Skips lower-case particles such as "de", unless the whole name is in lower case. */
+export const getInitials = (name) => {
+  const letters = name.split(/\s+/).map(([firstLetter = ""]) => firstLetter);
+  const capitals = letters.filter((letter) => letter !== letter.toLowerCase());
+  return (capitals.length > 0 ? capitals : letters).slice(0, 2).join("").toUpperCase();
+};
 
 /** System roles are translated. Any other role shows the name that an administrator gave it. */
 export const formatRoleName = (t, systemKey, name) => (systemKey ? t(`roles.${systemKey}`) : name);

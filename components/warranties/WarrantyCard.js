@@ -25,31 +25,34 @@ const STATUS_TONES = {
 /** With `onEdit` the card has an edit button. */
 const WarrantyCard = ({ item, onEdit }) => {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormat();
+  const { formatDate, formatDateRange, formatNumber } = useFormat();
   const { hasPermission } = useSession();
   const { openLink } = useRouter();
   const { status, remainingDays, remainingPercent } = getWarrantyState(item, useNow());
-  const startDate = formatDate(item.startDate);
 
   const handleReport = () =>
     openLink(`/cases/new?type=technical&unitId=${item.unitId}&warrantyItemId=${item.id}`);
 
   return (
-    <Card role="group" aria-label={item.component}>
+    <Card
+      role="group"
+      aria-label={item.component}
+      variant={status === "expired" ? "flat" : "raised"}
+    >
       <View style={layout.tightStack}>
         <View style={[layout.wrapRow, styles.spread]}>
           <Text variant="cardTitle" style={layout.shrink}>
             {item.component}
           </Text>
           <Tag
-            label={t(`warranties.statuses.${status}`, { date: startDate })}
+            label={t(`warranties.statuses.${status}`, { date: formatDate(item.startDate) })}
             tone={STATUS_TONES[status]}
           />
         </View>
         <Text variant="meta">
           {joinDetails(
             t("warranties.monthCount", { count: item.months }),
-            `${startDate} – ${formatDate(item.endDate)}`,
+            formatDateRange(item.startDate, item.endDate),
           )}
         </Text>
       </View>

@@ -42,8 +42,8 @@ export default {
   phases: {
     title: "Phases",
     phase: "Phase",
-    planned: "Planned {{start}} – {{end}}",
-    finished: "finished {{date}}",
+    planned: "Planned",
+    finished: "Finished",
     updated: "Updated {{date}}",
     emptyTitle: "No phases yet",
     emptyMessage: "Progress will show here once the site team publishes its plan.",

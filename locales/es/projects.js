@@ -42,8 +42,8 @@ export default {
   phases: {
     title: "Etapas",
     phase: "Etapa",
-    planned: "Prevista: {{start}} – {{end}}",
-    finished: "terminó el {{date}}",
+    planned: "Prevista",
+    finished: "Terminó",
     updated: "Actualizado el {{date}}",
     emptyTitle: "Aún no hay etapas",
     emptyMessage: "El avance aparecerá aquí cuando el equipo de obra publique su plan.",

@@ -12,7 +12,6 @@ import OwnHandovers from "../../components/handover/OwnHandovers.js";
 import QueryState from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import NoProjects from "../../components/projects/NoProjects.js";
-import PhaseCard from "../../components/projects/PhaseCard.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useProjectSelection } from "../../hooks/useProjectSelection.js";
@@ -20,6 +19,7 @@ import { PHASE_EDIT_PERMISSIONS } from "../../rules/phases.js";
 import { useProjectPhases } from "../../services/queries/phases.js";
 import { colors, layout } from "../../styles/index.js";
 import { joinDetails, joinUnitCodes } from "../../utils/format.js";
+import PhaseCard from "./PhaseCard.js";
 
 const ProjectSummary = ({ project }) => {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { PhaseModal, StandardPhasesModal } from "./PhasePlanModals.js";
 
 const PhasePlanScreen = ({ params: { projectId } }) => {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatDateRange } = useFormat();
   const query = useProjectPhases(projectId);
   const { data: project } = useProject(projectId);
   const reorderPhases = useReorderPhases(projectId);
@@ -30,7 +30,7 @@ const PhasePlanScreen = ({ params: { projectId } }) => {
     <RowCard
       key={phase.id}
       title={phase.name}
-      subtitle={`${formatDate(phase.plannedStart)} – ${formatDate(phase.plannedEnd)}`}
+      subtitle={formatDateRange(phase.plannedStart, phase.plannedEnd)}
       trailing={
         <RowActions
           name={phase.name}

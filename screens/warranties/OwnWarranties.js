@@ -2,24 +2,30 @@ import { useTranslation } from "react-i18next";
 import Card from "../../components/common/Card.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
+import Grid from "../../components/layout/Grid.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import NoProjects from "../../components/projects/NoProjects.js";
 import WarrantyCard from "../../components/warranties/WarrantyCard.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";
 import { useWarranties } from "../../services/queries/warranties.js";
 import { joinDetails } from "../../utils/format.js";
 
 const UnitSection = ({ unit, items }) => {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   useMarkLinkRead(`/warranties?unitId=${unit.id}`);
   return (
     <>
       <SectionLabel>{joinDetails(unit.projectName, unit.code)}</SectionLabel>
-      {items.map((item) => (
-        <WarrantyCard key={item.id} item={item} />
-      ))}
-      {items.length === 0 && (
+      {items.length > 0 ? (
+        <Grid columnCount={isWide ? 2 : 1}>
+          {items.map((item) => (
+            <WarrantyCard key={item.id} item={item} />
+          ))}
+        </Grid>
+      ) : (
         <Card variant="flat">
           <EmptyState
             icon="shield-checkmark-outline"

@@ -10,6 +10,7 @@ export default {
     serviceSection: "Client service",
     homeSection: "Your home",
     openCases: "Open cases",
+    latestNews: "Latest news",
     dueFirst: "Due first",
     delivered: "Welcome home",
     deliveredOn: "Delivered on {{date}}.",

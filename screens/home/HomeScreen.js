@@ -12,6 +12,7 @@ import { useMenuItem } from "../../hooks/useMenuItem.js";
 import { useNow } from "../../hooks/useNow.js";
 import ClientOverview from "./ClientOverview.js";
 import MenuTiles from "./MenuTiles.js";
+import NewsPreview from "./NewsPreview.js";
 import StaffOverview from "./StaffOverview.js";
 
 const SHORTCUT_BADGES = ["notifications", "chat"];
@@ -37,10 +38,11 @@ const Shortcut = ({ item }) => {
 
 const HomeScreen = () => {
   const { t } = useTranslation();
-  const { user, isStaff } = useSession();
+  const { user, isStaff, hasPermission } = useSession();
   const { menuItems, openLink } = useRouter();
   const now = useNow();
-  const staffColumnCount = useIsWide() ? 4 : 2;
+  const isWide = useIsWide();
+  const staffColumnCount = isWide ? 4 : 2;
   const shortcuts = SHORTCUT_BADGES.flatMap((badge) =>
     menuItems.filter((item) => item.badge === badge),
   );
@@ -73,7 +75,10 @@ const HomeScreen = () => {
       ) : (
         <Columns>
           <ClientOverview />
-          <MenuTiles section="home" title={t("home.homeSection")} />
+          <>
+            <MenuTiles section="home" title={t("home.homeSection")} />
+            {isWide && hasPermission("news.view") && <NewsPreview />}
+          </>
         </Columns>
       )}
     </ScrollScreen>

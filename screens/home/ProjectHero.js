@@ -12,7 +12,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useToday } from "../../hooks/useToday.js";
 import { useProjectPhases } from "../../services/queries/phases.js";
 import { useOwnUnits } from "../../services/queries/projects.js";
-import { colors, layout } from "../../styles/index.js";
+import { colors, layout, spacing } from "../../styles/index.js";
 import { joinDetails, joinUnitCodes } from "../../utils/format.js";
 
 /** A client's project: its build progress or, once their units are delivered, the delivery date. */
@@ -62,19 +62,14 @@ const ProjectHero = ({ project }) => {
           <Button
             title={t("home.reportIssue")}
             onPress={() => openLink(`/cases/new?type=technical&unitId=${units[0].id}`)}
-          />
-        )}
-        {isDelivered && hasPermission("warranty.view") && (
-          <Button
-            title={t("warranties.title")}
-            variant="secondary"
-            onPress={() => openLink(`/warranties?unitId=${units[0].id}`)}
+            style={styles.button}
           />
         )}
         {!isDelivered && (
           <Button
             title={t("home.seeProgress")}
             onPress={() => openLink(`/projects?projectId=${project.id}`)}
+            style={styles.button}
           />
         )}
         {hasPermission("appointment.book") && (
@@ -82,6 +77,7 @@ const ProjectHero = ({ project }) => {
             title={t("appointments.bookVisit")}
             variant="secondary"
             onPress={() => openLink(`/appointments/book?projectId=${project.id}&type=visit`)}
+            style={styles.button}
           />
         )}
       </ButtonRow>
@@ -89,6 +85,10 @@ const ProjectHero = ({ project }) => {
   );
 };
 
-const styles = StyleSheet.create({ photo: { width: 96, height: 88 } });
+const styles = StyleSheet.create({
+  photo: { width: "28%", maxWidth: 120, aspectRatio: 1 },
+  // With the default padding, the two Spanish titles wrap at 320 points.
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+});
 
 export default ProjectHero;

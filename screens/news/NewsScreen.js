@@ -4,12 +4,12 @@ import ChipRow from "../../components/common/ChipRow.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import ProjectFilter from "../../components/forms/ProjectFilter.js";
 import ListScreen from "../../components/layout/ListScreen.js";
+import NewsCard from "../../components/news/NewsCard.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useNewsFeed } from "../../services/queries/news.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { appendQuery } from "../../utils/queryString.js";
-import NewsCard from "./NewsCard.js";
 
 const NewsScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
@@ -34,9 +34,7 @@ const NewsScreen = ({ params, setParams }) => {
       }
       query={query}
       header={projectFilter}
-      renderItem={(newsItem) => (
-        <NewsCard newsItem={newsItem} onPress={() => openLink(`/news/${newsItem.id}`)} />
-      )}
+      renderItem={(newsItem) => <NewsCard newsItem={newsItem} />}
       empty={
         <EmptyState
           icon="newspaper-outline"

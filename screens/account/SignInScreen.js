@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
-import ErrorBanner from "../../components/common/ErrorBanner.js";
 import Text from "../../components/common/Text.js";
 import { useSession } from "../../context/SessionContext.js";
-import { colors, layout } from "../../styles/index.js";
+import { layout } from "../../styles/index.js";
 import { getErrorMessage } from "../../utils/errors.js";
 import WelcomeLayout from "./WelcomeLayout.js";
 
@@ -11,14 +10,11 @@ const SignInScreen = () => {
   const { t } = useTranslation();
   const { signIn, isSigningIn, signInError } = useSession();
   return (
-    <WelcomeLayout>
-      <Text variant="headline" role="heading">
-        {t("signIn.headline")}
-      </Text>
-      <Text variant="large" color={colors.muted}>
-        {t("signIn.intro")}
-      </Text>
-      <ErrorBanner message={signInError && getErrorMessage(signInError, t)} />
+    <WelcomeLayout
+      title={t("signIn.headline")}
+      message={t("signIn.intro")}
+      errorMessage={signInError && getErrorMessage(signInError, t)}
+    >
       <Button title={t("signIn.action")} loading={isSigningIn} onPress={signIn} />
       <Text variant="meta" style={layout.centerText}>
         {t("signIn.hint")}

@@ -1,11 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
-import ErrorBanner from "../../components/common/ErrorBanner.js";
-import Text from "../../components/common/Text.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useBiometricLock } from "../../hooks/useBiometricLock.js";
-import { colors } from "../../styles/index.js";
 import WelcomeLayout from "./WelcomeLayout.js";
 
 const UnlockScreen = () => {
@@ -19,14 +16,11 @@ const UnlockScreen = () => {
   }, []);
 
   return (
-    <WelcomeLayout>
-      <Text variant="headline" role="heading">
-        {t("unlock.headline")}
-      </Text>
-      <Text variant="large" color={colors.muted}>
-        {t("unlock.intro", { name: user.fullName })}
-      </Text>
-      <ErrorBanner message={errorMessage} />
+    <WelcomeLayout
+      title={t("unlock.headline")}
+      message={t("unlock.intro", { name: user.fullName })}
+      errorMessage={errorMessage}
+    >
       <Button
         title={t("unlock.action")}
         icon="finger-print"

@@ -4,12 +4,13 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { isCaseActive } from "../../rules/cases.js";
-import { layout } from "../../styles/index.js";
+import { colors, layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 import Card from "../common/Card.js";
 import Text from "../common/Text.js";
 import CaseStatusTag from "./CaseStatusTag.js";
 import DueText from "./DueText.js";
+import { getOutcomeSection } from "./outcomeText.js";
 import UrgentTag from "./UrgentTag.js";
 
 export const describeAssignee = (t, { needsReassigning, assigneeName }) =>
@@ -23,9 +24,10 @@ const CaseCard = ({ caseRecord, leading, ...cardProps }) => {
   const { formatShortDate } = useFormat();
   const { isStaff } = useSession();
   const { openLink } = useRouter();
+  const needsAnswer = !isStaff && caseRecord.status === "resolved";
   return (
     <Card
-      variant={isCaseActive(caseRecord) ? "raised" : "flat"}
+      variant={isCaseActive(caseRecord) || needsAnswer ? "raised" : "flat"}
       style={layout.tightStack}
       onPress={() => openLink(`/cases/${caseRecord.id}`)}
       {...cardProps}
@@ -51,6 +53,11 @@ const CaseCard = ({ caseRecord, leading, ...cardProps }) => {
           )}
         </Text>
         <DueText caseRecord={caseRecord} />
+        {needsAnswer && (
+          <Text variant="metaStrong" color={colors.teal}>
+            {t(`${getOutcomeSection(caseRecord)}.question`)}
+          </Text>
+        )}
       </View>
     </Card>
   );

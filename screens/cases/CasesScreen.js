@@ -4,11 +4,14 @@ import PendingCaseCard from "../../components/cases/PendingCaseCard.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SegmentedTabs from "../../components/common/SegmentedTabs.js";
 import ListScreen from "../../components/layout/ListScreen.js";
+import SplitView from "../../components/layout/SplitView.js";
+import { useRouter } from "../../context/RouterContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { CASE_TYPES } from "../../rules/cases.js";
 import { NEW_CASE_QUEUE_KEY, useCases } from "../../services/queries/cases.js";
 import { buildEnumOptions } from "../../utils/lists.js";
+import CaseScreen from "./CaseScreen.js";
 import NewCaseButton from "./NewCaseButton.js";
 
 /** The type of the user's newest case, sent or not. It is undefined while that is loading. */
@@ -27,6 +30,7 @@ const TabPrefetch = ({ type }) => {
 
 const CasesScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
+  const { openLink } = useRouter();
   const isWide = useIsWide();
   const defaultType = useDefaultType();
   const type = CASE_TYPES.includes(params.type) ? params.type : defaultType;
@@ -35,34 +39,52 @@ const CasesScreen = ({ params, setParams }) => {
     (item) => item.body.type === type,
   );
 
-  return (
-    <ListScreen
-      title={t("cases.title")}
-      query={query}
-      items={[...unsentItems.reverse(), ...(query.data ?? [])]}
-      renderItem={(item) =>
-        item.queueKey ? <PendingCaseCard item={item} /> : <CaseCard caseRecord={item} />
+  const { caseId } = params;
+  const renderCase = (caseRecord) => (
+    <CaseCard
+      caseRecord={caseRecord}
+      isSelected={isWide && caseRecord.id === caseId}
+      onPress={() =>
+        isWide ? setParams({ caseId: caseRecord.id }) : openLink(`/cases/${caseRecord.id}`)
       }
-      header={
-        <>
-          {!type && CASE_TYPES.map((tabType) => <TabPrefetch key={tabType} type={tabType} />)}
-          <SegmentedTabs
-            options={buildEnumOptions(t, "cases.tabs", CASE_TYPES)}
-            columnCount={isWide ? 4 : 2}
-            value={type}
-            onChange={(value) => setParams({ type: value })}
-          />
-        </>
-      }
-      empty={
-        <EmptyState
-          icon="construct-outline"
-          title={t(`cases.emptyTitles.${type}`)}
-          message={t(`cases.typeHints.${type}`)}
-        />
-      }
-      primaryAction={<NewCaseButton type={type ?? CASE_TYPES[0]} />}
     />
+  );
+
+  return (
+    <SplitView
+      detail={caseId && <CaseScreen key={caseId} params={{ caseId }} />}
+      placeholder={
+        query.data?.length > 0 && (
+          <EmptyState icon="construct-outline" title={t("caseQueue.chooseCase")} />
+        )
+      }
+    >
+      <ListScreen
+        title={t("cases.title")}
+        query={query}
+        items={[...unsentItems.reverse(), ...(query.data ?? [])]}
+        renderItem={(item) => (item.queueKey ? <PendingCaseCard item={item} /> : renderCase(item))}
+        header={
+          <>
+            {!type && CASE_TYPES.map((tabType) => <TabPrefetch key={tabType} type={tabType} />)}
+            <SegmentedTabs
+              options={buildEnumOptions(t, "cases.tabs", CASE_TYPES)}
+              columnCount={2}
+              value={type}
+              onChange={(value) => setParams({ type: value, caseId: undefined })}
+            />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="construct-outline"
+            title={t(`cases.emptyTitles.${type}`)}
+            message={t(`cases.typeHints.${type}`)}
+          />
+        }
+        primaryAction={<NewCaseButton type={type ?? CASE_TYPES[0]} />}
+      />
+    </SplitView>
   );
 };
 

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { getOutcomeSection } from "../../components/cases/outcomeText.js";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
@@ -17,7 +18,7 @@ const ResolutionPrompt = ({ caseRecord }) => {
   const reopenModal = useModal();
   const changeStatus = useChangeCaseStatus(caseRecord.id);
   const isReopenable = canReopenCase(caseRecord, now);
-  const section = caseRecord.category ? "caseOutcome.repair" : "caseOutcome.other";
+  const section = getOutcomeSection(caseRecord);
   const reopenHint = isReopenable
     ? t("cases.reopenUntil", { date: formatDateTime(getReopenDeadline(caseRecord)) })
     : t("errors.reopen_expired");

@@ -11,6 +11,7 @@ const TypeTabs = ({ value, onChange }) => {
   return (
     <SegmentedTabs
       options={buildEnumOptions(t, "appointmentTypes", APPOINTMENT_TYPES)}
+      columnCount={APPOINTMENT_TYPES.length}
       value={value}
       onChange={onChange}
     />

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getFileKind } from "../../rules/files.js";
-import { colors, layout, radii, spacing } from "../../styles/index.js";
-import IconButton from "../common/IconButton.js";
+import { colors, layout, radii, sizes, spacing } from "../../styles/index.js";
+import Touchable from "../common/Touchable.js";
+import Icon from "../icons/Icon.js";
 import FileLabel from "./FileLabel.js";
 import LocalImage from "./LocalImage.js";
 import { thumbnailStyles } from "./RemoteImage.js";
@@ -13,23 +14,26 @@ const LocalFileList = ({ files, onChange }) => {
   if (files.length === 0) return null;
 
   return (
-    <View style={layout.wrapRow}>
+    <View style={[layout.wrapRow, styles.list]}>
       {files.map((file) => {
         const isImage = getFileKind(file.mime) === "image";
         return (
-          <View key={file.id} style={[styles.item, !isImage && styles.documentItem]}>
+          <View key={file.id} style={!isImage && styles.document}>
             {isImage ? (
               <LocalImage file={file} style={thumbnailStyles.square} />
             ) : (
               <FileLabel file={file} />
             )}
             {onChange && (
-              <IconButton
-                icon="close-circle-outline"
-                color={colors.muted}
-                label={t("files.remove", { name: file.name })}
+              <Touchable
+                aria-label={t("files.remove", { name: file.name })}
                 onPress={() => onChange(files.filter(({ id }) => id !== file.id))}
-              />
+                style={[styles.removeButton, isImage ? styles.corner : layout.center]}
+              >
+                <View style={styles.disc}>
+                  <Icon name="close" size={16} color={colors.onInk} />
+                </View>
+              </Touchable>
             )}
           </View>
         );
@@ -39,16 +43,21 @@ const LocalFileList = ({ files, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  item: {
+  list: { marginBottom: spacing.xs },
+  document: {
     flexDirection: "row",
     alignItems: "center",
     maxWidth: "100%",
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radii.input,
     backgroundColor: colors.card,
   },
-  documentItem: { paddingVertical: spacing.xs, paddingHorizontal: spacing.sm },
+  removeButton: { width: sizes.touchTarget, height: sizes.touchTarget },
+  corner: { position: "absolute", top: 0, right: 0, alignItems: "flex-end", padding: spacing.xs },
+  disc: { padding: 3, borderRadius: radii.pill, backgroundColor: colors.ink },
 });
 
 export default LocalFileList;

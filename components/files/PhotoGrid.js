@@ -38,7 +38,8 @@ const PhotoGrid = ({ photos, isLarge }) => {
 
 const styles = StyleSheet.create({
   grid: { alignItems: "flex-start" },
-  largeCell: { width: "48.5%" },
+  // Two columns on a phone, and three in the reading column of a wide screen.
+  largeCell: { width: "48.5%", maxWidth: 232 },
   largeImage: { width: "100%", aspectRatio: 4 / 3 },
 });
 

@@ -1,11 +1,16 @@
 import { StyleSheet, View } from "react-native";
+import { useIsOnline } from "../../context/SyncContext.js";
 import { sizes, spacing } from "../../styles/index.js";
 import { useHeaderColors } from "./Header.js";
 
-/** Continues the header behind the first card of a screen, so that the card overlaps it. */
-const HeroBackdrop = () => (
-  <View style={[styles.backdrop, { backgroundColor: useHeaderColors().background }]} />
-);
+/**
+ * Continues the header behind the first card of a screen, so that the card overlaps it.
+ * Offline, OfflineStrip is between the two, and the backdrop is an empty row above the card.
+ */
+const HeroBackdrop = () => {
+  const backgroundColor = useHeaderColors().background;
+  return <View style={useIsOnline() && [styles.backdrop, { backgroundColor }]} />;
+};
 
 const styles = StyleSheet.create({
   backdrop: {

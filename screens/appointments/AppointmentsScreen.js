@@ -26,10 +26,10 @@ const AppointmentsScreen = ({ params, setParams }) => {
       overline={getAppointmentTitle(t, appointment)}
       title={describeInterval(t, appointment)}
       subtitle={joinDetails(
-        t("appointments.cityTime", { city: appointment.projectCity }),
         appointment.projectName,
         appointment.unitCode,
         appointment.clientId !== user.id && appointment.clientName,
+        t("appointments.cityTime", { city: appointment.projectCity }),
       )}
     >
       {/* The key stops a recycled row from handing its open sheet to another appointment. */}

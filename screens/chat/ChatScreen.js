@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
+import NoMatches from "../../components/common/NoMatches.js";
 import SearchField from "../../components/common/SearchField.js";
 import HeaderButton from "../../components/layout/HeaderButton.js";
 import ListScreen from "../../components/layout/ListScreen.js";
@@ -37,7 +38,7 @@ const ChatScreen = ({ params: { conversationId } }) => {
   const conversations = hasUsableData(query) ? query.data : undefined;
 
   const renderEmpty = () => {
-    if (search.q) return <EmptyState icon="search-outline" title={t("common.noMatches")} />;
+    if (search.q) return <NoMatches />;
     const emptyProps = { icon: "chatbubbles-outline", title: t("chat.emptyTitle") };
     return isStaff ? (
       <EmptyState {...emptyProps} message={t("chat.emptyStaffMessage")}>

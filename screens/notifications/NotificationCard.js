@@ -1,14 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Card from "../../components/common/Card.js";
-import Tag from "../../components/common/Tag.js";
 import Text from "../../components/common/Text.js";
 import Icon from "../../components/icons/Icon.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
 import { useMarkNotificationRead } from "../../services/queries/notifications.js";
-import { colors, layout } from "../../styles/index.js";
+import { colors, layout, radii, spacing, tones } from "../../styles/index.js";
 
 const NotificationCard = ({ notification }) => {
   const { t } = useTranslation();
@@ -16,6 +15,7 @@ const NotificationCard = ({ notification }) => {
   const { menuItems, openLink } = useRouter();
   const markRead = useMarkNotificationRead();
   const isUnread = !notification.readAt;
+  const tone = isUnread ? tones.warning : tones.neutral;
   const badge = NOTIFICATION_EVENTS[notification.event]?.badge ?? "notifications";
   const icon = menuItems.find((item) => item.badge === badge)?.icon ?? "notifications-outline";
 
@@ -25,20 +25,34 @@ const NotificationCard = ({ notification }) => {
   };
 
   return (
-    <Card variant={isUnread ? "raised" : "flat"} style={layout.row} onPress={handlePress}>
-      <Icon name={icon} color={isUnread ? colors.teal : colors.muted} />
-      <View style={layout.fill}>
-        <Text variant="strong">{notification.title}</Text>
-        <Text numberOfLines={2}>{notification.body}</Text>
+    <Card variant={isUnread ? "raised" : "flat"} style={styles.card} onPress={handlePress}>
+      <View style={[layout.center, styles.disc, { backgroundColor: tone.background }]}>
+        <Icon name={icon} size={20} color={tone.text} />
+      </View>
+      <View style={styles.content}>
+        <Text variant={isUnread ? "strong" : "body"}>{notification.title}</Text>
+        <Text color={isUnread ? colors.ink : colors.muted} numberOfLines={2}>
+          {notification.body}
+        </Text>
         <View style={layout.row}>
           <Text variant="meta" style={layout.fill}>
             {formatDateTime(notification.createdAt)}
           </Text>
-          {isUnread && <Tag label={t("notifications.unread")} tone="warning" />}
+          {isUnread && (
+            <Text variant="metaStrong" color={tone.text}>
+              {t("notifications.unread")}
+            </Text>
+          )}
         </View>
       </View>
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", gap: spacing.md, paddingVertical: spacing.md },
+  disc: { width: 36, height: 36, borderRadius: radii.pill },
+  content: { flex: 1, gap: 2 },
+});
 
 export default NotificationCard;

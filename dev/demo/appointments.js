@@ -84,8 +84,8 @@ const skipSunday = (demo, day) =>
   new Date(demo.getDate(day)).getUTCDay() === 0 ? day + Math.sign(day) : day;
 
 const bookOwnSlot = async (demo, { unit, type, day, hour = 16, note, caseIds }) => {
-  const { id: unitId, projectId, ownerIds } = demo.units[unit];
-  const client = Object.values(demo.users).find((user) => user.id === ownerIds[0]);
+  const { id: unitId, projectId } = demo.units[unit];
+  const client = demo.getOwner(unit);
   const { items } = await demo.users.manager.postBody("/slots", {
     projectId,
     type,

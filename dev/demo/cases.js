@@ -138,8 +138,8 @@ export const seedCases = async (demo) => {
   for (const [key, { unit, day, status, reply, pictures = [], ...fields }] of Object.entries(
     DEMO_CASES,
   )) {
-    const { id: unitId, ownerIds } = demo.units[unit];
-    const client = Object.values(demo.users).find((user) => user.id === ownerIds[0]);
+    const { id: unitId } = demo.units[unit];
+    const client = demo.getOwner(unit);
     const openedAt = getZonedInstant(demo.getDate(day), "15:10", demo.timeZone);
     await seedPastCases(demo, openedAt);
     demo.context.clock.setInstant(openedAt);

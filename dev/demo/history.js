@@ -5,8 +5,8 @@ import { insertUser } from "../../server/admin/userStore.js";
 import { addToBookedCount, insertSlot } from "../../server/appointments/slotStore.js";
 import { insertAppointment, updateAppointmentStatus } from "../../server/appointments/store.js";
 import { openCase } from "../../server/cases/creation.js";
-import { markCaseReopened, updateCaseRating, updateCaseStatus } from "../../server/cases/store.js";
-import { appendCaseEvent } from "../../server/cases/timeline.js";
+import { findCase, updateCaseRating } from "../../server/cases/store.js";
+import { recordStatusChange } from "../../server/cases/workflow.js";
 import { createId } from "../../server/db/ids.js";
 import {
   insertOwnership,
@@ -137,23 +137,13 @@ const insertPastCase = (context, { random, homes, workdayStarts }, openingMinute
 
   clock.setInstant(getOfficeInstant(workdayStarts, openingMinute));
   const { id, assigneeId } = openCase(context, client, { ...fields, ...home, fileKeys: [] });
-  let fromStatus = "open";
-  let resolvedAt = null;
   for (const status of statuses) {
-    const isClientMove = fromStatus === "resolved";
+    const previous = findCase(db, id);
+    const isClientMove = previous.status === "resolved";
     if (!advanceClock(isClientMove ? 6 : 2)) return;
-    if (status !== "closed") resolvedAt = status === "resolved" ? clock.now() : null;
-    updateCaseStatus(db, { id, status, resolvedAt });
-    appendCaseEvent(context, isClientMove ? client : { id: assigneeId }, {
-      caseId: id,
-      kind: "status",
-      fromStatus,
-      toStatus: status,
-      text: texts[status],
-    });
+    const actor = isClientMove ? client : { id: assigneeId };
+    recordStatusChange(context, actor, previous, { status, text: texts[status] });
     if (status === "closed") updateCaseRating(db, id, random.pickItem(ratings));
-    else if (isClientMove) markCaseReopened(db, id);
-    fromStatus = status;
   }
 };
 

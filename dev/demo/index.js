@@ -51,6 +51,8 @@ export const seedDemoData = async (context, url) => {
     getDate: (dayOffset) => addCalendarDays(getZonedDate(now, TIME_ZONE), dayOffset),
     setDay: (dayOffset, time = "10:20") =>
       context.clock.setInstant(getZonedInstant(demo.getDate(dayOffset), time, TIME_ZONE)),
+    getOwner: (unitCode) =>
+      Object.values(demo.users).find(({ id }) => id === demo.units[unitCode].ownerIds[0]),
     markAllRead: () =>
       Promise.all(
         Object.values(demo.users).map((user) => user.postBody("/notifications/read-all")),

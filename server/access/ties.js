@@ -1,5 +1,5 @@
 /** Ties the current owners of the unit in `unitColumn`. */
-export const createOwnerTie = (unitColumn) => ({
+const createOwnerTie = (unitColumn) => ({
   userColumn: "ownership.userId",
   through: ["unitOwners ownership"],
   condition: `${unitColumn} = ownership.unitId`,

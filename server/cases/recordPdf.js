@@ -1,10 +1,10 @@
 import { describeCaseEvent } from "../../rules/caseEvents.js";
 import { isCaseOverdue } from "../../rules/cases.js";
 import { getFileKind } from "../../rules/files.js";
+import { getDateFormatters } from "../dateFormats.js";
 import { getTranslator } from "../i18n.js";
 import { drawEntry, drawFields, drawSection, measureEntryStart } from "../pdf/blocks.js";
 import { renderDocument } from "../pdf/document.js";
-import { createPdfFormatters } from "../pdf/format.js";
 import { loadEntryPhotos } from "../pdf/photos.js";
 import { drawText } from "../pdf/text.js";
 import { GAP } from "../pdf/theme.js";
@@ -105,7 +105,7 @@ const drawTimeline = (document, { t, format, events }) => {
 /** A worker task that resolves to the bytes of a case's record. */
 export const renderCaseRecord = async (_db, { language, ...input }) => {
   const t = getTranslator(language);
-  const format = createPdfFormatters(language, input.timeZone);
+  const format = getDateFormatters(language, input.timeZone);
   const [caseRecord, ...events] = await loadEntryPhotos([input.caseRecord, ...input.events]);
   const model = { ...input, t, format, caseRecord, events };
   const reference = `${caseRecord.number} · ${caseRecord.projectName}`;

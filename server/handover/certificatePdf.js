@@ -1,5 +1,6 @@
 import { SIGNATURE_SIZE } from "../../rules/handover.js";
 import { PALETTE } from "../../rules/palette.js";
+import { getDateFormatters } from "../dateFormats.js";
 import { getTranslator } from "../i18n.js";
 import {
   drawEntry,
@@ -11,7 +12,6 @@ import {
   reserveSpace,
 } from "../pdf/blocks.js";
 import { renderDocument } from "../pdf/document.js";
-import { createPdfFormatters } from "../pdf/format.js";
 import { loadEntryPhotos } from "../pdf/photos.js";
 import { drawText, measureText } from "../pdf/text.js";
 import { GAP } from "../pdf/theme.js";
@@ -122,7 +122,7 @@ export const renderCertificate = async (_db, { handover, project, defects, langu
   const t = getTranslator(language);
   const model = {
     t,
-    format: createPdfFormatters(language, project.timeZone),
+    format: getDateFormatters(language, project.timeZone),
     handover,
     project,
     defects: await loadEntryPhotos(defects),

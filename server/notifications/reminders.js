@@ -2,6 +2,7 @@ import { addCalendarDays, addDuration, DAY_MS, HOUR_MS } from "../../rules/time.
 import { listTiedUserIds } from "../access/reach.js";
 import { APPOINTMENT_REACH, findAppointment } from "../appointments/store.js";
 import { CASE_REACH, findCase } from "../cases/store.js";
+import { getDateFormatters } from "../dateFormats.js";
 import { listDistinctTimeZones } from "../projects/projectStore.js";
 import { listOwnerIds } from "../projects/unitStore.js";
 import { getZonedDate } from "../timeZones.js";
@@ -69,12 +70,6 @@ const createCaseReminder = (event, getRange) => ({
   },
 });
 
-const formatLongDate = (date, language) =>
-  new Date(date).toLocaleDateString(language === "en" ? "en-GB" : language, {
-    dateStyle: "long",
-    timeZone: "UTC",
-  });
-
 const warrantyReminder = {
   event: "warranty.ending",
   listPending: (db, now, params) =>
@@ -89,7 +84,10 @@ const warrantyReminder = {
       tiedUserIds: listOwnerIds(db, unitId),
       link: `/warranties?unitId=${unitId}`,
       composeText: (t, language) => ({
-        title: t("reminders.warranty.title", { unitCode, date: formatLongDate(endDate, language) }),
+        title: t("reminders.warranty.title", {
+          unitCode,
+          date: getDateFormatters(language).formatCalendarDate(endDate),
+        }),
         body: t("reminders.warranty.body", {
           components: items.map((item) => item.component).join(", "),
         }),

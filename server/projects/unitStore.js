@@ -67,12 +67,14 @@ export const findUnitIdByCode = (db, projectId, code) =>
   });
 
 /** Returns the new unit's id. */
-export const insertUnit = (db, { projectId, code }) =>
-  db.getValue(
-    `INSERT INTO units (id, projectId, code, sortKey)
-     VALUES (@id, @projectId, @code, @sortKey) RETURNING id`,
-    { id: createId(), projectId, code, sortKey: buildSortKey(code) },
+export const insertUnit = (db, { projectId, code }) => {
+  const id = createId();
+  db.run(
+    "INSERT INTO units (id, projectId, code, sortKey) VALUES (@id, @projectId, @code, @sortKey)",
+    { id, projectId, code, sortKey: buildSortKey(code) },
   );
+  return id;
+};
 
 export const updateUnitCode = (db, id, code) =>
   db.run("UPDATE units SET code = @code, sortKey = @sortKey WHERE id = @id", {

@@ -6,7 +6,7 @@ import { promisify } from "node:util";
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, "../..");
 
-export const findFreePort = async () => {
+const findFreePort = async () => {
   const listener = createServer().listen(0, "127.0.0.1");
   await once(listener, "listening");
   const { port } = listener.address();

@@ -1,9 +1,10 @@
-import { DEFAULT_LANGUAGE } from "../../rules/users.js";
+import { DEFAULT_LANGUAGE } from "../rules/users.js";
+import { memoize } from "./memoize.js";
 
 const LOCALES = { en: "en-GB", es: "es-CO" };
 
 /** Formats instants in `timeZone`, and calendar dates (YYYY-MM-DD) as they are. */
-export const createPdfFormatters = (language, timeZone) => {
+export const getDateFormatters = memoize((language, timeZone) => {
   const createFormatter = (options) => {
     const { format } = new Intl.DateTimeFormat(LOCALES[language ?? DEFAULT_LANGUAGE], options);
     return (value) => format(new Date(value));
@@ -20,4 +21,4 @@ export const createPdfFormatters = (language, timeZone) => {
     formatDay,
     formatInstant: (instant) => `${formatDay(instant)}, ${formatTime(instant)}`,
   };
-};
+});

@@ -4,7 +4,7 @@ import { useOpenChat } from "../../hooks/useOpenChat.js";
 import Button from "../common/Button.js";
 
 /** Opens the conversation with the user `userId`. It renders nothing without `chat.use`. */
-const ChatButton = ({ userId, name, variant = "secondary" }) => {
+const ChatButton = ({ userId, name }) => {
   const { t } = useTranslation();
   const { user, hasPermission } = useSession();
   const { openContact, isOpening } = useOpenChat();
@@ -13,7 +13,7 @@ const ChatButton = ({ userId, name, variant = "secondary" }) => {
     <Button
       title={t("chat.writeTo", { name })}
       icon="chatbubble-outline"
-      variant={variant}
+      variant="secondary"
       loading={isOpening}
       onPress={() => openContact(userId)}
     />

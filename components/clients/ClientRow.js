@@ -29,7 +29,7 @@ const ClientRow = ({ record: { clientId, clientName, unitId, unitCode, projectNa
         />
       )}
       <IconButton
-        icon="key-outline"
+        icon="home-outline"
         label={t("chat.openUnit", { code: unitCode })}
         onPress={() => openLink(`/units/${unitId}`)}
       />

@@ -1,15 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { useRouter } from "../../context/RouterContext.js";
 import { useWalkDraft } from "../../hooks/useWalkDraft.js";
 import { useUnsentHandovers, useWalkSetup } from "../../services/queries/handover.js";
 import { colors } from "../../styles/index.js";
-import Button from "../common/Button.js";
 import Card from "../common/Card.js";
 import SectionLabel from "../common/SectionLabel.js";
 import Text from "../common/Text.js";
 import QueryState from "../layout/QueryState.js";
 import HandoverList from "./HandoverList.js";
 import PendingHandoverList from "./PendingHandoverList.js";
+import StartHandoverButton from "./StartHandoverButton.js";
 
 const getStartState = (unit, draft) => {
   if (draft) return "inProgress";
@@ -19,7 +18,6 @@ const getStartState = (unit, draft) => {
 
 const StartCard = ({ unit }) => {
   const { t } = useTranslation();
-  const { openLink } = useRouter();
   const { draft } = useWalkDraft(unit.id);
   // Caches the checklist, so that the walk can start offline.
   useWalkSetup(unit.id);
@@ -28,11 +26,9 @@ const StartCard = ({ unit }) => {
     <Card>
       <Text color={colors.muted}>{t(`handover.startHints.${state}`)}</Text>
       {state !== "unsold" && (
-        <Button
-          title={t(draft ? "handover.resume" : "handover.start")}
-          icon="key-outline"
+        <StartHandoverButton
+          unitId={unit.id}
           variant={state === "unrecorded" ? "secondary" : "primary"}
-          onPress={() => openLink(`/units/${unit.id}/handover`)}
         />
       )}
     </Card>

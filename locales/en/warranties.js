@@ -47,7 +47,6 @@ export default {
       "They are created from the project's template when this unit gets its delivery date.",
     deliveredOn: "Delivery: {{date}}",
     notDelivered: "Not delivered yet",
-    chooseUnit: "Choose a unit to see its warranties",
     caseField: "Warranty component",
     notSure: "Not sure",
     outsideMessage:

@@ -48,7 +48,6 @@ export default {
       "Se crean con la plantilla del proyecto cuando esta unidad tenga fecha de entrega.",
     deliveredOn: "Entrega: {{date}}",
     notDelivered: "Aún sin entregar",
-    chooseUnit: "Elige una unidad para ver sus garantías",
     caseField: "Componente de la garantía",
     notSure: "No lo sé",
     outsideMessage:

@@ -4,8 +4,8 @@ import QueryState, { hasUsableData } from "../../components/layout/QueryState.js
 import NoProjects from "../../components/projects/NoProjects.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useProjects } from "../../services/queries/projects.js";
-import { NextAppointment } from "./AppointmentPreview.js";
 import CasePreview from "./CasePreview.js";
+import NextAppointment from "./NextAppointment.js";
 import ProjectHero from "./ProjectHero.js";
 
 const ProjectHeroes = () => {

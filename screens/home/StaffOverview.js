@@ -8,9 +8,9 @@ import { useSession } from "../../context/SessionContext.js";
 import { useUnsentHandovers } from "../../services/queries/handover.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { formatRoleName } from "../../utils/format.js";
-import { TodaysVisits } from "./AppointmentPreview.js";
 import CasePreview from "./CasePreview.js";
 import SetupChecklist from "./SetupChecklist.js";
+import TodaysVisits from "./TodaysVisits.js";
 
 const StaffOverview = () => {
   const { t } = useTranslation();
@@ -34,7 +34,13 @@ const StaffOverview = () => {
       <PendingHandoverList items={unsentHandovers} />
       <Columns>
         {hasPermission("appointment.manage") && <TodaysVisits />}
-        {hasPermission("case.manage") && <CasePreview title={t("home.dueFirst")} sort="due" />}
+        {hasPermission("case.manage") && (
+          <CasePreview
+            title={t("home.dueFirst")}
+            emptyTitle={t("caseQueue.emptyTitle")}
+            sort="due"
+          />
+        )}
       </Columns>
     </>
   );

@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import TextField from "../../components/common/TextField.js";
 import LocalFileList from "../../components/files/LocalFileList.js";
 import { MAX_CAPTION_LENGTH } from "../../rules/phases.js";
-import { layout } from "../../styles/index.js";
+import { layout, spacing } from "../../styles/index.js";
 
 /** Local photos, each with an editable `caption`. */
 const NewPhotoList = ({ files, onChange }) => {
   const { t } = useTranslation();
   return files.map((file) => (
-    <View key={file.id} style={layout.tightRow}>
+    <View key={file.id} style={[layout.tightRow, styles.row]}>
       <LocalFileList
         files={[file]}
         onChange={() => onChange(files.filter((other) => other !== file))}
@@ -26,5 +26,7 @@ const NewPhotoList = ({ files, onChange }) => {
     </View>
   ));
 };
+
+const styles = StyleSheet.create({ row: { marginBottom: spacing.sm } });
 
 export default NewPhotoList;

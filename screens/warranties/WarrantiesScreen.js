@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-import EmptyState from "../../components/common/EmptyState.js";
 import SplitView from "../../components/layout/SplitView.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
@@ -9,20 +7,21 @@ import UnitWarranties from "./UnitWarranties.js";
 import WarrantyUnitList from "./WarrantyUnitList.js";
 
 const StaffWarranties = ({ params, setParams }) => {
-  const { t } = useTranslation();
   const isWide = useIsWide();
-  const selection = useProjectSelection({ params, setParams });
+  const selection = useProjectSelection({
+    params,
+    setParams: ({ projectId }) => setParams({ projectId, unitId: undefined }),
+  });
   const { unitId } = params;
   const detail = unitId && <UnitWarranties key={unitId} unitId={unitId} />;
   if (detail && !isWide) return detail;
   return (
-    <SplitView
-      detail={detail}
-      placeholder={
-        <EmptyState icon="shield-checkmark-outline" title={t("warranties.chooseUnit")} />
-      }
-    >
-      <WarrantyUnitList selection={selection} selectedUnitId={unitId} />
+    <SplitView detail={detail}>
+      <WarrantyUnitList
+        selection={selection}
+        selectedUnitId={unitId}
+        onSelect={(id) => setParams({ unitId: id })}
+      />
     </SplitView>
   );
 };

@@ -11,18 +11,21 @@ import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useManagesProject } from "../../hooks/useManagesProject.js";
 import { useSearch } from "../../hooks/useSearch.js";
+import { useSplitSelection } from "../../hooks/useSplitSelection.js";
 import { WARRANTY_TEMPLATE_PERMISSIONS } from "../../rules/warranties.js";
 import { useUnits } from "../../services/queries/projects.js";
 import { joinDetails, joinNames } from "../../utils/format.js";
 
 /** Staff choose a unit, or open the template, of the project in `selection`. */
-const WarrantyUnitList = ({ selection, selectedUnitId }) => {
+const WarrantyUnitList = ({ selection, selectedUnitId, onSelect }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { hasPermission } = useSession();
   const { openLink } = useRouter();
   const search = useSearch();
   const { project } = selection;
+  const query = useUnits({ projectId: project?.id, q: search.q });
+  const getRowProps = useSplitSelection(query, selectedUnitId, onSelect);
   const canEditTemplate =
     useManagesProject(project) && hasPermission(WARRANTY_TEMPLATE_PERMISSIONS);
 
@@ -35,15 +38,15 @@ const WarrantyUnitList = ({ selection, selectedUnitId }) => {
           ? t("warranties.deliveredOn", { date: formatDate(unit.deliveredAt) })
           : t("warranties.notDelivered")
       }
-      isSelected={unit.id === selectedUnitId}
       onPress={() => openLink(`/warranties?projectId=${unit.projectId}&unitId=${unit.id}`)}
+      {...getRowProps(unit)}
     />
   );
 
   return (
     <ListScreen
       title={t("warranties.title")}
-      query={useUnits({ projectId: project?.id, q: search.q })}
+      query={query}
       renderItem={renderUnit}
       header={
         <>

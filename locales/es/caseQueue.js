@@ -1,5 +1,6 @@
 export default {
   caseQueue: {
+    chooseCase: "Elige un caso para verlo aquí",
     title: "Bandeja",
     search: "Número, unidad, cliente o texto",
     assignee: "Responsable",

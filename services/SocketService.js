@@ -23,7 +23,9 @@ export const connectSocket = ({
     clearInterval(heartbeatTimer);
     clearTimeout(reconnectTimer);
     if (!socket) return;
-    Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
+    // On Android, close() does nothing to a socket that is still connecting.
+    const closeLateSocket = ({ target }) => target.close();
+    Object.assign(socket, { onopen: closeLateSocket, onmessage: null, onclose: null });
     socket.close();
     socket = null;
   };

@@ -133,3 +133,11 @@ test("disconnect cancels a scheduled reconnect", (t) => {
   t.mock.timers.tick(MINUTE_MS);
   assert.equal(sockets.length, 1);
 });
+
+test("a socket that opens after disconnect is closed again", (t) => {
+  const { sockets, connection } = startConnection(t);
+  connection.disconnect();
+  sockets[0].isClosed = false;
+  sockets[0].emitOpen();
+  assert.equal(sockets[0].isClosed, true);
+});

@@ -9,7 +9,7 @@ export const createMockSocket = () => {
       socket.isClosed = true;
     },
 
-    emitOpen: () => socket.onopen?.(),
+    emitOpen: () => socket.onopen?.({ target: socket }),
     emitEvent: (event, data = null) =>
       socket.onmessage?.({ data: JSON.stringify({ event, data }) }),
     emitClose: (code = 1006) => socket.onclose?.({ code }),

@@ -19,6 +19,7 @@ const createProject = (platform) => {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
+  globalSetup: "<rootDir>/test/app/support/globalSetup.js",
   maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -1,10 +1,13 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
-import { seedDemoData } from "../../dev/demo/index.js";
 import { createI18n } from "../../locales/index.js";
 import { findDefects } from "../screens/findDefects.js";
 import { createScreenDriver, VIEWPORTS } from "../screens/screenDriver.js";
 import { listScreens } from "../screens/screenTable.js";
 import { visitSignInScreens } from "../screens/signInScreens.js";
+import { readDemoRecords, saveDemoSnapshot } from "../support/demoSnapshot.js";
 import { expect, test as baseTest } from "./fixtures.js";
 
 const FAILING_IMPACTS = ["serious", "critical"];
@@ -17,9 +20,19 @@ const VARIANTS = [
 ];
 
 const test = baseTest.extend({
-  demo: async ({ server }, provide) => provide(await seedDemoData(server.context, server.url)),
+  snapshotDirectory: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, provide) => {
+      const snapshotDirectory = await mkdtemp(path.join(tmpdir(), "lintel-demo-"));
+      await saveDemoSnapshot(snapshotDirectory);
+      await provide(snapshotDirectory);
+      await rm(snapshotDirectory, { recursive: true });
+    },
+    { scope: "worker" },
+  ],
+  serverOptions: ({ snapshotDirectory }, provide) => provide({ snapshotDirectory }),
+  demo: async ({ server }, provide) => provide(await readDemoRecords(server)),
 });
-test.use({ serverOptions: { onDisk: true } });
 
 const findAxeViolations = async (page) => {
   // Legacy mode runs the same rules without opening a second page for each analysis.

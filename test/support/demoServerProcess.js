@@ -1,9 +1,12 @@
 // Jest cannot load the server's ES modules, so the phone tests fork this script.
-import { seedDemoData } from "../../dev/demo/index.js";
+import { readDemoRecords } from "./demoSnapshot.js";
 import { startTestServer } from "./testServer.js";
 
 const sendMail = async (mail) => process.send({ mail });
-const server = await startTestServer({ now: null, adapters: { mailer: { sendMail } } });
-const { context, ...demo } = await seedDemoData(server.context, server.url);
-process.send({ demo });
+const server = await startTestServer({
+  now: null,
+  snapshotDirectory: process.env.DEMO_SNAPSHOT_DIRECTORY,
+  adapters: { mailer: { sendMail } },
+});
+process.send({ demo: await readDemoRecords(server) });
 process.once("disconnect", server.close);

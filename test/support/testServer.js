@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from "node:fs/promises";
+import { cp, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { pino } from "pino";
@@ -19,11 +19,18 @@ export const TEST_INSTANT = "2027-01-11T15:00:00.000Z";
  * administrator.
  *
  * @param options.now the instant at which the clock is frozen; null follows the system clock
+ * @param options.snapshotDirectory a data directory, from a copy of which the server starts
  * @param options.onDisk use a database file instead
  * @param options.adapters replacements for the arguments of `createApp`
  */
-export const startTestServer = async ({ now = TEST_INSTANT, onDisk = false, adapters } = {}) => {
+export const startTestServer = async ({
+  now = TEST_INSTANT,
+  snapshotDirectory,
+  onDisk = Boolean(snapshotDirectory),
+  adapters,
+} = {}) => {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), "lintel-test-"));
+  if (snapshotDirectory) await cp(snapshotDirectory, dataDirectory, { recursive: true });
   const storage = onDisk
     ? openStorage(dataDirectory)
     : { db: openDatabase(":memory:"), fileStore: createFileStore(dataDirectory) };

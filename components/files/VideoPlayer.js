@@ -1,3 +1,4 @@
+import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +7,7 @@ import { useDevice } from "../../context/DeviceContext.js";
 import { useResource } from "../../hooks/useResource.js";
 import { useFileSource } from "../../services/queries/files.js";
 import { colors, layout, radii, spacing } from "../../styles/index.js";
-import { getErrorMessage } from "../../utils/errors.js";
+import { AppError, getErrorMessage } from "../../utils/errors.js";
 import Spinner from "../common/Spinner.js";
 import Tag from "../common/Tag.js";
 import Text from "../common/Text.js";
@@ -46,11 +47,25 @@ const VideoPoster = ({ file, onPress }) => {
   );
 };
 
-const ActiveVideo = ({ source }) => {
+const RetryPrompt = ({ error, onRetry }) => {
+  const { t } = useTranslation();
+  return (
+    <PlayPrompt
+      icon="refresh-circle"
+      label={t("common.retry")}
+      message={getErrorMessage(error, t)}
+      onPress={onRetry}
+    />
+  );
+};
+
+const ActiveVideo = ({ source, onRetry }) => {
   const player = useVideoPlayer(source);
+  const hasFailed = useEvent(player, "statusChange")?.status === "error";
   useEffect(() => {
     player.play();
   }, [player]);
+  if (hasFailed) return <RetryPrompt error={new AppError("video_failed")} onRetry={onRetry} />;
   return (
     <VideoView
       player={player}
@@ -63,23 +78,14 @@ const ActiveVideo = ({ source }) => {
 };
 
 const VideoLoader = ({ fileKey, onRetry }) => {
-  const { t } = useTranslation();
   const device = useDevice();
   const source = useFileSource(fileKey);
   const { resource, error } = useResource(
     useCallback(() => device.openVideoSource(source), [device, source]),
   );
-  if (error) {
-    return (
-      <PlayPrompt
-        icon="refresh-circle"
-        label={t("common.retry")}
-        message={getErrorMessage(error, t)}
-        onPress={onRetry}
-      />
-    );
-  }
-  return resource ? <ActiveVideo source={resource.source} /> : <Spinner color={colors.onInk} />;
+  if (error) return <RetryPrompt error={error} onRetry={onRetry} />;
+  if (!resource) return <Spinner color={colors.onInk} />;
+  return <ActiveVideo source={resource.source} onRetry={onRetry} />;
 };
 
 /** Plays a stored video in place. Nothing is downloaded until the user presses play. */

@@ -29,6 +29,7 @@ export default {
       "Lintel may not use the camera. Choose from the gallery instead, or allow the camera in Settings.",
     gallery_denied:
       "Lintel may not open your photos. Use the camera instead, or allow photos in Settings.",
+    video_failed: "This video could not be played. Try again.",
     video_too_long: "Record at most {{max}} seconds.",
     rate_limited: "Too many requests. Wait a few seconds and try again.",
     upload_limit: "You have reached the daily limit for uploads. Try again tomorrow.",

@@ -30,6 +30,7 @@ export default {
       "Lintel no tiene permiso para usar la cámara. Elige de la galería o permite la cámara en Ajustes.",
     gallery_denied:
       "Lintel no tiene permiso para abrir tus fotos. Usa la cámara o permite las fotos en Ajustes.",
+    video_failed: "No se pudo reproducir el video. Inténtalo de nuevo.",
     video_too_long: "Graba como máximo {{max}} segundos.",
     rate_limited: "Hay demasiadas solicitudes. Espera unos segundos e inténtalo de nuevo.",
     upload_limit: "Llegaste al límite diario de archivos. Inténtalo de nuevo mañana.",

@@ -1,7 +1,8 @@
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from "expo-crypto";
 import { getCalendars, getLocales } from "expo-localization";
 import { AppState, Linking } from "react-native";
-import { pickers, resizePhoto } from "./pickers.js";
+import { resizePhoto } from "./images.js";
+import { pickers } from "./pickers.js";
 
 /** PKCE's S256 transformation. */
 const createCodeChallenge = async (verifier) => {

@@ -1,14 +1,10 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { Platform } from "react-native";
 import { MAX_VIDEO_SECONDS } from "../../rules/files.js";
 import { SECOND_MS } from "../../rules/time.js";
 import { IOS_DISMISSAL_MS } from "../../styles/index.js";
 import { AppError } from "../../utils/errors.js";
-
-const MAX_PHOTO_EDGE = 2048;
-const JPEG_QUALITY = 0.8;
 
 const convertMediaResult = (result) =>
   (result?.assets ?? []).map((asset) => ({
@@ -87,16 +83,4 @@ export const pickers = {
     );
     return (result.assets ?? []).map(({ uri, name, mimeType }) => ({ uri, name, mime: mimeType }));
   },
-};
-
-/** Saves the photo as a JPEG of at most `MAX_PHOTO_EDGE` pixels a side, and resolves to its URI. */
-export const resizePhoto = async (uri) => {
-  let image = await ImageManipulator.manipulate(uri).renderAsync();
-  if (Math.max(image.width, image.height) > MAX_PHOTO_EDGE) {
-    const size =
-      image.width > image.height ? { width: MAX_PHOTO_EDGE } : { height: MAX_PHOTO_EDGE };
-    image = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
-  }
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  return result.uri;
 };

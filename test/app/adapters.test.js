@@ -12,7 +12,7 @@ import { createI18n } from "../../locales/index.js";
 import { createDevice } from "../../services/device/phone/index.js";
 import { IOS_DISMISSAL_MS } from "../../styles/index.js";
 import { File, fileContents } from "./fakes/fileSystem.js";
-import { notificationSystem } from "./fakes/notifications.js";
+import { notificationSystem, setNotificationHandler } from "./fakes/notifications.js";
 import { biometricSensor, getItemAsync, setItemAsync } from "./fakes/secureStore.js";
 import { emitLink, pressButton } from "./support/actions.js";
 
@@ -126,6 +126,14 @@ describe("notifications", () => {
     expect(notificationSystem.requestsById.size).toBe(0);
   });
 
+  test.each([
+    [{ type: "push" }, false],
+    [null, true],
+  ])("in the foreground, the trigger %j shows a banner: %s", async (trigger, isShown) => {
+    const [{ handleNotification }] = setNotificationHandler.mock.lastCall;
+    expect((await handleNotification({ request: { trigger } })).shouldShowBanner).toBe(isShown);
+  });
+
   test("a build without push credentials reports no token", async () => {
     const listener = jest.fn();
     await act(async () => device.notifications.subscribeToPushToken(listener));
@@ -134,9 +142,9 @@ describe("notifications", () => {
 });
 
 describe("shareDownload", () => {
-  const SHARED_URI = "file:///cache/downloads/T1_302.pdf";
+  const SHARED_URI = "file:///cache/downloads/T1_302 _B_.pdf";
   const shareReport = () =>
-    device.shareDownload({ uri: API_URL }, { name: "T1/302.pdf", mime: "application/pdf" });
+    device.shareDownload({ uri: API_URL }, { name: "T1/302 [B].pdf", mime: "application/pdf" });
 
   beforeEach(() => {
     File.downloadFileAsync.mockImplementation(async (_url, file) => file.write("%PDF"));
@@ -159,6 +167,18 @@ describe("shareDownload", () => {
     File.downloadFileAsync.mockRejectedValueOnce(new Error(message));
     await expect(shareReport()).rejects.toThrow("not_found");
   });
+});
+
+test("a cancelled download leaves no partial file", async () => {
+  const controller = new AbortController();
+  File.downloadFileAsync.mockImplementationOnce(async (_url, file, { signal }) => {
+    file.write("%PD");
+    controller.abort();
+    if (signal.aborted) throw new Error("The operation was aborted.");
+  });
+  const downloading = device.downloadFile({ uri: API_URL }, { signal: controller.signal });
+  await expect(downloading).rejects.toThrow("download_failed");
+  expect(fileContents.size).toBe(0);
 });
 
 test.each([

@@ -1,13 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { File, fileContents, Paths } from "./fakes/fileSystem.js";
+import { unreleasedObjects } from "./fakes/imageManipulator.js";
 import { documentPickerModule, imagePickerModule, resetPickers } from "./fakes/pickers.js";
 import { pressButton } from "./support/actions.js";
 import { setUpDemoServer } from "./support/demoServer.js";
 import { renderApp } from "./support/renderApp.js";
-import { pickers, resizePhoto } from "../../services/device/pickers.js";
-
-jest.mock("expo-image-manipulator", () => require("./fakes/imageManipulator.js"));
+import { resizePhoto } from "../../services/device/images.js";
+import { pickers } from "../../services/device/pickers.js";
 
 const PICKER_OPTIONS = { maxCount: 5, includeVideos: true, mimeTypes: ["application/pdf"] };
 
@@ -43,6 +43,15 @@ describe.each([
   });
 });
 
+test.each([
+  ["takePhoto", "camera_denied", "requestCameraPermissionsAsync"],
+  ["recordVideo", "camera_denied", "requestCameraPermissionsAsync"],
+  ["pickFromGallery", "gallery_denied", "requestMediaLibraryPermissionsAsync"],
+])("%s rejects with %s without the permission", async (pickerName, expectedCode, methodName) => {
+  imagePickerModule[methodName].mockResolvedValue({ granted: false });
+  await expect(pickers[pickerName](PICKER_OPTIONS)).rejects.toThrow(expectedCode);
+});
+
 test("storage access denied at camera launch counts as a denied camera", async () => {
   imagePickerModule.launchCameraAsync.mockRejectedValue({ code: "ERR_USER_REJECTED_PERMISSIONS" });
   await expect(pickers.takePhoto()).rejects.toThrow("camera_denied");
@@ -68,6 +77,12 @@ test.each([
 ])("a %s photo is saved as %s", async (size, expectedSize) => {
   const [{ uri }] = createResult("photo.heic", size).assets;
   expect(new File(await resizePhoto(uri)).textSync()).toBe(expectedSize);
+});
+
+test.each(["4096x3072", "corrupt"])("resizing a %s photo releases its memory", async (content) => {
+  const [{ uri }] = createResult("photo.heic", content).assets;
+  await Promise.allSettled([resizePhoto(uri)]);
+  expect(unreleasedObjects.size).toBe(0);
 });
 
 describe("the attach sheet", () => {

@@ -95,3 +95,10 @@ test("an event that the calendar fails to save is reported, and can be retried",
   await pressButton("Add to calendar");
   await waitFor(() => expect(listEvents()).toHaveLength(1));
 });
+
+test("a phone with no calendar account is told so", async () => {
+  deviceCalendar.calendars = [];
+  await openAppointment();
+  await pressButton("Add to calendar");
+  expect(await screen.findByText(/this phone has no calendar to write to/)).toBeOnTheScreen();
+});

@@ -1,41 +1,38 @@
-import { ImageManipulator } from "expo-image-manipulator";
-import { createVideoPlayer } from "expo-video";
+import { Platform } from "react-native";
 import { POSTER_OPTIONS } from "../../rules/files.js";
 import { readVideoPreview } from "../../services/device/phone/videoPreview.js";
+import { videoPlayers } from "./fakes/video.js";
 
-jest.mock("expo-video", () => ({ createVideoPlayer: jest.fn() }));
-jest.mock("expo-image-manipulator", () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
-}));
-
-const mockPlayer = (addListener) => {
-  const player = {
-    addListener,
-    generateThumbnailsAsync: async (times) => times.map((time) => `frame at ${time}`),
-    release: jest.fn(),
-  };
-  createVideoPlayer.mockReturnValue(player);
-  ImageManipulator.manipulate.mockImplementation((frame) => ({
-    renderAsync: async () => ({ saveAsync: async () => ({ base64: frame }) }),
-  }));
-  return player;
+const startPreview = () => {
+  const preview = readVideoPreview("file:///clip.mov");
+  return { preview, player: videoPlayers.at(-1) };
 };
 
 afterEach(() => jest.useRealTimers());
 
+test("a preview has the duration and a scaled poster", async () => {
+  const { preview, player } = startPreview();
+  player.emit("sourceLoad", { duration: 12 });
+  expect(await preview).toEqual({ poster: btoa("480x270"), durationSeconds: 12 });
+});
+
 test("the poster of a one-second video is its middle frame", async () => {
-  mockPlayer((_eventName, listener) => listener({ duration: 1 }));
-  await expect(readVideoPreview("file:///clip.mov")).resolves.toEqual({
-    poster: "frame at 0.5",
-    durationSeconds: 1,
-  });
+  const { preview, player } = startPreview();
+  player.emit("sourceLoad", { duration: 1 });
+  await preview;
+  expect(player.generateThumbnailsAsync).toHaveBeenCalledWith([0.5], expect.anything());
+});
+
+test("a video that cannot be decoded rejects before the timeout", async () => {
+  const { preview, player } = startPreview();
+  if (Platform.OS === "ios") player.emit("sourceLoad", { duration: NaN });
+  else player.emit("statusChange", { status: "error" });
+  await expect(preview).rejects.toThrow("cannot be decoded");
 });
 
 test("the player is released when its source never loads", async () => {
   jest.useFakeTimers();
-  const player = mockPlayer(jest.fn());
-  const preview = readVideoPreview("file:///clip.mov");
+  const { preview, player } = startPreview();
   jest.advanceTimersByTime(POSTER_OPTIONS.timeoutMs);
   await expect(preview).rejects.toThrow("sourceLoad timed out");
   expect(player.release).toHaveBeenCalledTimes(1);

@@ -3,17 +3,15 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { AppError } from "../../../utils/errors.js";
 
-const getDownloadsDirectory = () => new Directory(Paths.cache, "downloads");
-
-export const clearDownloads = () => {
-  const directory = getDownloadsDirectory();
-  if (directory.exists) directory.delete();
-};
+export const DOWNLOADS_DIRECTORY_NAME = "downloads";
+// Path separators, and the characters that expo-file-system leaves unescaped and Android's URI
+// parser refuses.
+const UNSAFE_NAME_CHARACTERS = /[/\\[\]|]/g;
 
 const createDownloadTarget = (name) => {
-  const directory = getDownloadsDirectory();
+  const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME);
   directory.create({ idempotent: true });
-  return new File(directory, name.replace(/[/\\]/g, "_"));
+  return new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, "_"));
 };
 
 /**

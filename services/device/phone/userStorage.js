@@ -1,7 +1,19 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import { AppError } from "../../../utils/errors.js";
-import { clearDownloads } from "./downloads.js";
+import { DOWNLOADS_DIRECTORY_NAME } from "./downloads.js";
+
+// The pickers and the image manipulator keep a copy of every file that they return.
+const CACHE_DIRECTORY_NAMES = [
+  DOWNLOADS_DIRECTORY_NAME,
+  "DocumentPicker",
+  "ImageManipulator",
+  "ImagePicker",
+];
+
+const deleteIfPresent = (entry) => {
+  if (entry.exists) entry.delete();
+};
 
 const listNames = (directory) =>
   directory.exists ? directory.list().map((entry) => entry.name) : [];
@@ -81,17 +93,15 @@ export const createUserStorage = (userId) => {
       return { uri: getFile(id).uri, name, type: mime };
     },
 
-    async deleteFile(id) {
-      if (getFile(id).exists) getFile(id).delete();
-    },
+    deleteFile: async (id) => deleteIfPresent(getFile(id)),
 
     clearImages,
 
     /** Deletes everything. Later writes reject. */
     async clear() {
       isCleared = true;
-      if (rootDirectory.exists) rootDirectory.delete();
-      clearDownloads();
+      deleteIfPresent(rootDirectory);
+      for (const name of CACHE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
       await clearImages();
     },
   };

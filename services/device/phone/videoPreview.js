@@ -1,15 +1,19 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { createVideoPlayer } from "expo-video";
 import { POSTER_OPTIONS } from "../../../rules/files.js";
+import { saveJpeg } from "../images.js";
 
-const waitForDuration = (player, timeoutMs) =>
-  new Promise((resolve, reject) => {
-    const timeout = setTimeout(() => reject(new Error("sourceLoad timed out")), timeoutMs);
-    player.addListener("sourceLoad", ({ duration }) => {
-      clearTimeout(timeout);
-      resolve(duration);
-    });
-  });
+const waitForDuration = (player, timeoutMs) => {
+  let timer;
+  return new Promise((resolve, reject) => {
+    const rejectUnplayable = () => reject(new Error("The video cannot be decoded"));
+    timer = setTimeout(() => reject(new Error("sourceLoad timed out")), timeoutMs);
+    // After a decoding error iOS still emits sourceLoad, with no valid duration. Android does not.
+    player.addListener("sourceLoad", ({ duration }) =>
+      duration > 0 ? resolve(duration) : rejectUnplayable(),
+    );
+    player.addListener("statusChange", ({ status }) => status === "error" && rejectUnplayable());
+  }).finally(() => clearTimeout(timer));
+};
 
 /** Resolves to `{poster, durationSeconds}`, where `poster` is a base64 JPEG of an early frame. */
 export const readVideoPreview = async (uri) => {
@@ -21,13 +25,8 @@ export const readVideoPreview = async (uri) => {
       [Math.min(timeSeconds, durationSeconds / 2)],
       { maxWidth: maxEdge, maxHeight: maxEdge },
     );
-    const image = await ImageManipulator.manipulate(frame).renderAsync();
-    const result = await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: quality,
-      base64: true,
-    });
-    return { poster: result.base64, durationSeconds };
+    const { base64 } = await saveJpeg(frame, { maxEdge, quality, includesBase64: true });
+    return { poster: base64, durationSeconds };
   } finally {
     player.release();
   }

@@ -19,14 +19,16 @@ const CALENDARS = [
   },
 ];
 
-export const deviceCalendar = { isGranted: true, isWritable: true, events: new Map() };
+export const deviceCalendar = {};
 let lastEventId = 0;
 
-export const resetDeviceCalendar = () => {
-  deviceCalendar.isGranted = true;
-  deviceCalendar.isWritable = true;
-  deviceCalendar.events.clear();
-};
+export const resetDeviceCalendar = () =>
+  Object.assign(deviceCalendar, {
+    isGranted: true,
+    isWritable: true,
+    calendars: CALENDARS,
+    events: new Map(),
+  });
 
 const createCodedError = (code) => Object.assign(new Error(code), { code });
 
@@ -48,7 +50,9 @@ globalThis.expo.modules.ExpoCalendar = {
 
   getCalendarsAsync: async (entityType) => {
     assertGranted();
-    return CALENDARS.filter((calendar) => !entityType || calendar.entityType === entityType);
+    return deviceCalendar.calendars.filter(
+      (calendar) => !entityType || calendar.entityType === entityType,
+    );
   },
 
   getEventByIdAsync: async (id) => getEvent(id),

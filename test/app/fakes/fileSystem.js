@@ -1,4 +1,5 @@
 import { Buffer } from "node:buffer";
+import { Platform } from "react-native";
 
 // An in-memory expo-file-system that throws where the native module does.
 
@@ -60,6 +61,9 @@ export class File extends Entry {
   static downloadFileAsync = jest.fn();
 
   get exists() {
+    if (Platform.OS === "android" && /[[\]|]/.test(this.uri)) {
+      throw new Error(`Illegal character in path: ${this.uri}`);
+    }
     return fileContents.has(this.uri);
   }
   get size() {
@@ -93,9 +97,6 @@ export class File extends Entry {
     this.copySync(destination, options);
     this.delete();
     this.uri = destination.uri;
-  }
-  async move(destination, options) {
-    this.moveSync(destination, options);
   }
   delete() {
     assertExists(this);

@@ -14,7 +14,7 @@ export const resetNotificationSystem = () =>
     responseListeners: new Set(),
   });
 
-export const setNotificationHandler = () => {};
+export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = async () => null;
 export const getPermissionsAsync = async () => notificationSystem.permission;
 

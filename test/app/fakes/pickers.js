@@ -9,6 +9,7 @@ export const imagePickerModule = {
   requestMediaLibraryPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
 };
 export const documentPickerModule = { getDocumentAsync: jest.fn() };
 

@@ -29,14 +29,12 @@ jest.mock("expo-constants", () => ({
 }));
 jest.mock("expo-crypto", () => require("../fakes/crypto.js"));
 jest.mock("expo-file-system", () => require("../fakes/fileSystem.js"));
+jest.mock("expo-image-manipulator", () => require("../fakes/imageManipulator.js"));
 jest.mock("expo-local-authentication", () => require("../fakes/secureStore.js"));
 jest.mock("expo-notifications", () => require("../fakes/notifications.js"));
 jest.mock("expo-secure-store", () => require("../fakes/secureStore.js"));
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
-jest.mock("expo-video", () => ({
-  VideoView: "VideoView",
-  useVideoPlayer: () => ({ play: jest.fn() }),
-}));
+jest.mock("expo-video", () => require("../fakes/video.js"));
 
 configure({ asyncUtilTimeout: 30_000 });
 

@@ -1,10 +1,19 @@
 import { isValidElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, layout, sizes, spacing } from "../../styles/index.js";
 import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
-const getCellStyle = ({ flex = 1, width }) => (width ? { width } : { flex });
+const OPTIONAL_COLUMN_MIN_WIDTH = 1150;
+
+/** Omits each column with `isOptional` in a window narrower than OPTIONAL_COLUMN_MIN_WIDTH. */
+export const useVisibleColumns = (columns) => {
+  const showsOptionalColumns = useWindowDimensions().width >= OPTIONAL_COLUMN_MIN_WIDTH;
+  return columns.filter((column) => showsOptionalColumns || !column.isOptional);
+};
+
+// Without `minWidth`, a browser widens the cell to its longest word, such as an e-mail address.
+const getCellStyle = ({ flex = 1, width }) => (width ? { width } : { flex, minWidth: 0 });
 
 export const TableHeader = ({ columns }) => (
   <View style={[layout.row, styles.header]}>
@@ -38,19 +47,22 @@ export const TableRow = ({ columns, row, onPress }) => (
 /**
  * A short table, for use inside a Card. TableScreen shows a long one.
  *
- * @param props.columns `{key, title, flex?, width?, variant?, render?}`; a cell shows `row[key]`,
- *   or `render(row)`, which returns text or an element
+ * @param props.columns `{key, title, flex?, width?, variant?, isOptional?, render?}`; a cell shows
+ *   `row[key]`, or `render(row)`, which returns text or an element
  * @param props.rows each with an `id`
  * @param props.onRowPress `(row) => void`; each row is one button, which cannot hold table roles
  */
-const Table = ({ label, columns, rows, onRowPress }) => (
-  <View role="group" aria-label={label}>
-    <TableHeader columns={columns} />
-    {rows.map((row) => (
-      <TableRow key={row.id} columns={columns} row={row} onPress={onRowPress} />
-    ))}
-  </View>
-);
+const Table = ({ label, columns, rows, onRowPress }) => {
+  const visibleColumns = useVisibleColumns(columns);
+  return (
+    <View role="group" aria-label={label}>
+      <TableHeader columns={visibleColumns} />
+      {rows.map((row) => (
+        <TableRow key={row.id} columns={visibleColumns} row={row} onPress={onRowPress} />
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   header: { padding: spacing.sm },

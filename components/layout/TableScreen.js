@@ -1,19 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { colors, radii, spacing } from "../../styles/index.js";
-import { TableHeader, TableRow } from "../common/Table.js";
+import { TableHeader, TableRow, useVisibleColumns } from "../common/Table.js";
 import ListScreen from "./ListScreen.js";
 
-const OPTIONAL_COLUMN_MIN_WIDTH = 1150;
-
-/**
- * A ListScreen whose rows are a table on a wide screen. `columns` and `onRowPress` are Table's.
- * A column with `isOptional` is omitted in a window narrower than OPTIONAL_COLUMN_MIN_WIDTH.
- */
+/** A ListScreen whose rows are a table on a wide screen. `columns` and `onRowPress` are Table's. */
 const TableScreen = ({ columns, onRowPress, ...listProps }) => {
   const isWide = useIsWide();
-  const showsOptionalColumns = useWindowDimensions().width >= OPTIONAL_COLUMN_MIN_WIDTH;
-  const visibleColumns = columns.filter((column) => showsOptionalColumns || !column.isOptional);
+  const visibleColumns = useVisibleColumns(columns);
   const lastIndex = (listProps.query.data?.length ?? 0) - 1;
 
   const renderRow = (row, index) => (

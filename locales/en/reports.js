@@ -1,12 +1,11 @@
 export default {
   reports: {
     title: "Reports",
-    menuHint: "Cases, resolution times, ratings and appointments",
+    menuHint: "Cases, ratings and appointments",
     export: "Export",
     fileName: "lintel-cases.csv",
     yes: "Yes",
     no: "No",
-    allProjects: "All projects",
     period: "Period",
     from: "From",
     to: "To (optional)",
@@ -47,7 +46,9 @@ export default {
     repeatingDefects: "Repeating defects",
     noRepeatingDefects: "No defect was reported in the same room of several units.",
     noOverdue: "No case from this period is overdue.",
-    noData: "Nothing in this period. Try a longer one.",
+    noData: "None in this period.",
+    emptyTitle: "Nothing in this period",
+    emptyMessage: "Cases and appointments are counted here as they come in. Try a longer period.",
     showAll: "Show all {{total}}",
     showFewer: "Show fewer",
     subsets: {

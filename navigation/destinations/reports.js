@@ -1,3 +1,4 @@
+import ReportAppointmentsScreen from "../../screens/reports/ReportAppointmentsScreen.js";
 import ReportCasesScreen from "../../screens/reports/ReportCasesScreen.js";
 import ReportsScreen from "../../screens/reports/ReportsScreen.js";
 
@@ -9,6 +10,7 @@ export default [
     permission: "report.view",
     menu: {
       section: "admin",
+      group: "oversight",
       order: 700,
       icon: "bar-chart-outline",
       labelKey: "reports.title",
@@ -20,6 +22,12 @@ export default [
     name: "ReportCases",
     path: "/admin/reports/cases",
     getComponent: () => ReportCasesScreen,
+    permission: "report.view",
+  },
+  {
+    name: "ReportAppointments",
+    path: "/admin/reports/appointments",
+    getComponent: () => ReportAppointmentsScreen,
     permission: "report.view",
   },
 ];

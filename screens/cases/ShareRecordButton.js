@@ -11,7 +11,7 @@ const ShareRecordButton = ({ caseRecord: { id, number } }) => {
       isIconOnly
       icon="share-outline"
       label={t("caseRecord.share")}
-      disabled={shareDownload.isPending}
+      loading={shareDownload.isPending}
       onPress={() => shareDownload.mutate(file)}
     />
   );

@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
 import CaseCard from "../../components/cases/CaseCard.js";
-import EmptyState from "../../components/common/EmptyState.js";
-import ListScreen from "../../components/layout/ListScreen.js";
+import TableScreen from "../../components/layout/TableScreen.js";
+import { useRouter } from "../../context/RouterContext.js";
 import { useReportCases } from "../../services/queries/reports.js";
 import { joinDetails } from "../../utils/format.js";
+import { buildCaseColumns } from "./caseColumns.js";
+import EmptyPeriod from "./EmptyPeriod.js";
 import ExportButton from "./ExportButton.js";
 import { useDateRangeLabel } from "./useDateRangeLabel.js";
 
@@ -19,6 +21,7 @@ const FILTER_SECTIONS = {
 /** Lists the cases behind one figure. `params` are the filters of GET /reports/cases. */
 const ReportCasesScreen = ({ params }) => {
   const { t } = useTranslation();
+  const { openLink } = useRouter();
   const query = useReportCases(params);
   const rangeLabel = useDateRangeLabel(params);
   const firstCase = query.data?.[0];
@@ -27,7 +30,7 @@ const ReportCasesScreen = ({ params }) => {
   );
 
   return (
-    <ListScreen
+    <TableScreen
       title={
         joinDetails(...filterLabels, params.assigneeId && firstCase?.assigneeName) ||
         t("reports.casesOpened")
@@ -35,14 +38,10 @@ const ReportCasesScreen = ({ params }) => {
       subtitle={joinDetails(rangeLabel, params.projectId && firstCase?.projectName)}
       actions={<ExportButton filters={params} />}
       query={query}
+      columns={buildCaseColumns(t)}
+      onRowPress={({ id }) => openLink(`/cases/${id}`)}
       renderItem={(caseRecord) => <CaseCard caseRecord={caseRecord} />}
-      empty={
-        <EmptyState
-          icon="search-outline"
-          title={t("common.noMatches")}
-          message={t("reports.noData")}
-        />
-      }
+      empty={<EmptyPeriod />}
     />
   );
 };

@@ -3,14 +3,17 @@ import { useTranslation } from "react-i18next";
 import QueryState from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useToday } from "../../hooks/useToday.js";
+import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
 import { PERIOD_PRESETS } from "../../rules/reports.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { useReport } from "../../services/queries/reports.js";
 import { appendQuery } from "../../utils/queryString.js";
 import BarCard from "./BarCard.js";
 import { buildBarRows } from "./barRows.js";
+import EmptyPeriod from "./EmptyPeriod.js";
 import ExportButton from "./ExportButton.js";
 import HeadlineFigures from "./HeadlineFigures.js";
 import MonthlyCard from "./MonthlyCard.js";
@@ -27,23 +30,38 @@ const getPeriod = ({ period, from, to }) => {
   return Object.keys(PERIOD_PRESETS).includes(period) ? period : DEFAULT_PERIOD;
 };
 
-const Dashboard = ({ report, onOpenCases }) => {
+const isReportEmpty = ({ opened, months, appointmentsByStatus }) =>
+  opened === 0 &&
+  months.every(({ resolved }) => resolved === 0) &&
+  Object.values(appointmentsByStatus).every((count) => count === 0);
+
+const Dashboard = ({ report, filters }) => {
   const { t } = useTranslation();
-  const rows = buildBarRows(t, report, onOpenCases);
+  const { openLink } = useRouter();
+  const { hasPermission } = useSession();
+  if (isReportEmpty(report)) return <EmptyPeriod />;
+
+  const openCases = (figureFilters) =>
+    openLink(appendQuery("/admin/reports/cases", { ...filters, ...figureFilters }));
+  const openAppointments = hasPermission(APPOINTMENT_PERMISSIONS)
+    ? (status) => openLink(appendQuery("/admin/reports/appointments", { ...filters, status }))
+    : undefined;
+  const rows = buildBarRows(t, report, { openCases, openAppointments });
+
   return (
     <>
-      <HeadlineFigures report={report} onOpenCases={onOpenCases} />
+      <HeadlineFigures report={report} onOpenCases={openCases} />
       <CardRow>
-        <MonthlyCard months={report.months} onOpenCases={onOpenCases} />
+        <MonthlyCard months={report.months} onOpenCases={openCases} />
         <BarCard title={t("reports.byStatus")} rows={rows.statuses} />
         <BarCard title={t("reports.byCategory")} rows={rows.categories} />
       </CardRow>
       <CardRow>
-        <OverdueCard report={report} onOpenCases={onOpenCases} />
+        <OverdueCard report={report} onOpenCases={openCases} />
       </CardRow>
       <CardRow>
         <BarCard title={t("reports.workload")} rows={rows.workload} />
-        <RepeatingDefectsCard defects={report.repeatingDefects} onOpenCases={onOpenCases} />
+        <RepeatingDefectsCard defects={report.repeatingDefects} onOpenCases={openCases} />
       </CardRow>
       <CardRow>
         <BarCard title={t("reports.byType")} rows={rows.types} />
@@ -56,7 +74,6 @@ const Dashboard = ({ report, onOpenCases }) => {
 
 const ReportsScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
-  const { openLink } = useRouter();
   const isWide = useIsWide();
   const { data: projects = [] } = useProjects();
   const today = useToday(projects.filter(({ id }) => !params.projectId || id === params.projectId));
@@ -65,9 +82,6 @@ const ReportsScreen = ({ params, setParams }) => {
   const filters = { from, to, projectId: params.projectId };
   const query = useReport(filters, { subscribed: useIsFocused() });
   const filterChips = <ReportFilters filters={filters} period={period} onChange={setParams} />;
-
-  const handleOpenCases = (figureFilters) =>
-    openLink(appendQuery("/admin/reports/cases", { ...filters, ...figureFilters }));
 
   return (
     <ScrollScreen
@@ -83,7 +97,7 @@ const ReportsScreen = ({ params, setParams }) => {
     >
       {!isWide && filterChips}
       <QueryState query={query}>
-        {(report) => <Dashboard report={report} onOpenCases={handleOpenCases} />}
+        {(report) => <Dashboard report={report} filters={filters} />}
       </QueryState>
     </ScrollScreen>
   );

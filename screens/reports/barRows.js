@@ -1,26 +1,31 @@
 const rankRows = (rows) =>
   rows.filter((row) => row.value > 0).sort((first, second) => second.value - first.value);
 
-/** The rows of each bar chart. Pressing one calls `openCases(filters)`. */
-export const buildBarRows = (t, report, openCases) => {
-  const buildEnumRows = (counts, section, buildFilters) =>
+/** The rows of each bar chart. Without `openAppointments`, the appointment rows are not pressable. */
+export const buildBarRows = (t, report, { openCases, openAppointments }) => {
+  const buildEnumRows = (counts, section, onPress) =>
     Object.entries(counts).map(([key, value]) => ({
       key,
       value,
       label: t(`${section}.${key}`),
-      onPress: buildFilters && (() => openCases(buildFilters(key))),
+      onPress: onPress && (() => onPress(key)),
     }));
 
   return {
-    statuses: buildEnumRows(report.casesByStatus, "caseStatuses", (status) => ({ status })),
-    types: buildEnumRows(report.casesByType, "caseTypes", (type) => ({ type })),
-    categories: rankRows(
-      buildEnumRows(report.technicalByCategory, "caseCategories", (category) => ({
-        type: "technical",
-        category,
-      })),
+    statuses: buildEnumRows(report.casesByStatus, "caseStatuses", (status) =>
+      openCases({ status }),
     ),
-    appointments: buildEnumRows(report.appointmentsByStatus, "appointmentStatuses"),
+    types: buildEnumRows(report.casesByType, "caseTypes", (type) => openCases({ type })),
+    categories: rankRows(
+      buildEnumRows(report.technicalByCategory, "caseCategories", (category) =>
+        openCases({ type: "technical", category }),
+      ),
+    ),
+    appointments: buildEnumRows(
+      report.appointmentsByStatus,
+      "appointmentStatuses",
+      openAppointments,
+    ),
     projects: rankRows(
       report.projects.map(({ id, name }) => ({
         key: id,

@@ -72,6 +72,7 @@ const ROWS = {
   Import: ADMIN,
   Reports: ADMIN,
   ReportCases: ADMIN,
+  ReportAppointments: ADMIN,
   HandoverWalk: STAFF,
   Handover: ["owner", ...STAFF],
   HandoverChecklist: EDITORS,

@@ -64,6 +64,13 @@ describe("GET /reports", () => {
       no_show: 0,
     });
     assert.equal((await getCounts("from=2027-01-21")).booked, 0);
+    const listed = await admin.getItems(
+      "/appointments?from=2027-01-20&to=2027-01-20&status=cancelled",
+    );
+    assert.deepEqual(
+      listed.map((appointment) => appointment.id),
+      [id],
+    );
   });
 
   test("an invalid filter gives 422", async (t) => {

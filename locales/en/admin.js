@@ -13,6 +13,11 @@ export default {
   },
   admin: {
     title: "Admin",
+    groups: {
+      people: "People and access",
+      projects: "Projects and owners",
+      oversight: "Oversight",
+    },
   },
   users: {
     title: "Users",
@@ -110,8 +115,9 @@ export default {
     inviteUser: "Invite {{name}}?",
     userMessage: "We will e-mail {{email}} a link to Lintel and how to sign in.",
     inviteOwners: "Invite owners",
+    remindOwners: "Remind owners",
     noOwners: "No owners yet. Add or import them first.",
-    signedIn: "Signed in",
+    signedIn: "{{signedIn}} of {{total}} signed in",
     invited: "Invited, not signed in",
     notInvited: "Not invited yet",
     languageHint: "For owners who have no language of their own yet.",

@@ -13,6 +13,11 @@ export default {
   },
   admin: {
     title: "Administrar",
+    groups: {
+      people: "Personas y acceso",
+      projects: "Proyectos y propietarios",
+      oversight: "Supervisión",
+    },
   },
   users: {
     title: "Usuarios",
@@ -111,8 +116,9 @@ export default {
     inviteUser: "¿Invitar a {{name}}?",
     userMessage: "Enviaremos a {{email}} un enlace a Lintel con las instrucciones para ingresar.",
     inviteOwners: "Invitar propietarios",
+    remindOwners: "Enviar recordatorio",
     noOwners: "Aún no hay propietarios. Agrégalos o impórtalos primero.",
-    signedIn: "Ya ingresaron",
+    signedIn: "Ya ingresaron {{signedIn}} de {{total}}",
     invited: "Invitados, sin ingresar",
     notInvited: "Aún sin invitar",
     languageHint: "Para los propietarios que aún no tienen idioma.",

@@ -33,6 +33,7 @@ export default [
     permission: "admin.users",
     menu: {
       section: "admin",
+      group: "people",
       order: 200,
       icon: "people-outline",
       labelKey: "users.title",
@@ -70,7 +71,8 @@ export default [
     permission: "admin.projects",
     menu: {
       section: "admin",
-      order: 210,
+      group: "projects",
+      order: 300,
       icon: "business-outline",
       labelKey: "adminProjects.title",
       hintKey: "adminProjects.menuHint",
@@ -113,7 +115,8 @@ export default [
     permission: "admin.assignments",
     menu: {
       section: "admin",
-      order: 220,
+      group: "projects",
+      order: 320,
       icon: "person-add-outline",
       labelKey: "assignments.title",
       hintKey: "assignments.menuHint",
@@ -126,7 +129,8 @@ export default [
     permission: "admin.users",
     menu: {
       section: "admin",
-      order: 230,
+      group: "projects",
+      order: 330,
       icon: "mail-outline",
       labelKey: "invitations.title",
       hintKey: "invitations.menuHint",
@@ -139,7 +143,8 @@ export default [
     permission: "admin.roles",
     menu: {
       section: "admin",
-      order: 300,
+      group: "people",
+      order: 210,
       icon: "lock-closed-outline",
       labelKey: "adminRoles.title",
       hintKey: "adminRoles.menuHint",
@@ -164,7 +169,8 @@ export default [
     permission: "admin.organization",
     menu: {
       section: "admin",
-      order: 310,
+      group: "people",
+      order: 220,
       icon: "git-network-outline",
       labelKey: "organization.departments",
       hintKey: "organization.departmentsHint",
@@ -177,7 +183,8 @@ export default [
     permission: "admin.organization",
     menu: {
       section: "admin",
-      order: 320,
+      group: "people",
+      order: 230,
       icon: "id-card-outline",
       labelKey: "organization.positions",
       hintKey: "organization.positionsHint",
@@ -190,7 +197,8 @@ export default [
     permission: "admin.activity",
     menu: {
       section: "admin",
-      order: 750,
+      group: "oversight",
+      order: 720,
       icon: "reader-outline",
       labelKey: "activity.title",
       hintKey: "activity.menuHint",

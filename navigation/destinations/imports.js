@@ -8,7 +8,8 @@ export default [
     permission: "admin.imports",
     menu: {
       section: "admin",
-      order: 215,
+      group: "projects",
+      order: 310,
       icon: "cloud-upload-outline",
       labelKey: "imports.title",
       hintKey: "imports.menuHint",

@@ -20,8 +20,10 @@ import warranties from "./warranties.js";
  *   getComponent  returns the screen, whose modules are not evaluated until then. The screen gets
  *                 `params` and `setParams`; params are strings from the path and its query
  *   permission    one permission, or an array of which any one is sufficient
- * menu: { order, icon, labelKey, section?, staffLabelKey?, hintKey?, badge?, tabFor?, isInRail? }
+ * menu: { order, icon, labelKey, section?, group?, staffLabelKey?, hintKey?, badge?, tabFor?,
+ *         isInRail? }
  *   section     "work" and "home" are tiles on Home; "admin" entries are listed inside Admin
+ *   group       the heading inside Admin, a key of `admin.groups` in locales/
  *   badge       a key of `badges` in GET /me
  *   tabFor      whose bottom bar shows it: "client", "staff" or both
  *   isInRail    shows an "admin" entry in the side rail too

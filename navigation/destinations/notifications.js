@@ -22,7 +22,8 @@ export default [
     permission: "admin.notifications",
     menu: {
       section: "admin",
-      order: 500,
+      group: "oversight",
+      order: 710,
       icon: "options-outline",
       labelKey: "notificationSettings.title",
       hintKey: "notificationSettings.menuHint",

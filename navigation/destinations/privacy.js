@@ -10,7 +10,8 @@ export default [
     permission: "admin.users",
     menu: {
       section: "admin",
-      order: 240,
+      group: "oversight",
+      order: 730,
       icon: "person-remove-outline",
       labelKey: "deletionRequests.title",
       hintKey: "deletionRequests.menuHint",

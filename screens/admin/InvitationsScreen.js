@@ -5,8 +5,10 @@ import DetailRow from "../../components/common/DetailRow.js";
 import ProgressBar from "../../components/common/ProgressBar.js";
 import Text from "../../components/common/Text.js";
 import ListScreen from "../../components/layout/ListScreen.js";
+import MenuLinkButton from "../../components/layout/MenuLinkButton.js";
 import QueryState from "../../components/layout/QueryState.js";
 import NoProjects from "../../components/projects/NoProjects.js";
+import { useFormat } from "../../hooks/useFormat.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { useInvitationSummary } from "../../services/queries/users.js";
@@ -15,19 +17,34 @@ import InviteProjectModal from "./InviteProjectModal.js";
 
 const InvitationSummary = ({ project, summary }) => {
   const { t } = useTranslation();
+  const { formatNumber } = useFormat();
   const inviteModal = useModal();
   const { signedIn, invited, notInvited } = summary;
   const ownerCount = signedIn + invited + notInvited;
-  if (ownerCount === 0) return <Text color={colors.muted}>{t("invitations.noOwners")}</Text>;
+  if (ownerCount === 0) {
+    return (
+      <>
+        <Text color={colors.muted}>{t("invitations.noOwners")}</Text>
+        <MenuLinkButton name="Import" />
+      </>
+    );
+  }
+
+  const progressText = t("invitations.signedIn", {
+    signedIn: formatNumber(signedIn),
+    total: formatNumber(ownerCount),
+  });
   return (
     <>
-      <ProgressBar percent={(100 * signedIn) / ownerCount} label={t("invitations.signedIn")} />
-      <DetailRow label={t("invitations.signedIn")} value={signedIn} />
-      <DetailRow label={t("invitations.invited")} value={invited} />
-      <DetailRow label={t("invitations.notInvited")} value={notInvited} />
+      <Text variant="strong" color={colors.teal}>
+        {progressText}
+      </Text>
+      <ProgressBar percent={(100 * signedIn) / ownerCount} label={progressText} />
+      <DetailRow label={t("invitations.invited")} value={formatNumber(invited)} />
+      <DetailRow label={t("invitations.notInvited")} value={formatNumber(notInvited)} />
       {signedIn < ownerCount && (
         <Button
-          title={t("invitations.inviteOwners")}
+          title={t(notInvited > 0 ? "invitations.inviteOwners" : "invitations.remindOwners")}
           icon="mail-outline"
           variant={notInvited > 0 ? "primary" : "secondary"}
           onPress={inviteModal.open}

@@ -33,10 +33,9 @@ const InviteProjectModal = ({ project, summary, onClose }) => {
       onClose={onClose}
     >
       <LanguageField hint={t("invitations.languageHint")} {...form.getField("language")} />
-      {summary.invited > 0 && (
+      {summary.invited > 0 && !isEveryoneInvited && (
         <CheckRow
           label={t("invitations.includeInvited", { count: summary.invited })}
-          disabled={isEveryoneInvited}
           {...form.getField("includeInvited")}
         />
       )}

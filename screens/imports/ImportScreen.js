@@ -116,7 +116,7 @@ const ImportScreen = () => {
           {t(`imports.steps.${step}.title`)}
         </Text>
         <Text color={colors.muted}>{t(`imports.steps.${step}.message`)}</Text>
-        {step === "preview" && sendImport.isPending && (
+        {sendImport.isPending && sendImport.variables.options.commit && (
           <ProgressBar percent={sendImport.progress * 100} label={t("imports.applying")} />
         )}
       </Card>
@@ -131,11 +131,17 @@ const ImportScreen = () => {
           <Button
             title={t("imports.steps.columns.title")}
             variant="secondary"
+            disabled={sendImport.isPending}
             onPress={() => setState({ ...state, step: "columns" })}
           />
         )}
         {offersOtherFile && (
-          <Button title={t("imports.otherFile")} variant="secondary" onPress={handlePickFile} />
+          <Button
+            title={t("imports.otherFile")}
+            variant="secondary"
+            disabled={sendImport.isPending}
+            onPress={handlePickFile}
+          />
         )}
       </ButtonRow>
     </ScrollScreen>

@@ -2,6 +2,7 @@ import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
+import Columns from "../../components/layout/Columns.js";
 import QueryState from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
@@ -9,8 +10,6 @@ import { useNotificationRules } from "../../services/queries/notifications.js";
 import { useRoles } from "../../services/queries/users.js";
 import RuleCard from "./RuleCard.js";
 import RuleModal from "./RuleModal.js";
-
-const SECTIONS = ["cases", "appointments", "chat", "projects", "reminders"];
 
 /** Returns undefined for an event that only a newer server knows. */
 const getSection = ({ event }) => {
@@ -22,23 +21,24 @@ const getSection = ({ event }) => {
 const RuleSections = ({ rules, roles }) => {
   const { t } = useTranslation();
   const [editedRule, setEditedRule] = useState(null);
+
+  const renderSection = (section) => (
+    <Fragment key={section}>
+      <SectionLabel>{t(`notificationSections.${section}`)}</SectionLabel>
+      {rules
+        .filter((rule) => getSection(rule) === section)
+        .map((rule) => (
+          <RuleCard key={rule.event} rule={rule} roles={roles} onEdit={() => setEditedRule(rule)} />
+        ))}
+    </Fragment>
+  );
+
   return (
     <>
-      {SECTIONS.map((section) => (
-        <Fragment key={section}>
-          <SectionLabel>{t(`notificationSections.${section}`)}</SectionLabel>
-          {rules
-            .filter((rule) => getSection(rule) === section)
-            .map((rule) => (
-              <RuleCard
-                key={rule.event}
-                rule={rule}
-                roles={roles}
-                onEdit={() => setEditedRule(rule)}
-              />
-            ))}
-        </Fragment>
-      ))}
+      <Columns>
+        <>{["cases", "appointments"].map(renderSection)}</>
+        <>{["chat", "projects", "reminders"].map(renderSection)}</>
+      </Columns>
       {editedRule && (
         <RuleModal rule={editedRule} roles={roles} onClose={() => setEditedRule(null)} />
       )}
@@ -51,7 +51,7 @@ const NotificationSettingsScreen = () => {
   const rulesQuery = useNotificationRules();
   const rolesQuery = useRoles();
   return (
-    <ScrollScreen title={t("notificationSettings.title")} query={rulesQuery}>
+    <ScrollScreen isFullWidth title={t("notificationSettings.title")} query={rulesQuery}>
       {({ items, hasPushGateway }) => (
         <>
           {!hasPushGateway && (

@@ -43,7 +43,7 @@ export const useTransferWorkload = (userId) =>
   useApiMutation((api, input) => api.post(`/admin/users/${userId}/transfer`, input), USER_PATHS);
 
 export const useInvitationSummary = (projectId) =>
-  useApiQuery("/admin/invitations", { projectId }, { enabled: Boolean(projectId), staleTime: 0 });
+  useApiQuery("/admin/invitations", { projectId }, { staleTime: 0 });
 
 export const useSendInvitations = () =>
   useApiMutation((api, input) => api.post("/admin/invitations", input), ["/admin"]);

@@ -22,9 +22,11 @@ export const describeAssignee = (t, { needsReassigning, assigneeName }) =>
 const CaseCard = ({ caseRecord, leading, ...cardProps }) => {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
-  const { isStaff } = useSession();
+  const { user, isStaff } = useSession();
   const { openLink } = useRouter();
   const needsAnswer = !isStaff && caseRecord.status === "resolved";
+  const assignee =
+    caseRecord.assigneeId === user.id ? t("common.you") : describeAssignee(t, caseRecord);
   return (
     <Card
       variant={isCaseActive(caseRecord) || needsAnswer ? "raised" : "flat"}
@@ -39,18 +41,15 @@ const CaseCard = ({ caseRecord, leading, ...cardProps }) => {
         </Text>
         <CaseStatusTag status={caseRecord.status} />
       </View>
-      <View style={layout.tightRow}>
+      <View style={layout.wrapRow}>
         <UrgentTag caseRecord={caseRecord} />
-        <Text variant="cardTitle" numberOfLines={2} style={layout.fill}>
+        <Text variant="cardTitle" numberOfLines={2} style={layout.shrink}>
           {caseRecord.title}
         </Text>
       </View>
       <View style={layout.tightRow}>
         <Text variant="meta" style={layout.fill}>
-          {joinDetails(
-            formatShortDate(caseRecord.createdAt),
-            isStaff && describeAssignee(t, caseRecord),
-          )}
+          {joinDetails(formatShortDate(caseRecord.createdAt), isStaff && assignee)}
         </Text>
         <DueText caseRecord={caseRecord} />
         {needsAnswer && (

@@ -5,9 +5,8 @@ import EmptyState from "../../components/common/EmptyState.js";
 import SegmentedTabs from "../../components/common/SegmentedTabs.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import SplitView from "../../components/layout/SplitView.js";
-import { useRouter } from "../../context/RouterContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
-import { useIsWide } from "../../hooks/useIsWide.js";
+import { useSplitSelection } from "../../hooks/useSplitSelection.js";
 import { CASE_TYPES } from "../../rules/cases.js";
 import { NEW_CASE_QUEUE_KEY, useCases } from "../../services/queries/cases.js";
 import { buildEnumOptions } from "../../utils/lists.js";
@@ -30,8 +29,6 @@ const TabPrefetch = ({ type }) => {
 
 const CasesScreen = ({ params, setParams }) => {
   const { t } = useTranslation();
-  const { openLink } = useRouter();
-  const isWide = useIsWide();
   const defaultType = useDefaultType();
   const type = CASE_TYPES.includes(params.type) ? params.type : defaultType;
   const query = useCases({ type }, { enabled: Boolean(type) });
@@ -40,30 +37,21 @@ const CasesScreen = ({ params, setParams }) => {
   );
 
   const { caseId } = params;
-  const renderCase = (caseRecord) => (
-    <CaseCard
-      caseRecord={caseRecord}
-      isSelected={isWide && caseRecord.id === caseId}
-      onPress={() =>
-        isWide ? setParams({ caseId: caseRecord.id }) : openLink(`/cases/${caseRecord.id}`)
-      }
-    />
-  );
+  const getRowProps = useSplitSelection(query, caseId, (id) => setParams({ caseId: id }));
 
   return (
-    <SplitView
-      detail={caseId && <CaseScreen key={caseId} params={{ caseId }} />}
-      placeholder={
-        query.data?.length > 0 && (
-          <EmptyState icon="construct-outline" title={t("caseQueue.chooseCase")} />
-        )
-      }
-    >
+    <SplitView detail={caseId && <CaseScreen key={caseId} params={{ caseId }} />}>
       <ListScreen
         title={t("cases.title")}
         query={query}
         items={[...unsentItems.reverse(), ...(query.data ?? [])]}
-        renderItem={(item) => (item.queueKey ? <PendingCaseCard item={item} /> : renderCase(item))}
+        renderItem={(item) =>
+          item.queueKey ? (
+            <PendingCaseCard item={item} />
+          ) : (
+            <CaseCard caseRecord={item} {...getRowProps(item)} />
+          )
+        }
         header={
           <>
             {!type && CASE_TYPES.map((tabType) => <TabPrefetch key={tabType} type={tabType} />)}

@@ -75,7 +75,7 @@ test("staff assign and move several cases together", async ({ scenario, openApp 
   await pressButton(page, "Change status");
   await pressButton(page, "Start review (2)");
   await pressButton(page.getByRole("dialog", { name: "Start review (2)" }), "Start review (2)");
-  await expect(findButton(page, /CTG-.*In review.*Marta Mejía/)).toHaveCount(2);
+  await expect(findButton(page, /CTG-.*In review.*· You/)).toHaveCount(2);
 });
 
 test("a repair with an after-photo is confirmed, rated and counted in Reports", async ({

@@ -39,8 +39,9 @@ const RailItem = ({ item, isActive }) => {
 /** The item with the longest path that `link` is at or below. */
 const findActiveItem = (items, link) => {
   const [path] = link.split("?");
+  const containsPath = (prefix) => `${path}/`.startsWith(`${prefix}/`);
   return items
-    .filter((item) => path === item.path || path.startsWith(`${item.path}/`))
+    .filter((item) => containsPath(item.path) || item.detailPaths?.some(containsPath))
     .sort((first, second) => second.path.length - first.path.length)[0];
 };
 

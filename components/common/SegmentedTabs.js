@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { colors, layout, radii, sizes, spacing } from "../../styles/index.js";
+import { colors, layout, sizes, spacing } from "../../styles/index.js";
 import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: sizes.touchTarget - 2 * TRACK_INSET,
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.pill,
+    paddingVertical: spacing.xs,
+    borderRadius: spacing.xl - TRACK_INSET,
   },
   selected: { backgroundColor: colors.teal },
 });

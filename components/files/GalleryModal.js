@@ -62,13 +62,15 @@ const GalleryModal = ({ photos, initialIndex, onClose }) => {
           ))}
         </ScrollView>
         <View style={[layout.row, styles.bar]}>
-          <IconButton
-            icon="chevron-back"
-            color={colors.onInk}
-            label={t("files.previousPhoto")}
-            disabled={index <= 0}
-            onPress={() => scrollToIndex(index - 1)}
-          />
+          {photos.length > 1 && (
+            <IconButton
+              icon="chevron-back"
+              color={colors.onInk}
+              label={t("files.previousPhoto")}
+              disabled={index <= 0}
+              onPress={() => scrollToIndex(index - 1)}
+            />
+          )}
           <View style={[layout.fill, layout.center]}>
             {Boolean(caption) && (
               <Text color={colors.onInk} style={layout.centerText}>
@@ -81,13 +83,15 @@ const GalleryModal = ({ photos, initialIndex, onClose }) => {
               </Text>
             )}
           </View>
-          <IconButton
-            icon="chevron-forward"
-            color={colors.onInk}
-            label={t("files.nextPhoto")}
-            disabled={index >= photos.length - 1}
-            onPress={() => scrollToIndex(index + 1)}
-          />
+          {photos.length > 1 && (
+            <IconButton
+              icon="chevron-forward"
+              color={colors.onInk}
+              label={t("files.nextPhoto")}
+              disabled={index >= photos.length - 1}
+              onPress={() => scrollToIndex(index + 1)}
+            />
+          )}
         </View>
       </View>
     </BaseModal>

@@ -18,6 +18,7 @@ export default [
       staffLabelKey: "projects.title",
       badge: "projects",
       tabFor: ["client"],
+      detailPaths: ["/phases", "/handovers"],
     },
   },
   {

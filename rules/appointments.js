@@ -5,6 +5,7 @@ import { addDuration, HOUR_MS } from "./time.js";
 export const APPOINTMENT_TYPES = ["visit", "delivery", "inspection"];
 export const APPOINTMENT_OUTCOMES = ["done", "no_show"];
 export const APPOINTMENT_STATUSES = ["booked", "cancelled", ...APPOINTMENT_OUTCOMES];
+export const MISSED_STATUSES = ["cancelled", "no_show"];
 export const APPOINTMENT_PERMISSIONS = ["appointment.book", "appointment.manage"];
 export const MAX_FUTURE_BOOKINGS = 2;
 
@@ -37,8 +38,6 @@ export const describeStart = (t, { date, startTime }) => {
     time: startTime,
   });
 };
-
-export const describeInterval = (t, slot) => `${describeStart(t, slot)} – ${slot.endTime}`;
 
 /** The content of an appointment's event, in a device calendar or an iCalendar file. */
 export const buildCalendarEvent = (t, appointment) => ({

@@ -46,6 +46,9 @@ export const countCalendarDays = (fromInstant, toInstant) =>
 
 export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
 
+/** For a date that starts a line: Spanish weekdays are in lower case. */
+export const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
 export const joinNames = (people) => people.map((person) => person.fullName).join(", ");
 
 export const joinUnitCodes = (units) => units.map((unit) => unit.code).join(", ");

@@ -77,6 +77,7 @@ export default {
     appointment: "Appointment",
     book: "Book an appointment",
     bookVisit: "Book a visit",
+    bookAgain: "Book another time",
     comingUp: "Coming up",
     views: {
       upcoming: "Upcoming",

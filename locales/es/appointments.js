@@ -78,6 +78,7 @@ export default {
     appointment: "Cita",
     book: "Agendar una cita",
     bookVisit: "Agendar visita",
+    bookAgain: "Agendar otro horario",
     comingUp: "Próxima cita",
     views: {
       upcoming: "Próximas",

@@ -17,11 +17,12 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useNow } from "../../hooks/useNow.js";
-import { isUpcoming } from "../../rules/appointments.js";
+import { isUpcoming, MISSED_STATUSES } from "../../rules/appointments.js";
 import { useAppointment } from "../../services/queries/appointments.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";
 import { colors, layout } from "../../styles/index.js";
-import { joinDetails } from "../../utils/format.js";
+import { capitalizeText, joinDetails } from "../../utils/format.js";
+import BookButton from "./BookButton.js";
 import CalendarButton from "./CalendarButton.js";
 import ChangeActions from "./ChangeActions.js";
 import OutcomeActions from "./OutcomeActions.js";
@@ -29,6 +30,7 @@ import OutcomeActions from "./OutcomeActions.js";
 const AppointmentSummary = ({ appointment, canManage }) => {
   const { t } = useTranslation();
   const { formatPattern } = useFormat();
+  const { user } = useSession();
   const now = useNow();
   return (
     <Card style={layout.stack}>
@@ -40,7 +42,7 @@ const AppointmentSummary = ({ appointment, canManage }) => {
       </View>
       <View>
         <Text variant="headline" color={colors.teal}>
-          {formatPattern(appointment.date, "EEE d MMM yyyy")}
+          {capitalizeText(formatPattern(appointment.date, "EEE d MMM yyyy"))}
         </Text>
         <Text variant="large">
           {joinDetails(
@@ -55,7 +57,9 @@ const AppointmentSummary = ({ appointment, canManage }) => {
         <>
           <DetailRow label={t("projects.project")} value={appointment.projectName} />
           <DetailRow label={t("projects.unit")} value={appointment.unitCode} />
-          <DetailRow label={t("cases.client")} value={appointment.clientName} />
+          {appointment.clientId !== user.id && (
+            <DetailRow label={t("cases.client")} value={appointment.clientName} />
+          )}
         </>
       )}
       {Boolean(appointment.note) && (
@@ -70,6 +74,9 @@ const AppointmentSummary = ({ appointment, canManage }) => {
     </Card>
   );
 };
+
+// A repair visit is booked again from its case.
+const isRebookable = ({ status, cases }) => MISSED_STATUSES.includes(status) && cases.length === 0;
 
 const AppointmentScreen = ({ params: { appointmentId, confirmed } }) => {
   const { t } = useTranslation();
@@ -96,6 +103,13 @@ const AppointmentScreen = ({ params: { appointmentId, confirmed } }) => {
           )}
           {canManage && <OutcomeActions appointment={appointment} />}
           <ChangeActions appointment={appointment} />
+          {!canManage && isRebookable(appointment) && (
+            <BookButton
+              title={t("appointments.bookAgain")}
+              projectId={appointment.projectId}
+              type={appointment.type}
+            />
+          )}
           {appointment.cases.length > 0 && <SectionLabel>{t("repairs.coveredCases")}</SectionLabel>}
           {appointment.cases.map(({ id, number, title }) => (
             <RowCard

@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { getAppointmentTitle } from "../../components/appointments/appointmentText.js";
+import {
+  describeInterval,
+  getAppointmentTitle,
+} from "../../components/appointments/appointmentText.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SegmentedTabs from "../../components/common/SegmentedTabs.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import { useSession } from "../../context/SessionContext.js";
-import { describeInterval } from "../../rules/appointments.js";
 import { useAppointments } from "../../services/queries/appointments.js";
 import { joinDetails } from "../../utils/format.js";
 import { buildEnumOptions } from "../../utils/lists.js";

@@ -4,8 +4,10 @@ import Text from "../../components/common/Text.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useIsOnline } from "../../context/SyncContext.js";
 import { layout } from "../../styles/index.js";
+import { appendQuery } from "../../utils/queryString.js";
 
-const BookButton = ({ title }) => {
+/** `projectId` and `type`, if given, are preselected in the booking form. */
+const BookButton = ({ title, projectId, type }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
   const isOnline = useIsOnline();
@@ -20,7 +22,7 @@ const BookButton = ({ title }) => {
         title={title}
         icon="add"
         disabled={!isOnline}
-        onPress={() => openLink("/appointments/book")}
+        onPress={() => openLink(appendQuery("/appointments/book", { projectId, type }))}
       />
     </>
   );

@@ -1,12 +1,12 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { getStartTitle } from "../../components/appointments/appointmentText.js";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import ErrorBanner from "../../components/common/ErrorBanner.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import StepFooter from "../../components/layout/StepFooter.js";
 import { useIsOnline } from "../../context/SyncContext.js";
-import { describeStart } from "../../rules/appointments.js";
 
 /** While this holds, live updates reflect the user's own booking and must not raise warnings. */
 export const isConfirming = (form) => form.isSubmitting || Boolean(form.savedState);
@@ -43,7 +43,7 @@ const SlotFormScreen = ({ form, selection, summary, submitTitle, isDisabled, ...
         <Banner message={t("appointments.offline")} />
       )}
       <StepFooter
-        title={slot ? describeStart(t, slot) : t("appointments.chooseTime")}
+        title={slot ? getStartTitle(t, slot) : t("appointments.chooseTime")}
         detail={summary}
       >
         <Button

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { getStartTitle } from "../../components/appointments/appointmentText.js";
 import Button from "../../components/common/Button.js";
 import RowCard from "../../components/common/RowCard.js";
 import Text from "../../components/common/Text.js";
@@ -11,7 +12,6 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useModal } from "../../hooks/useModal.js";
-import { describeStart } from "../../rules/appointments.js";
 import { slotChangeSchema } from "../../rules/slotSchemas.js";
 import { useSlotBookings } from "../../services/queries/appointments.js";
 import { useDeleteSlot, useEditSlot } from "../../services/queries/slots.js";
@@ -76,7 +76,7 @@ const SlotModal = ({ slot, onClose }) => {
   };
 
   return (
-    <SheetModal visible title={describeStart(t, slot)} onClose={onClose}>
+    <SheetModal visible title={getStartTitle(t, slot)} onClose={onClose}>
       <Text color={colors.muted} style={layout.centerText}>
         {joinDetails(
           t("availability.occupancy", { booked, capacity }),

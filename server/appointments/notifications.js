@@ -23,13 +23,13 @@ const notifyChange = (context, actor, appointment, change) =>
         start: describeStart(t, appointment),
       }),
       body: [
-        appointment.clientName,
-        appointment.unitCode,
-        appointment.projectName,
         appointment.cancelReason,
+        [appointment.clientName, appointment.unitCode, appointment.projectName]
+          .filter(Boolean)
+          .join(" · "),
       ]
         .filter(Boolean)
-        .join(" · "),
+        .join("\n"),
     }),
   });
 

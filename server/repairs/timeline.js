@@ -1,9 +1,8 @@
+import { MISSED_STATUSES } from "../../rules/appointments.js";
 import { isCaseActive } from "../../rules/cases.js";
 import { publishCase } from "../cases/notifications.js";
 import { appendCaseEvent } from "../cases/timeline.js";
 import { insertVisitRequest, listVisitCases } from "./store.js";
-
-const MISSED_STATUSES = ["cancelled", "no_show"];
 
 /** `change` is "moved", or the appointment's new status. */
 export const appendVisitEvent = (context, actor, { caseId, appointment, change }) => {

@@ -51,7 +51,7 @@ test("a booking shows on another open screen without a refetch of the month", as
   await expect(findTime(page, "09:00 · 1 left")).toBeVisible();
 });
 
-test("a client in Tokyo books, downloads, moves and cancels in the project's time", async ({
+test("a client in Tokyo books, downloads, moves, cancels and rebooks in the project's time", async ({
   scenario,
   openApp,
 }) => {
@@ -79,6 +79,11 @@ test("a client in Tokyo books, downloads, moves and cancels in the project's tim
   await pressButton(page, "Cancel");
   await pressButton(page, "Cancel appointment");
   await expect(findText(page, "No upcoming appointments")).toBeVisible();
+
+  await page.getByRole("tab", { name: "Past" }).click();
+  await pressButton(page, /^Site visit Cancelled/);
+  await pressButton(page, "Book another time");
+  await expect(findTime(page, "10:00")).toBeVisible();
 });
 
 test("booking is disabled offline, with the reason", async ({ scenario, openApp }) => {

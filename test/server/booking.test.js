@@ -189,7 +189,7 @@ describe("cancelling", () => {
     await manager.postBody(`${path}/cancel`, { reason: "Concrete pour" });
     const [notification] = await client.getItems("/notifications");
     assert.equal(notification.event, "appointment.cancelled");
-    assert.match(notification.body, /Concrete pour/);
+    assert.match(notification.body, /^Concrete pour\n/);
   });
 
   test("a neighbor cannot cancel", async (t) => {

@@ -21,12 +21,13 @@ import warranties from "./warranties.js";
  *                 `params` and `setParams`; params are strings from the path and its query
  *   permission    one permission, or an array of which any one is sufficient
  * menu: { order, icon, labelKey, section?, group?, staffLabelKey?, hintKey?, badge?, tabFor?,
- *         isInRail? }
+ *         isInRail?, detailPaths? }
  *   section     "work" and "home" are tiles on Home; "admin" entries are listed inside Admin
  *   group       the heading inside Admin, a key of `admin.groups` in locales/
  *   badge       a key of `badges` in GET /me
  *   tabFor      whose bottom bar shows it: "client", "staff" or both
  *   isInRail    shows an "admin" entry in the side rail too
+ *   detailPaths other paths under which the side rail highlights it
  */
 export const DESTINATIONS = [
   account,

@@ -1,6 +1,5 @@
 export default {
   caseQueue: {
-    chooseCase: "Choose a case to see it here",
     title: "Case queue",
     search: "Number, unit, client or words",
     assignee: "Assignee",

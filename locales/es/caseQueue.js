@@ -1,6 +1,5 @@
 export default {
   caseQueue: {
-    chooseCase: "Elige un caso para verlo aquí",
     title: "Bandeja",
     search: "Número, unidad, cliente o texto",
     assignee: "Responsable",

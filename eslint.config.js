@@ -40,6 +40,30 @@ const HERMES_RESTRICTIONS = [
   "MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!='next']",
 ].map((selector) => ({ selector, message: "Hermes lacks this built-in, or part of it." }));
 
+// The web globals that React Native and Expo provide on a phone.
+const PHONE_GLOBALS = [
+  "AbortController",
+  "FormData",
+  "URL",
+  "URLSearchParams",
+  "WebSocket",
+  "cancelAnimationFrame",
+  "cancelIdleCallback",
+  "clearInterval",
+  "clearTimeout",
+  "console",
+  "performance",
+  "queueMicrotask",
+  "requestAnimationFrame",
+  "requestIdleCallback",
+  "setInterval",
+  "setTimeout",
+  "structuredClone",
+];
+const BROWSER_ONLY_GLOBALS = Object.keys(globals.browser).filter(
+  (name) => !PHONE_GLOBALS.includes(name),
+);
+
 // Files under `target` cannot import from `from`.
 const IMPORT_ZONES = [
   { target: [...APP_PATHS, ...SHARED_PATHS, "server"], from: UNSHIPPED_PATHS },
@@ -149,22 +173,14 @@ module.exports = defineConfig([
     files: APP_FILES,
     ignores: ["services/device/browser/**"],
     rules: {
-      "no-restricted-globals": [
-        "error",
-        "window",
-        "document",
-        "navigator",
-        "location",
-        "localStorage",
-        "sessionStorage",
-        "indexedDB",
-        "crypto",
-      ],
+      "no-restricted-globals": ["error", ...BROWSER_ONLY_GLOBALS],
     },
   },
   {
     files: [...APP_FILES, "locales/**/*.js"],
     rules: { "no-restricted-syntax": ["error", ...HERMES_RESTRICTIONS] },
   },
+  // Nothing imports a test file, and the rule would walk the whole import graph again for each.
+  { files: ["test/**/*.{test,spec}.js"], rules: { "import/no-cycle": "off" } },
   { files: ["test/app/**/*.js"], languageOptions: { globals: globals.jest } },
 ]);

@@ -16,7 +16,6 @@ import { notificationSystem, setNotificationHandler } from "./fakes/notification
 import { biometricSensor, getItemAsync, setItemAsync } from "./fakes/secureStore.js";
 import { emitLink, pressButton } from "./support/actions.js";
 
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 
 const API_URL = "https://lintel.example";
@@ -47,6 +46,13 @@ describe("signInBrowser", () => {
     const callbackUrls = await collectCallbacks({ type: "dismiss" });
     await emitLink(CALLBACK_URL);
     expect(callbackUrls).toEqual([CALLBACK_URL]);
+  });
+
+  test("a callback that starts the app is reported", async () => {
+    Linking.getInitialURL.mockResolvedValueOnce(CALLBACK_URL);
+    const listener = jest.fn();
+    await act(async () => device.signInBrowser.subscribe(listener));
+    expect(listener.mock.calls).toEqual([[CALLBACK_URL]]);
   });
 
   test("a cancelled session reports nothing", async () => {

@@ -1,16 +1,15 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { Asset } from "expo-asset";
 import { createI18n } from "../../locales/index.js";
 import { DESTINATIONS } from "../../navigation/destinations/index.js";
 import { isDestinationPermitted } from "../../navigation/menu.js";
 import { navigationRef } from "../../navigation/router.js";
 import { SYSTEM_ROLES } from "../../rules/permissions.js";
 import { createLinkResolver } from "../screens/demoLinks.js";
-import { File, Paths } from "./fakes/fileSystem.js";
+import { File } from "./fakes/fileSystem.js";
 import { setUpDemoServer } from "./support/demoServer.js";
+import { installViewerPage } from "./support/pdfViewer.js";
 import { renderApp } from "./support/renderApp.js";
 
-jest.mock("../../assets/generated/pdfViewer.html", () => 1, { virtual: true });
 // Stands in for the PDF viewer's page, which reports when it has opened the document.
 jest.mock("react-native-webview", () => {
   const { useEffect, useEffectEvent } = require("react");
@@ -65,9 +64,7 @@ beforeAll(async () => {
 });
 
 beforeEach(() => {
-  const viewerFile = new File(Paths.cache, "pdfViewer.html");
-  viewerFile.write("<html></html>");
-  jest.spyOn(Asset, "loadAsync").mockResolvedValue([{ localUri: viewerFile.uri }]);
+  installViewerPage();
   File.downloadFileAsync.mockImplementation(async (_url, file) => file.write("%PDF"));
   jest.spyOn(console, "error").mockClear();
 });

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { pressButton, pressHardwareBack } from "./support/actions.js";
 import { setUpDemoServer } from "./support/demoServer.js";
 import { renderApp } from "./support/renderApp.js";
 
@@ -7,8 +9,6 @@ const demo = setUpDemoServer();
 
 const PAD_WIDTH = 300;
 const STROKE = Array.from({ length: 8 }, (_value, index) => ({ x: 20 + index * 30, y: 50 }));
-
-const pressByRole = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 const drawSignature = async ({ fullName }) => {
   const pad = await screen.findByLabelText(`Signature of ${fullName}`);
@@ -20,27 +20,41 @@ const drawSignature = async ({ fullName }) => {
   await screen.findByRole("button", { name: "Clear", disabled: false });
 };
 
-test("a walk resumes after a restart, is signed by touch and reaches the server", async () => {
-  const { manager, buyer } = demo.users;
-  const { id: unitId, projectId } = demo.units["T2-804"];
+/** Starts a walk of one room, and goes on to its outcome. */
+const walkToOutcome = async ({ id: unitId, projectId }) => {
+  const { manager } = demo.users;
   await manager.api.put(`/projects/${projectId}/checklist`, {
     rooms: [{ name: "Hall", location: "entrance", items: [{ name: "Door", category: "other" }] }],
     meters: [],
     keys: [],
   });
-  const { unmount } = await renderApp(demo, manager, `/units/${unitId}/handover`);
-  await pressByRole("button", "OK: Door");
-  await pressByRole("button", "Next");
+  await renderApp(demo, manager, `/units/${unitId}/handover`);
+  await pressButton("OK: Door");
+  await pressButton("Next");
   await screen.findByText("Outcome");
-  unmount();
+};
+
+if (Platform.OS === "android") {
+  test("the back button returns to the previous step of a handover", async () => {
+    await walkToOutcome(demo.units["T1-906"]);
+    await pressHardwareBack();
+    expect(await screen.findByText("Room 1 of 1")).toBeOnTheScreen();
+  });
+}
+
+test("a walk resumes after a restart, is signed by touch and reaches the server", async () => {
+  const { manager, buyer } = demo.users;
+  const { id: unitId } = demo.units["T2-804"];
+  await walkToOutcome(demo.units["T2-804"]);
+  screen.unmount();
 
   await renderApp(demo, manager, `/units/${unitId}/handover`);
-  await pressByRole("radio", /^Accepted/);
-  await pressByRole("button", "Next");
+  fireEvent.press(await screen.findByRole("radio", { name: /^Accepted/ }));
+  await pressButton("Next");
   await drawSignature(buyer);
-  await pressByRole("button", "Next");
+  await pressButton("Next");
   await drawSignature(manager);
-  await pressByRole("button", "Finish");
+  await pressButton("Finish");
 
   await screen.findByText("Handover certificate T2-804.pdf");
   const { items } = await manager.api.get("/handovers", { unitId });

@@ -4,9 +4,10 @@ import axios from "axios";
 import { Asset } from "expo-asset";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
-import { File, fileContents, Paths } from "./fakes/fileSystem.js";
+import { File, fileContents } from "./fakes/fileSystem.js";
 import { pressButton } from "./support/actions.js";
 import { setUpDemoServer } from "./support/demoServer.js";
+import { installViewerPage } from "./support/pdfViewer.js";
 import { renderApp } from "./support/renderApp.js";
 
 const mockInjectJavaScript = jest.fn();
@@ -19,17 +20,13 @@ jest.mock("react-native-webview", () => {
   };
   return { WebView };
 });
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("../../assets/generated/pdfViewer.html", () => 1, { virtual: true });
 
 const demo = setUpDemoServer();
 let downloadedBytes;
 
 beforeEach(() => {
   mockInjectJavaScript.mockClear();
-  const pageFile = new File(Paths.cache, "pdfViewer.html");
-  pageFile.write("<html></html>");
-  jest.spyOn(Asset, "loadAsync").mockResolvedValue([{ localUri: pageFile.uri }]);
+  installViewerPage();
   File.downloadFileAsync.mockReset().mockImplementation(async (url, file, { headers }) => {
     downloadedBytes = (await axios.get(url, { headers, responseType: "arraybuffer" })).data;
     file.write(downloadedBytes);
@@ -85,5 +82,11 @@ test("a WebView whose process was killed offers a retry", async () => {
   await openManual();
   const eventName = Platform.OS === "ios" ? "contentProcessDidTerminate" : "renderProcessGone";
   fireEvent(await screen.findByTestId("webView"), eventName);
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+});
+
+test("a viewer page that cannot be read offers a retry", async () => {
+  Asset.loadAsync.mockRejectedValue(new Error("Unable to download asset"));
+  await openManual();
   expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
 });

@@ -133,19 +133,9 @@ if (Platform.OS === "android") {
     expect(await screen.findByText("Keep editing")).toBeOnTheScreen();
   });
 
-  test("the back button returns to the previous step of a handover", async () => {
-    const { id: unitId, projectId } = demo.units["T2-804"];
-    await demo.users.manager.api.put(`/projects/${projectId}/checklist`, {
-      rooms: [{ name: "Hall", location: "entrance", items: [{ name: "Door", category: "other" }] }],
-      meters: [],
-      keys: [],
-    });
-    await renderApp(demo, demo.users.manager, `/units/${unitId}/handover`);
-    await pressButton("OK: Door");
-    await pressButton("Next");
-    await screen.findByText("Outcome");
-    await pressHardwareBack();
-    expect(await screen.findByText("Room 1 of 1")).toBeOnTheScreen();
+  test("the back button closes a sheet", async () => {
+    fireEvent(await openDepartmentSheet(), "requestClose");
+    await waitFor(() => expect(screen.queryByLabelText("Name")).toBeNull());
   });
 
   test("the back button ends a selection in the queue", async () => {

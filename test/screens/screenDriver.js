@@ -21,9 +21,7 @@ export const buildContextOptions = (demo, language, viewport) => ({
 
 const trackPendingRequests = (page) => {
   const requests = new Set();
-  page.on("request", (request) => {
-    if (!request.url().includes("/socket.io/")) requests.add(request);
-  });
+  page.on("request", (request) => requests.add(request));
   page.on("requestfinished", (request) => requests.delete(request));
   page.on("requestfailed", (request) => requests.delete(request));
   return requests;

@@ -33,8 +33,10 @@ jest.mock("expo-image-manipulator", () => require("../fakes/imageManipulator.js"
 jest.mock("expo-local-authentication", () => require("../fakes/secureStore.js"));
 jest.mock("expo-notifications", () => require("../fakes/notifications.js"));
 jest.mock("expo-secure-store", () => require("../fakes/secureStore.js"));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock("expo-video", () => require("../fakes/video.js"));
+jest.mock("../../../assets/generated/pdfViewer.html", () => 1, { virtual: true });
 
 configure({ asyncUtilTimeout: 30_000 });
 

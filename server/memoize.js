@@ -1,4 +1,5 @@
-const MAX_ENTRY_COUNT = 2000;
+// Warranties span more than ten years, and each of their dates takes an entry.
+const MAX_ENTRY_COUNT = 8000;
 
 /** Caches a pure function of strings and numbers. The cache is emptied when it is full. */
 export const memoize = (compute) => {

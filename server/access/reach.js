@@ -113,6 +113,23 @@ export const buildReachableSql = (reach, actor, options = {}) => {
   return `SELECT DISTINCT * FROM (${concatenateSelects(tieSelects)})`;
 };
 
+/** Counts the rows in reach that pass `filter`. No single tie of `reach` may yield a row twice. */
+export const countReachableRows = (db, actor, reach, { conditions, params }) => {
+  const countSql = `SELECT count(*) FROM (${buildReachableSql(reach, actor, { conditions })})`;
+  if (hasFullReach(reach, actor)) return db.getValue(countSql, params);
+
+  const filter = joinConditions(conditions);
+  const tieCounts = listActorTies(reach, actor).map(
+    (tie) => `SELECT count(*) AS rowCount FROM ${joinFromUser(reach, tie, { filter })}`,
+  );
+  // Removing duplicates is most of the cost, and is needed only if several ties have rows.
+  return db.getValue(
+    `SELECT iif(max(rowCount) = sum(rowCount), max(rowCount), (${countSql}))
+     FROM (${tieCounts.join(" UNION ALL ")})`,
+    { ...params, actorId: actor.id },
+  );
+};
+
 /** Whether the row `id` exists and is in `actor`'s reach. It does not check permissions. */
 export const isInReach = (db, actor, reach, id) => {
   const reachableSql = buildReachableSql(reach, actor, {

@@ -1,5 +1,5 @@
 import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
-import { buildReachableSql } from "../access/reach.js";
+import { countReachableRows } from "../access/reach.js";
 import { createHouseholdTie, createManagerTie } from "../access/ties.js";
 import { selectItem, selectPageJson } from "../db/paging.js";
 import { CASE_WORDS } from "../db/search.js";
@@ -71,16 +71,13 @@ export const listCasesAsJson = (db, actor, query) =>
   selectPageJson(db, actor, {
     view: CASE_VIEW,
     filter: buildFilter(CASE_FILTERS, query),
-    search: { source: CASE_WORDS, buildExactQuery: buildNumberQuery },
+    search: { source: CASE_WORDS, buildIndexQuery: buildNumberQuery },
     order: CASE_ORDERS[query.sort ?? "newest"],
     query,
   });
 
-export const countCases = (db, actor, query) => {
-  const { params, ...filter } = buildFilter(CASE_FILTERS, query);
-  const reachableSql = buildReachableSql(CASE_REACH, actor, filter);
-  return db.getValue(`SELECT count(*) FROM (${reachableSql})`, { ...params, actorId: actor.id });
-};
+export const countCases = (db, actor, query) =>
+  countReachableRows(db, actor, CASE_REACH, buildFilter(CASE_FILTERS, query));
 
 /** Counts the active cases of all projects: `{unassigned, dueBeforeDate}`. `date` is in UTC. */
 export const sumActiveCaseCounts = (db, date) =>

@@ -7,15 +7,15 @@ import { extendFilter, ROW_KEYS_SQL } from "./sql.js";
  * A page therefore starts as a scan of the list's own rows, which a common word ends early. The
  * scan is abandoned for the index once the matches prove sparse.
  *
- * search: { source, scanCondition?, keyCondition?, buildExactQuery? }
+ * search: { source, scanCondition?, keyCondition?, buildIndexQuery? }
  *   source           the table of stored words, and its FTS5 index
  *   scanCondition    SQL for whether the row matches, built with `buildScanCondition`
  *   keyCondition     the same, built with ROW_KEYS_SQL, which selects the matches in `source`
  *                    Both are needed only if `source` describes another table than the list's.
- *   buildExactQuery  `(text) => FTS5 query | undefined`, for input that is not matched by prefix
+ *   buildIndexQuery  `(text) => FTS5 query | undefined`, for input that skips the scan
  */
 
-const INITIAL_SCAN_BUDGET = 500;
+const INITIAL_SCAN_BUDGET = 300;
 const SCAN_BUDGET_PER_MATCH = 50;
 // Up to this many matches, testing the ties of each is faster than following the actor's ties.
 const MAX_SELECTIVE_MATCH_COUNT = 200;
@@ -46,7 +46,7 @@ const createScanPredicate = (phrases) => {
 /** Narrows `filter` to the rows that the FTS5 index finds for `query.q`. */
 export const buildIndexFilter = (db, actor, { view: { reach }, search, filter, query }) => {
   const { index, columns } = search.source;
-  const expression = search.buildExactQuery?.(query.q) ?? buildPrefixQuery(parsePhrases(query.q));
+  const expression = search.buildIndexQuery?.(query.q) ?? buildPrefixQuery(query.q);
   const { rowKeys, matchCount } = db.getRow(
     `SELECT json_group_array(rowid) AS rowKeys, count(*) AS matchCount
      FROM ${index} WHERE ${index} MATCH @match`,
@@ -64,7 +64,7 @@ export const buildIndexFilter = (db, actor, { view: { reach }, search, filter, q
 export const searchRows = (db, actor, options, selectRows) => {
   const { view, search, filter, query } = options;
   const phrases = parsePhrases(query.q);
-  if (phrases.length > 0 && !search.buildExactQuery?.(query.q)) {
+  if (phrases.length > 0 && !search.buildIndexQuery?.(query.q)) {
     const { scanCondition = buildScanCondition(search.source, `${view.reach.alias}.rowid`) } =
       search;
     try {

@@ -20,5 +20,7 @@ export const containsPhrases = (storedWords, phrases) =>
   phrases.every((phrase) => storedWords.includes(` ${phrase}`));
 
 /** The FTS5 equivalent of `containsPhrases`. Quoting keeps a phrase from being an operator. */
-export const buildPrefixQuery = (phrases) =>
-  phrases.map((phrase) => `"${phrase}"*`).join(" ") || '""';
+export const buildPrefixQuery = (text) =>
+  parsePhrases(text)
+    .map((phrase) => `"${phrase}"*`)
+    .join(" ") || '""';

@@ -4,6 +4,7 @@ import { createUnitTies } from "../access/ties.js";
 import { createId } from "../db/ids.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildScanCondition, USER_WORDS } from "../db/search.js";
+import { buildPrefixQuery } from "../db/searchText.js";
 import { buildFilter, extendFilter, ROW_KEYS_SQL } from "../db/sql.js";
 
 export const UNIT_REACH = {
@@ -47,6 +48,8 @@ const UNIT_SEARCH = {
     CROSS JOIN unitOwners ON unitOwners.userId = users.id
     CROSS JOIN units owned ON owned.id = unitOwners.unitId
     WHERE users.seq IN (${ROW_KEYS_SQL}))`,
+  // Input with a digit is a unit code, and matches too few names for a scan.
+  buildIndexQuery: (text) => (/\d/.test(text) ? buildPrefixQuery(text) : undefined),
 };
 
 export const listUnits = (db, actor, query) =>

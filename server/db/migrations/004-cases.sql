@@ -50,8 +50,8 @@ CREATE INDEX assignedClients ON cases (assigneeId, clientId);
 CREATE INDEX casesByDueAt ON cases (active, dueAt);
 -- The columns after seq let a filter skip a case without reading its row.
 CREATE INDEX caseFiltersByProject ON cases (projectId, seq, status, type, assigneeId);
-CREATE INDEX casesByRepresentative ON cases (repUserId, seq, status, type);
-CREATE INDEX casesByAssignee ON cases (assigneeId, seq, status, type);
+CREATE INDEX casesByRepresentative ON cases (repUserId, seq, status, type, projectId);
+CREATE INDEX casesByAssignee ON cases (assigneeId, seq, status, type, projectId);
 CREATE INDEX casesByStatus ON cases (status, seq, type);
 CREATE INDEX caseQueue ON cases (active, priority, dueAt, seq, unassigned, status, type);
 CREATE INDEX caseQueueByProject

@@ -9,13 +9,14 @@ import { ApiError } from "../http/errors.js";
  * reach: { table, alias, permission, ties, isPrivate? }
  *   permission  needed to read a row; any one of an array is sufficient
  *   isPrivate   `reach.all` does not apply
- * tie: { userColumn, through?, condition?, repeatedColumn?, sortColumnCopy?, isStaffTie? }
+ * tie: { userColumn, through?, condition?, repeatedColumn?, sortColumnCopy?, index?, isStaffTie? }
  *   userColumn  the column that holds the tied user's id
  *   through     the tables between the user and the row, the user's side first
  *   condition   the join condition of those tables
  *   repeatedColumn  a column of the first table, and the only one that `condition` reads, whose
  *               values repeat for one user. Lists join each of its values once.
  *   sortColumnCopy  `{column, copy}`: an indexed copy, in the second table, of the row's sort column
+ *   index       a covering index of the row's table, where the planner would prefer another
  *   isStaffTie  the tie counts only while the user has a staff role
  */
 
@@ -48,7 +49,7 @@ const joinTables = (tables) => tables.join(" CROSS JOIN ");
 
 const joinFromUser = (reach, tie, { filter, direction = "ASC" }) => {
   const tables = tie.repeatedColumn ? omitRepeatedRows(tie, direction) : (tie.through ?? []);
-  return `${joinTables([...tables, nameTable(reach)])}
+  return `${joinTables([...tables, nameTable(reach)])} ${tie.index ? `INDEXED BY ${tie.index}` : ""}
     WHERE ${buildActorCondition(tie)} AND ${filter}`;
 };
 

@@ -46,15 +46,21 @@ export const createProjectTies = (projectColumn) => [
 ];
 
 /** The ties to a unit and to the rows that follow it through a resale, such as warranties. */
-export const createUnitTies = (unitColumn, projectColumn) => [
+export const createUnitTies = (unitColumn, projectColumn, unitIndex) => [
   createOwnerTie(unitColumn),
   createManagerTie(projectColumn),
-  { ...createOwnerTie(unitColumn), isStaffTie: true, userColumn: "ownership.repUserId" },
+  {
+    ...createOwnerTie(unitColumn),
+    isStaffTie: true,
+    userColumn: "ownership.repUserId",
+    index: unitIndex,
+  },
   {
     isStaffTie: true,
     userColumn: "assigned.assigneeId",
     through: ["cases assigned"],
     condition: `${unitColumn} = assigned.unitId`,
     repeatedColumn: "assigned.unitId",
+    index: unitIndex,
   },
 ];

@@ -12,7 +12,7 @@ export const UNIT_REACH = {
   alias: "unit",
   // Every feature names units in its pickers and filters.
   permission: ALL_PERMISSIONS,
-  ties: createUnitTies("unit.id", "unit.projectId"),
+  ties: createUnitTies("unit.id", "unit.projectId", "unitsById"),
 };
 
 const UNIT_VIEW = {

@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, describe, test } from "node:test";
+import { findActor } from "../../server/access/store.js";
+import { listReportCases } from "../../server/reports/caseListStore.js";
 import { recordPlanSteps } from "../support/queryPlans.js";
 import { buildCaseInput, seedScenario } from "../support/scenario.js";
 import { startTestServer } from "../support/testServer.js";
@@ -50,6 +52,7 @@ const HOT_REQUESTS = [
   ["client", "GET /notifications", "notificationsByUser (userId=? AND isListed=?)"],
   ["client", "GET /news", "newsItemsByProject (projectId=?)"],
   ["representative", "GET /projects", "unitOwnersByRepresentative (repUserId=?)"],
+  ["representative", "GET /units", "unitsById (id=?)"],
   ["manager", "GET /units", "unitsByProject (projectId=?)"],
   ["representative", "GET /units/{unitId}", "assignedUnits (assigneeId=? AND unitId=?)"],
   ["manager", "GET /clients?q=clara", "unitOwnersByName (projectId=?)"],
@@ -105,6 +108,26 @@ describe("query plans", () => {
       assert.deepEqual(
         steps.filter((step) => /^SCAN|AUTOMATIC/.test(step) && !BOUNDED_SCAN_PATTERN.test(step)),
         [],
+      );
+    });
+  }
+
+  // The route runs this query on a worker thread, where its plan cannot be recorded.
+  for (const [userKey, subset, expectedIndex] of [
+    ["admin", undefined, "allCasesByOpening"],
+    ["admin", "resolvedInRange", "allCasesByResolution"],
+    ["manager", undefined, "casesByOpening"],
+    ["representative", undefined, "casesByRepresentative"],
+  ]) {
+    test(`the cases behind a figure as ${userKey} seek ${expectedIndex}`, async (t) => {
+      const { db } = scenario.server;
+      const input = { actor: findActor(db, scenario[userKey].id), query: { subset } };
+
+      const steps = await recordPlanSteps(t, db, () => listReportCases(db, input));
+
+      assert.ok(
+        steps.some((step) => step.includes(`INDEX ${expectedIndex} (`)),
+        steps.join("\n"),
       );
     });
   }

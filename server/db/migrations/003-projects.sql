@@ -25,7 +25,8 @@ CREATE TABLE units (
   UNIQUE (projectId, code)
 ) STRICT;
 CREATE INDEX unitsByProject ON units (projectId, sortKey);
--- The code lets a search skip a unit without reading its row.
+-- These let a list sort, and a search skip, a unit without reading its row.
+CREATE INDEX unitsById ON units (id, sortKey, code);
 CREATE INDEX unitsByCode ON units (sortKey, seq, code);
 
 CREATE TABLE unitOwners (

@@ -29,6 +29,14 @@ export default {
       project: "Create a project",
       units: "Add its units",
       phases: "Plan its phases",
+      invitations: "Invite the owners",
+    },
+    hints: {
+      user: "A colleague or a client",
+      project: "Its name, city and managers",
+      units: "One by one, or from a file",
+      phases: "To show the build's progress",
+      invitations: "They get no mail until you do",
     },
   },
 };

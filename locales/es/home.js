@@ -29,6 +29,14 @@ export default {
       project: "Crea un proyecto",
       units: "Agrega sus unidades",
       phases: "Planea sus etapas",
+      invitations: "Invita a los propietarios",
+    },
+    hints: {
+      user: "Un colega o un cliente",
+      project: "Nombre, ciudad y gerentes",
+      units: "Una a una o desde archivo",
+      phases: "Para mostrar el avance",
+      invitations: "Antes no reciben correos",
     },
   },
 };

@@ -3,11 +3,13 @@ import Card from "../../components/common/Card.js";
 import ProgressBar from "../../components/common/ProgressBar.js";
 import RowCard from "../../components/common/RowCard.js";
 import Text from "../../components/common/Text.js";
+import Grid from "../../components/layout/Grid.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
 import { useSetupStatus } from "../../services/queries/users.js";
-import { colors } from "../../styles/index.js";
+import { colors, layout } from "../../styles/index.js";
 
-const listSteps = ({ hasOtherUser, firstProjectId, hasUnit, hasPhase }) => {
+const listSteps = ({ hasOtherUser, firstProjectId, hasUnit, hasPhase, hasInvitedOwner }) => {
   const newProjectLink = "/admin/projects/new";
   return [
     { name: "user", icon: "person-add-outline", isDone: hasOtherUser, link: "/admin/users/new" },
@@ -29,6 +31,12 @@ const listSteps = ({ hasOtherUser, firstProjectId, hasUnit, hasPhase }) => {
       isDone: hasPhase,
       link: firstProjectId ? `/projects/${firstProjectId}/phases` : newProjectLink,
     },
+    {
+      name: "invitations",
+      icon: "mail-outline",
+      isDone: hasInvitedOwner,
+      link: "/admin/invitations",
+    },
   ];
 };
 
@@ -36,6 +44,7 @@ const listSteps = ({ hasOtherUser, firstProjectId, hasUnit, hasPhase }) => {
 const SetupChecklist = () => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
+  const isWide = useIsWide();
   const { data: status } = useSetupStatus();
   const steps = status ? listSteps(status) : [];
   const openSteps = steps.filter((step) => !step.isDone);
@@ -43,21 +52,24 @@ const SetupChecklist = () => {
 
   const progressText = t("setup.stepsLeft", { count: openSteps.length });
   return (
-    <Card>
+    <Card style={layout.stack}>
       <Text variant="headline" color={colors.teal}>
         {t("setup.title")}
       </Text>
       <Text color={colors.muted}>{progressText}</Text>
       <ProgressBar percent={100 - (100 * openSteps.length) / steps.length} label={progressText} />
-      {openSteps.map(({ name, icon, link }) => (
-        <RowCard
-          key={name}
-          variant="flat"
-          icon={icon}
-          title={t(`setup.steps.${name}`)}
-          onPress={() => openLink(link)}
-        />
-      ))}
+      <Grid columnCount={isWide ? 2 : 1}>
+        {openSteps.map(({ name, icon, link }) => (
+          <RowCard
+            key={name}
+            variant="flat"
+            icon={icon}
+            title={t(`setup.steps.${name}`)}
+            subtitle={t(`setup.hints.${name}`)}
+            onPress={() => openLink(link)}
+          />
+        ))}
+      </Grid>
     </Card>
   );
 };

@@ -4,4 +4,10 @@ export const getSetupStatus = (db) => ({
   firstProjectId: db.getValue("SELECT min(id) FROM projects"),
   hasUnit: db.getValue("SELECT 1 FROM units LIMIT 1") === 1,
   hasPhase: db.getValue("SELECT 1 FROM phases LIMIT 1") === 1,
+  hasInvitedOwner:
+    db.getValue(
+      `SELECT 1 FROM users
+       WHERE coalesce(invitedAt, authSubject) IS NOT NULL
+         AND EXISTS (SELECT 1 FROM unitOwners WHERE userId = users.id) LIMIT 1`,
+    ) === 1,
 });

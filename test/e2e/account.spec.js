@@ -38,7 +38,7 @@ test("acceptance check 1: a new client signs in and sees the client menu and the
   });
   await server.admin.postBody("/units", { projectId: project.id, code: "A-12" });
   const adminPage = await openApp(server.admin);
-  await pressButton(adminPage, "Create your first user");
+  await pressButton(adminPage, /^Create your first user/);
   await fillClientForm(adminPage, "elena@example.com");
   await toggleOptions(adminPage, "Units", ["A-12"]);
   await pressButton(adminPage, "Save");

@@ -45,7 +45,7 @@ test("a defect goes from an empty production server to resolved", async ({ signI
   const admin = await signInAs("ada@example.com");
 
   await test.step("the administrator creates a manager, a project, its phases and a unit", async () => {
-    await pressButton(admin, "Create your first user");
+    await pressButton(admin, /^Create your first user/);
     await fillUserForm(admin, {
       fullName: "Marta Mejía",
       email: "marta@example.com",
@@ -55,7 +55,7 @@ test("a defect goes from an empty production server to resolved", async ({ signI
     await expect(findButton(admin, "Send invitation")).toBeVisible();
     await pressButton(admin, "Back");
 
-    await pressButton(admin, "Create a project");
+    await pressButton(admin, /^Create a project/);
     await fillField(admin, "Name", "Mirador del Río");
     await fillField(admin, "City", "Medellín");
     await pressButton(admin, /^Time zone: /);

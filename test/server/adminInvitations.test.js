@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { createUninvitedClient, summarizeError } from "../support/admin.js";
 import { addProjectClients } from "../support/audience.js";
 import { startScenario } from "../support/scenario.js";
+import { startTestServer } from "../support/testServer.js";
 
 /** Adds `buyer`, who co-owns both units and has never signed in. */
 const startWithBuyer = async (t, fields) => {
@@ -95,4 +96,21 @@ test("exactly one of userId and projectId is required", async (t) => {
   const { project, buyer, sendInvitation } = await startWithBuyer(t);
   assert.equal((await sendInvitation({})).status, 422);
   assert.equal((await sendInvitation({ userId: buyer.id, projectId: project.id })).status, 422);
+});
+
+test("setup reports an invited owner only after the invitation", async (t) => {
+  const server = await startTestServer();
+  t.after(() => server.close());
+  const { admin } = server;
+  const { id: projectId } = await admin.postBody("/projects", {
+    name: "Los Cedros",
+    city: "Cali",
+    timeZone: "America/Bogota",
+  });
+  const unit = await admin.postBody("/units", { projectId, code: "A-1" });
+  await createUninvitedClient(server, "nora@example.com", { unitIds: [unit.id] });
+  assert.equal((await admin.getBody("/admin/setup")).hasInvitedOwner, false);
+
+  await admin.postBody("/admin/invitations", { projectId });
+  assert.equal((await admin.getBody("/admin/setup")).hasInvitedOwner, true);
 });

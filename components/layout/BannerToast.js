@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { layout, sizes, spacing } from "../../styles/index.js";
+import { layout, spacing } from "../../styles/index.js";
 import Card from "../common/Card.js";
 import Text from "../common/Text.js";
 import Icon from "../icons/Icon.js";
 
 /** A pressable notification inside the page. `text1` is its title and `text2` its body. */
-const BannerToast = ({ text1, text2, isVisible, onPress }) => (
-  <View role="status" aria-live="polite" aria-hidden={!isVisible} style={styles.frame}>
+const BannerToast = ({ text1, text2, isVisible, onPress, style }) => (
+  <View role="status" aria-live="polite" aria-hidden={!isVisible} style={style}>
     <Card
       aria-label={`${text1}. ${text2}`}
       disabled={!isVisible}
@@ -24,10 +24,6 @@ const BannerToast = ({ text1, text2, isVisible, onPress }) => (
   </View>
 );
 
-const styles = StyleSheet.create({
-  // The margins leave the header's back button and action uncovered.
-  frame: { maxWidth: sizes.sheet, marginHorizontal: sizes.touchTarget + spacing.lg },
-  card: { paddingVertical: spacing.md },
-});
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.md } });
 
 export default BannerToast;

@@ -9,7 +9,7 @@ import BannerToast from "./BannerToast.js";
 
 const ToastCard = ({ icon, color, text1 }) =>
   Boolean(text1) && (
-    <Card role="status" aria-live="polite" style={[layout.tightRow, styles.card]}>
+    <Card role="status" aria-live="polite" style={[layout.tightRow, styles.frame, styles.card]}>
       <Icon name={icon} color={color} />
       <Text variant="strong" style={layout.shrink}>
         {text1}
@@ -18,7 +18,7 @@ const ToastCard = ({ icon, color, text1 }) =>
   );
 
 const TOAST_CONFIG = {
-  banner: (props) => <BannerToast {...props} />,
+  banner: (props) => <BannerToast {...props} style={styles.frame} />,
   success: (props) => <ToastCard icon="checkmark-circle" color={colors.teal} {...props} />,
   error: (props) => <ToastCard icon="alert-circle" color={colors.red} {...props} />,
 };
@@ -29,11 +29,8 @@ const ToastHost = () => (
 
 const styles = StyleSheet.create({
   // The margins leave the header's back button and action uncovered.
-  card: {
-    maxWidth: sizes.sheet,
-    marginHorizontal: sizes.touchTarget + spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  frame: { maxWidth: sizes.sheet, marginHorizontal: sizes.touchTarget + spacing.lg },
+  card: { paddingVertical: spacing.md },
 });
 
 export default ToastHost;

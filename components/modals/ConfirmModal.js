@@ -17,6 +17,7 @@ const ConfirmModal = ({
   variant = "primary",
   onConfirm,
   onClose,
+  children,
 }) => {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -43,6 +44,7 @@ const ConfirmModal = ({
       <Text color={colors.muted} style={layout.centerText}>
         {message}
       </Text>
+      {children}
       <ErrorBanner message={errorMessage} />
       <Button
         title={confirmTitle}

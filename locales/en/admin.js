@@ -107,7 +107,7 @@ export default {
   },
   invitations: {
     title: "Invitations",
-    menuHint: "Welcome a project's owners by e-mail",
+    menuHint: "Welcome each project's owners",
     intro:
       "Owners get no notification e-mails until you invite them or they sign in. To invite one person, open them in Users.",
     send: "Send invitation",

@@ -21,7 +21,7 @@ export default {
     image_required: "Elige una foto.",
     pdf_required: "Elige un PDF.",
     network: "No se puede conectar con el servidor. Revisa tu conexión.",
-    offline: "Estás sin conexión. Esta acción la necesita.",
+    offline: "Estás sin conexión. Conéctate para hacer esto.",
     unexpected: "Algo salió mal. Inténtalo de nuevo.",
     device_storage_full:
       "Este dispositivo no tiene espacio para guardarlo. Libera espacio e inténtalo de nuevo.",
@@ -36,7 +36,7 @@ export default {
     upload_limit: "Llegaste al límite diario de archivos. Inténtalo de nuevo mañana.",
     import_busy: "Hay otras importaciones en curso. Inténtalo de nuevo en un minuto.",
     camera_failed: "No se pudo abrir la cámara. Elige de la galería.",
-    picker_failed: "No se pudo abrir. Intenta de nuevo o elige otro archivo.",
+    picker_failed: "No se pudo abrir. Inténtalo de nuevo o elige otro archivo.",
   },
   validation: {
     required: "Este dato es obligatorio.",

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Card from "../../components/common/Card.js";
-import Chip from "../../components/common/Chip.js";
 import ChipRow from "../../components/common/ChipRow.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import Text from "../../components/common/Text.js";
+import FilterChip from "../../components/forms/FilterChip.js";
 import Icon from "../../components/icons/Icon.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import { useFormat } from "../../hooks/useFormat.js";
@@ -41,28 +41,6 @@ const ActivityCard = ({ entry }) => {
   );
 };
 
-const CategoryFilter = ({ value, onChange }) => {
-  const { t } = useTranslation();
-  const options = [
-    { value: undefined, label: t("common.all") },
-    ...buildEnumOptions(t, "activity.categories", ACTIVITY_CATEGORIES),
-  ];
-  return (
-    <ChipRow role="tablist">
-      {options.map((option) => (
-        <Chip
-          key={option.label}
-          role="tab"
-          aria-selected={option.value === value}
-          isSelected={option.value === value}
-          label={option.label}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </ChipRow>
-  );
-};
-
 const ActivityScreen = ({ params: { category, subjectId }, setParams }) => {
   const { t } = useTranslation();
   return (
@@ -72,7 +50,14 @@ const ActivityScreen = ({ params: { category, subjectId }, setParams }) => {
       rowGap={spacing.sm}
       header={
         !subjectId && (
-          <CategoryFilter value={category} onChange={(value) => setParams({ category: value })} />
+          <ChipRow>
+            <FilterChip
+              label={t("common.type")}
+              options={buildEnumOptions(t, "activity.categories", ACTIVITY_CATEGORIES)}
+              value={category}
+              onChange={(value) => setParams({ category: value })}
+            />
+          </ChipRow>
         )
       }
       renderItem={(entry) => <ActivityCard entry={entry} />}

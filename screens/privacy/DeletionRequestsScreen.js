@@ -50,14 +50,8 @@ const DeletionRequestsScreen = () => {
   return (
     <>
       <ListScreen
-        hasHero
         title={t("deletionRequests.title")}
         query={useDeletionRequests()}
-        header={
-          <Card style={layout.stack}>
-            <RetentionSummary />
-          </Card>
-        }
         renderItem={(client) => (
           <RequestCard client={client} onAnonymize={() => setSelectedClient(client)} />
         )}
@@ -78,7 +72,9 @@ const DeletionRequestsScreen = () => {
           variant="danger"
           onConfirm={() => anonymizeUser.mutateAsync(selectedClient.id)}
           onClose={() => setSelectedClient(null)}
-        />
+        >
+          <RetentionSummary />
+        </ConfirmModal>
       )}
     </>
   );

@@ -6,8 +6,8 @@ import DueText from "../../components/cases/DueText.js";
 export const buildCaseColumns = (t) => [
   { key: "number", title: t("reports.columns.number"), width: 112 },
   { key: "title", title: t("reports.columns.title"), flex: 2.4, variant: "strong" },
-  { key: "projectName", title: t("reports.columns.project"), flex: 1.4 },
-  { key: "unitCode", title: t("reports.columns.unit"), flex: 0.8 },
+  { key: "projectName", title: t("reports.columns.project"), flex: 1.4, isOptional: true },
+  { key: "unitCode", title: t("reports.columns.unit"), width: 64 },
   {
     key: "assignee",
     title: t("reports.columns.assignee"),

@@ -25,8 +25,8 @@ test("a client downloads their data and asks for deletion, which an administrato
 
   const adminPage = await openApp(admin, "/admin");
   await pressButton(adminPage, /Deletion requests/);
-  await expect(findText(adminPage, "What is kept, and why")).toBeVisible();
   await pressButton(adminPage, "Anonymise");
+  await expect(findText(adminPage, "What is kept, and why")).toBeVisible();
   await pressButton(adminPage.getByRole("dialog", { name: "Anonymise Clara Núñez?" }), "Anonymise");
   await expect(findText(adminPage, "No pending requests")).toBeVisible();
   await expect(findButton(clientPage, "Sign in")).toBeVisible();

@@ -84,6 +84,7 @@ test("a conversation catches up after its socket dies silently", async ({ scenar
   const { server, client, manager } = scenario;
   const conversation = await startConversation(client, manager);
   const page = await openApp(client);
+  await page.clock.install();
   const connections = [];
   await page.routeWebSocket(/\/ws/, (socket) => {
     const connection = { isDead: false, frameCount: 0 };
@@ -103,6 +104,9 @@ test("a conversation catches up after its socket dies silently", async ({ scenar
 
   connections[0].isDead = true;
   await manager.postBody(conversation.messagesPath, { text: "Missed" });
+  // The first heartbeat sends a ping, and the second finds that no pong arrived.
+  await page.clock.fastForward(HEARTBEAT_INTERVAL_MS);
+  await page.clock.fastForward(HEARTBEAT_INTERVAL_MS);
   await expect(findText(page, "Missed")).toBeVisible({ timeout: 3 * HEARTBEAT_INTERVAL_MS });
   expect(connections).toHaveLength(2);
 });

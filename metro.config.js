@@ -11,4 +11,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });
 
+// Metro keeps one core free, which halves its speed on a machine with two.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 module.exports = config;

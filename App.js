@@ -1,7 +1,6 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { I18nextProvider } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -9,9 +8,10 @@ import { ICON_FONT } from "./components/icons/Icon.js";
 import ToastHost from "./components/layout/ToastHost.js";
 import { DeviceContext } from "./context/DeviceContext.js";
 import { SessionProvider } from "./context/SessionContext.js";
+import { TranslationProvider } from "./hooks/useTranslation.js";
 import { createI18n } from "./locales/index.js";
 import SessionGate from "./navigation/SessionGate.js";
-import { LANGUAGES } from "./rules/users.js";
+import { LANGUAGES } from "./rules/languages.js";
 import { colors, fonts } from "./styles/index.js";
 
 const FONT_FILES = {
@@ -30,13 +30,13 @@ const App = ({ device }) => {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <DeviceContext value={device}>
-          <I18nextProvider i18n={i18n}>
+          <TranslationProvider i18n={i18n}>
             <SessionProvider i18n={i18n}>
               <StatusBar style="light" />
               <SessionGate i18n={i18n} areFontsSettled={areFontsLoaded || Boolean(fontError)} />
               <ToastHost />
             </SessionProvider>
-          </I18nextProvider>
+          </TranslationProvider>
         </DeviceContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

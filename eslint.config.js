@@ -147,7 +147,7 @@ module.exports = defineConfig([
   },
   {
     files: APP_FILES,
-    ignores: ["services/device/**"],
+    ignores: ["services/device/**", "hooks/useTranslation.js"],
     rules: {
       "no-restricted-imports": [
         "error",
@@ -163,6 +163,7 @@ module.exports = defineConfig([
               name: "date-fns",
               message: "Import date-fns/<function>: Metro bundles whole modules.",
             },
+            { name: "react-i18next", message: "Use hooks/useTranslation." },
             { name: "@expo/vector-icons", message: "Use components/icons/Icon." },
           ],
         },

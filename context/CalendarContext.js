@@ -1,5 +1,5 @@
 import { createContext, useContext, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../hooks/useTranslation.js";
 import { createCalendarSync } from "../services/CalendarService.js";
 import { useDevice } from "./DeviceContext.js";
 import { useServices } from "./ServicesContext.js";

@@ -1,5 +1,4 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useDevice } from "../context/DeviceContext.js";
 import { useSession } from "../context/SessionContext.js";
 import { MINUTE_MS } from "../rules/time.js";
@@ -10,6 +9,7 @@ import {
 } from "../services/SessionService.js";
 import { deleteServerData } from "../services/UserServices.js";
 import { AppError, getErrorMessage } from "../utils/errors.js";
+import { useTranslation } from "./useTranslation.js";
 
 export const LOCK_TIMEOUT_MINUTES = 10;
 

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useSyncExternalStore } from "react";
-import { useTranslation } from "react-i18next";
 import { useServices } from "../context/ServicesContext.js";
+import { useTranslation } from "./useTranslation.js";
 
 /**
  * A JSON value of the signed-in user that survives a restart. Local files stay in storage for as

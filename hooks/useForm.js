@@ -1,8 +1,8 @@
 import { useFormik } from "formik";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { translateFieldErrors, validateInput } from "../rules/validation.js";
 import { getErrorMessage } from "../utils/errors.js";
+import { useTranslation } from "./useTranslation.js";
 
 /**
  * Formik over a schema from rules/, with the server's field errors shown like the schema's own.

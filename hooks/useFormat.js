@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { createFormatters } from "../utils/format.js";
+import { useTranslation } from "./useTranslation.js";
 
 export const useFormat = () => {
   const { language } = useTranslation().i18n;

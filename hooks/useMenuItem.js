@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { useBadgeLabel } from "../components/common/Badge.js";
 import { useRouter } from "../context/RouterContext.js";
 import { useBadges } from "../services/queries/account.js";
+import { useTranslation } from "./useTranslation.js";
 
 /** The label, badge and press behaviour of a menu item, shared by tiles, tabs and the side rail. */
 export const useMenuItem = (item) => {

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
 import { useDevice } from "../context/DeviceContext.js";
 import { useRouter } from "../context/RouterContext.js";
 import { useServices } from "../context/ServicesContext.js";
@@ -7,6 +6,7 @@ import { importAsset } from "../services/PickerService.js";
 import { getErrorMessage } from "../utils/errors.js";
 import { showErrorToast } from "../utils/toasts.js";
 import { useDraft } from "./useDraft.js";
+import { useTranslation } from "./useTranslation.js";
 
 // Android can end the app while the camera is open, and then delivers the photo to the next start.
 // The pick in progress is stored as `{link, recoveryKey, kinds}`, and gains `files` on recovery.

@@ -1,5 +1,5 @@
 import { createInstance } from "i18next";
-import { DEFAULT_LANGUAGE } from "../rules/users.js";
+import { DEFAULT_LANGUAGE } from "../rules/languages.js";
 import englishCatalogs from "./en/index.js";
 import spanishCatalogs from "./es/index.js";
 

@@ -1,11 +1,11 @@
 import { createElement, memo } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../components/common/Button.js";
 import EmptyState from "../components/common/EmptyState.js";
 import ErrorBoundary from "../components/layout/ErrorBoundary.js";
 import ScrollScreen from "../components/layout/ScrollScreen.js";
 import { useRouter } from "../context/RouterContext.js";
 import { useSession } from "../context/SessionContext.js";
+import { useTranslation } from "../hooks/useTranslation.js";
 import { DESTINATIONS } from "./destinations/index.js";
 import { isDestinationPermitted } from "./menu.js";
 import { useIsSuperseded } from "./StackEntry.js";

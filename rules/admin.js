@@ -1,5 +1,5 @@
+import { LANGUAGES } from "./languages.js";
 import { ALL_PERMISSIONS } from "./permissions.js";
-import { LANGUAGES } from "./users.js";
 import {
   createBooleanField,
   createEnumField,

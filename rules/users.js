@@ -1,3 +1,4 @@
+import { LANGUAGES } from "./languages.js";
 import {
   createBooleanField,
   createEmailField,
@@ -10,8 +11,6 @@ import {
   REQUIRED,
 } from "./validation.js";
 
-export const LANGUAGES = ["en", "es"];
-export const DEFAULT_LANGUAGE = "en";
 const MAX_UNITS_PER_USER = 500;
 
 export const userSchema = createSchema({

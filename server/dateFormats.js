@@ -1,4 +1,4 @@
-import { DEFAULT_LANGUAGE } from "../rules/users.js";
+import { DEFAULT_LANGUAGE } from "../rules/languages.js";
 import { memoize } from "./memoize.js";
 
 const LOCALES = { en: "en-GB", es: "es-CO" };

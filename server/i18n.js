@@ -1,5 +1,5 @@
 import { createI18n } from "../locales/index.js";
-import { DEFAULT_LANGUAGE, LANGUAGES } from "../rules/users.js";
+import { DEFAULT_LANGUAGE, LANGUAGES } from "../rules/languages.js";
 
 const i18n = createI18n();
 

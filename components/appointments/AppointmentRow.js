@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 import Card from "../common/Card.js";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { WEEKDAYS } from "../../rules/slotRanges.js";
 import { colors, layout, radii, sizes, spacing, tones } from "../../styles/index.js";
 import { buildMonthGrid, shiftMonth } from "../../utils/months.js";

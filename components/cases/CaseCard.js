@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { isCaseActive } from "../../rules/cases.js";
 import { colors, layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import Tag from "../common/Tag.js";
 
 const STATUS_TONES = {

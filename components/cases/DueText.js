@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { isCaseActive, isCaseOverdue } from "../../rules/cases.js";
 import { colors } from "../../styles/index.js";
 import { countCalendarDays } from "../../utils/format.js";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../styles/index.js";
 import Card from "../common/Card.js";
 import Tag from "../common/Tag.js";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { QUEUE_VIEWS } from "../../rules/cases.js";
 import { useQueueSummary } from "../../services/queries/cases.js";
 import { colors, layout, radii, spacing } from "../../styles/index.js";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { MAX_RATING } from "../../rules/cases.js";
 import IconButton from "../common/IconButton.js";
 import Icon from "../icons/Icon.js";

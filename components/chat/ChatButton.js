@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useSession } from "../../context/SessionContext.js";
 import { useOpenChat } from "../../hooks/useOpenChat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import Button from "../common/Button.js";
 
 /** Opens the conversation with the user `userId`. It renders nothing without `chat.use`. */

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useOpenChat } from "../../hooks/useOpenChat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 import IconButton from "../common/IconButton.js";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, radii, spacing } from "../../styles/index.js";
 import Text from "./Text.js";
 

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../styles/index.js";
 import Icon from "../icons/Icon.js";
 import { inputStyles } from "./Field.js";

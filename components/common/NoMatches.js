@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import EmptyState from "./EmptyState.js";
 
 /** The empty state of a list whose search or filters exclude every row. */

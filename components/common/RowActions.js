@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import IconButton from "./IconButton.js";
 
 /** Move up, move down and edit, for the row at `index` of an ordered list. `onMove(toIndex)`. */

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, spacing } from "../../styles/index.js";
 
 const Spinner = ({ color = colors.teal, isInline = false }) => {

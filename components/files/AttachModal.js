@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useDevice } from "../../context/DeviceContext.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { usePickTracking } from "../../hooks/usePendingPick.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { MIME_TYPES } from "../../rules/files.js";
 import { importAsset } from "../../services/PickerService.js";
 import { getErrorMessage } from "../../utils/errors.js";

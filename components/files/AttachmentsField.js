@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { MAX_ATTACHMENTS } from "../../rules/files.js";
 import Button from "../common/Button.js";
 import Field from "../common/Field.js";

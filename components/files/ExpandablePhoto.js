@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import Touchable from "../common/Touchable.js";
 import GalleryModal from "./GalleryModal.js";
 import RemoteImage, { thumbnailStyles } from "./RemoteImage.js";

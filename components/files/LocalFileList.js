@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { getFileKind } from "../../rules/files.js";
 import { colors, layout, radii, sizes, spacing } from "../../styles/index.js";
 import Touchable from "../common/Touchable.js";

@@ -1,10 +1,10 @@
 import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useCallback, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDevice } from "../../context/DeviceContext.js";
 import { useResource } from "../../hooks/useResource.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useFileSource } from "../../services/queries/files.js";
 import { colors, layout, radii, spacing } from "../../styles/index.js";
 import { AppError, getErrorMessage } from "../../utils/errors.js";

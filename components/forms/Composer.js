@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, spacing } from "../../styles/index.js";
 import { getErrorMessage } from "../../utils/errors.js";
 import ErrorBanner from "../common/ErrorBanner.js";

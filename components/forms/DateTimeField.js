@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDevice } from "../../context/DeviceContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../styles/index.js";
 import Field from "../common/Field.js";
 import IconButton from "../common/IconButton.js";

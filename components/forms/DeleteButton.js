@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import Button from "../common/Button.js";
 import ConfirmModal from "../modals/ConfirmModal.js";
 

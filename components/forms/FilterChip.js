@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import Chip from "../common/Chip.js";
 import SelectModal from "../modals/SelectModal.js";
 

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
-import { LANGUAGES } from "../../rules/users.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { LANGUAGES } from "../../rules/languages.js";
 import { buildEnumOptions } from "../../utils/lists.js";
 import ChoiceField from "../common/ChoiceField.js";
 

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 import FilterChip from "./FilterChip.js";

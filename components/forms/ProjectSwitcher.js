@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 import SegmentedTabs from "../common/SegmentedTabs.js";
 import SelectField from "./SelectField.js";

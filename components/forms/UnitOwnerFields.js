@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 import ChoiceField from "../common/ChoiceField.js";
 import UnitField from "./UnitField.js";

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useManagesProject } from "../../hooks/useManagesProject.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { CHECKLIST_PERMISSIONS } from "../../rules/handover.js";
 import Button from "../common/Button.js";
 

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 import Card from "../common/Card.js";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useUnitHandovers } from "../../services/queries/handover.js";
 import SectionLabel from "../common/SectionLabel.js";
 import HandoverList from "./HandoverList.js";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useWalkDraft } from "../../hooks/useWalkDraft.js";
 import { listDefects } from "../../rules/handover.js";
 import { layout } from "../../styles/index.js";

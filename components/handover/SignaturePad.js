@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Line, Path } from "react-native-svg";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { SIGNATURE_SIZE } from "../../rules/handover.js";
 import { MAX_SIGNATURE_LENGTH } from "../../rules/handoverSchemas.js";
 import { colors, layout, radii, sizes } from "../../styles/index.js";

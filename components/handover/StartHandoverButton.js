@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useWalkDraft } from "../../hooks/useWalkDraft.js";
 import Button from "../common/Button.js";
 

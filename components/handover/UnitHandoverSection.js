@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useWalkDraft } from "../../hooks/useWalkDraft.js";
 import { useUnsentHandovers, useWalkSetup } from "../../services/queries/handover.js";
 import { colors } from "../../styles/index.js";

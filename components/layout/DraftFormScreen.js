@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import Banner from "../common/Banner.js";
 import Button from "../common/Button.js";
 import ErrorBanner from "../common/ErrorBanner.js";

@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useRouter } from "../../context/RouterContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { sizes } from "../../styles/index.js";
 import Button from "../common/Button.js";
 import ErrorBanner from "../common/ErrorBanner.js";

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRouter } from "../../context/RouterContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../styles/index.js";
 import IconButton from "../common/IconButton.js";
 import Spinner from "../common/Spinner.js";

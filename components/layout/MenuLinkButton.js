@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import Button from "../common/Button.js";
 
 /** Opens the menu destination `name`. It renders nothing if the user's role lacks that entry. */

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useIsOnline } from "../../context/SyncContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { getErrorMessage, isRefusal } from "../../utils/errors.js";
 import Button from "../common/Button.js";
 import EmptyState from "../common/EmptyState.js";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useHardwareBack } from "../../hooks/useHardwareBack.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout } from "../../styles/index.js";
 import IconButton from "../common/IconButton.js";
 import Text from "../common/Text.js";

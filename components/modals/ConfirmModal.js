@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout } from "../../styles/index.js";
 import { getErrorMessage } from "../../utils/errors.js";
 import Button from "../common/Button.js";

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import Button from "../common/Button.js";
 import ErrorBanner from "../common/ErrorBanner.js";
 import { SubmitContext } from "../common/SubmitContext.js";

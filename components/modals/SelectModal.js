@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { foldText } from "../../rules/text.js";
 import Button from "../common/Button.js";
 import CheckRow from "../common/CheckRow.js";

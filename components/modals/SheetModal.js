@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import {
   Animated,
   KeyboardAvoidingView,
@@ -10,6 +9,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, radii, sizes, spacing } from "../../styles/index.js";
 import { CompactButtonsContext } from "../common/CompactButtonsContext.js";
 import IconButton from "../common/IconButton.js";

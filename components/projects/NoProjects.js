@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import Button from "../common/Button.js";
 import EmptyState from "../common/EmptyState.js";
 

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import EmptyState from "../common/EmptyState.js";
 import MenuLinkButton from "../layout/MenuLinkButton.js";
 

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useIsOnline, useOutboxItems } from "../../context/SyncContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../styles/index.js";
 import Text from "../common/Text.js";
 import Icon from "../icons/Icon.js";

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext.js";
 import { useIsOnline } from "../../context/SyncContext.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors } from "../../styles/index.js";
 import Banner from "../common/Banner.js";
 import Button from "../common/Button.js";

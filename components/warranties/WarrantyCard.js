@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
 import { getWarrantyState } from "../../rules/warranties.js";
 import { colors, layout } from "../../styles/index.js";

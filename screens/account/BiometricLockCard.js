@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Card from "../../components/common/Card.js";
 import ErrorBanner from "../../components/common/ErrorBanner.js";
@@ -7,6 +6,7 @@ import Toggle from "../../components/common/Toggle.js";
 import { useDevice } from "../../context/DeviceContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { LOCK_TIMEOUT_MINUTES, useBiometricLock } from "../../hooks/useBiometricLock.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../styles/index.js";
 
 const BiometricLockCard = () => {

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Avatar from "../../components/common/Avatar.js";
 import Button from "../../components/common/Button.js";
@@ -13,6 +12,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useOutboxItems } from "../../context/SyncContext.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useChangeLanguage, useSignOut } from "../../services/queries/account.js";
 import { layout } from "../../styles/index.js";
 import { formatRoleName, joinDetails } from "../../utils/format.js";

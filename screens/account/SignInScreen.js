@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import Text from "../../components/common/Text.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../styles/index.js";
 import { getErrorMessage } from "../../utils/errors.js";
 import WelcomeLayout from "./WelcomeLayout.js";

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useBiometricLock } from "../../hooks/useBiometricLock.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import WelcomeLayout from "./WelcomeLayout.js";
 
 const UnlockScreen = () => {

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import Tag from "../../components/common/Tag.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { getAccountStatus } from "../../rules/admin.js";
 
 const STATUS_TONES = {

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ConfirmModal from "../../components/modals/ConfirmModal.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useSaveUser } from "../../services/queries/users.js";
 import { useTransferableWorkload } from "./useTransferableWorkload.js";
 

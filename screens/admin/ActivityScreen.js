@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Card from "../../components/common/Card.js";
 import ChipRow from "../../components/common/ChipRow.js";
@@ -8,6 +7,7 @@ import FilterChip from "../../components/forms/FilterChip.js";
 import Icon from "../../components/icons/Icon.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { ACTIVITY_CATEGORIES } from "../../rules/activity.js";
 import { useActivity } from "../../services/queries/admin.js";
 import { layout, spacing } from "../../styles/index.js";

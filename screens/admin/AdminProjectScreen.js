@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
@@ -14,6 +13,7 @@ import QueryState from "../../components/layout/QueryState.js";
 import NoUnits from "../../components/projects/NoUnits.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSearch } from "../../hooks/useSearch.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useProject, useUnits } from "../../services/queries/projects.js";
 import { layout } from "../../styles/index.js";
 import { formatTimeZone, joinNames } from "../../utils/format.js";

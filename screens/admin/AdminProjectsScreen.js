@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import RowCard from "../../components/common/RowCard.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import NoProjects from "../../components/projects/NoProjects.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { joinDetails, joinNames } from "../../utils/format.js";
 

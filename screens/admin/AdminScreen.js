@@ -1,11 +1,11 @@
 import { Fragment } from "react";
-import { useTranslation } from "react-i18next";
 import RowCard from "../../components/common/RowCard.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import Grid from "../../components/layout/Grid.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 const AdminScreen = () => {
   const { t } = useTranslation();

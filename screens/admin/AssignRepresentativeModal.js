@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { representativeAssignmentSchema } from "../../rules/admin.js";
 import { useAssignRepresentative } from "../../services/queries/users.js";
 import { showToast } from "../../utils/toasts.js";

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
@@ -15,6 +14,7 @@ import MenuLinkButton from "../../components/layout/MenuLinkButton.js";
 import StepFooter from "../../components/layout/StepFooter.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useSearch } from "../../hooks/useSearch.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useClients, useFetchClientIds, useStaff } from "../../services/queries/users.js";
 import { layout, spacing } from "../../styles/index.js";
 import { joinDetails, joinUnitCodes } from "../../utils/format.js";

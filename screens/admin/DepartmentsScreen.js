@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import RowCard from "../../components/common/RowCard.js";
@@ -8,6 +7,7 @@ import DeleteButton from "../../components/forms/DeleteButton.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { departmentSchema } from "../../rules/admin.js";
 import {
   useDeleteDepartment,

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import RowCard from "../../components/common/RowCard.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 /** Opens the activity log of one user, unit or role. It needs `admin.activity`. */
 const HistoryCard = ({ subjectId }) => {

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import TextField from "../../components/common/TextField.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 /** The `fullName` and `email` fields of a user `form`. */
 const IdentityFields = ({ form }) => {

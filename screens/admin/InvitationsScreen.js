@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
 import DetailRow from "../../components/common/DetailRow.js";
@@ -10,6 +9,7 @@ import QueryState from "../../components/layout/QueryState.js";
 import NoProjects from "../../components/projects/NoProjects.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { useInvitationSummary } from "../../services/queries/users.js";
 import { colors } from "../../styles/index.js";

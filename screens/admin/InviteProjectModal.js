@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import CheckRow from "../../components/common/CheckRow.js";
 import LanguageField from "../../components/forms/LanguageField.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { invitationSchema } from "../../rules/admin.js";
 import { useSendInvitations } from "../../services/queries/users.js";
 import { showToast } from "../../utils/toasts.js";

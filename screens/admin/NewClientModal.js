@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import QueryState from "../../components/layout/QueryState.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { userSchema } from "../../rules/users.js";
 import { useRoles, useSaveUser } from "../../services/queries/users.js";
 import IdentityFields from "./IdentityFields.js";

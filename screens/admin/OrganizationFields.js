@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import SelectField from "../../components/forms/SelectField.js";
 import Columns from "../../components/layout/Columns.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useDepartments, usePositions } from "../../services/queries/admin.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import ClientField from "../../components/forms/ClientField.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { joinNames } from "../../utils/format.js";
 import NewClientModal from "./NewClientModal.js";
 

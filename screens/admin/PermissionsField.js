@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Card from "../../components/common/Card.js";
 import CheckRow from "../../components/common/CheckRow.js";
 import Text from "../../components/common/Text.js";
 import Columns from "../../components/layout/Columns.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { canGrantPermissions, PERMISSION_GROUPS } from "../../rules/permissions.js";
 import { toggleItem } from "../../utils/lists.js";
 

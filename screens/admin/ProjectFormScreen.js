@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import TextField from "../../components/common/TextField.js";
 import SelectField from "../../components/forms/SelectField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
@@ -7,6 +6,7 @@ import { useDevice } from "../../context/DeviceContext.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { projectSchema } from "../../rules/projects.js";
 import { useProject, useSaveProject, useTimeZones } from "../../services/queries/projects.js";
 import { useStaff } from "../../services/queries/users.js";

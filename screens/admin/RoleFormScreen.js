@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import TextField from "../../components/common/TextField.js";
@@ -10,6 +9,7 @@ import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { roleSchema } from "../../rules/admin.js";
 import {
   canGrantPermissions,

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import RowCard from "../../components/common/RowCard.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useRoles } from "../../services/queries/users.js";
 import { formatRoleName, joinDetails } from "../../utils/format.js";
 

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import CheckRow from "../../components/common/CheckRow.js";
 import Field from "../../components/common/Field.js";
 import QueryState from "../../components/layout/QueryState.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useStaff } from "../../services/queries/users.js";
 import { formatRoleName } from "../../utils/format.js";
 

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import TextField from "../../components/common/TextField.js";
 import DateTimeField from "../../components/forms/DateTimeField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { unitSchema } from "../../rules/projects.js";
 import { useProject, useSaveUnit, useUnit } from "../../services/queries/projects.js";
 import OwnersField, { buildUnitInput } from "./OwnersField.js";

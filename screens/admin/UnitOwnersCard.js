@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ChatButton from "../../components/chat/ChatButton.js";
 import Avatar from "../../components/common/Avatar.js";
@@ -14,6 +13,7 @@ import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { unitSchema } from "../../rules/projects.js";
 import { useSaveUnit } from "../../services/queries/projects.js";
 import { colors, layout } from "../../styles/index.js";

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import UnitHandoverSection from "../../components/handover/UnitHandoverSection.js";
 import Columns from "../../components/layout/Columns.js";
 import HeaderButton from "../../components/layout/HeaderButton.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import HistoryCard from "./HistoryCard.js";
 import UnitOwnersCard from "./UnitOwnersCard.js";
 import { UnitAppointments, UnitCases, UnitWarranties } from "./UnitSections.js";

@@ -1,5 +1,4 @@
 import { Fragment } from "react";
-import { useTranslation } from "react-i18next";
 import AppointmentRow from "../../components/appointments/AppointmentRow.js";
 import CaseCard from "../../components/cases/CaseCard.js";
 import Button from "../../components/common/Button.js";
@@ -9,6 +8,7 @@ import Text from "../../components/common/Text.js";
 import QueryState from "../../components/layout/QueryState.js";
 import WarrantyCard from "../../components/warranties/WarrantyCard.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors } from "../../styles/index.js";
 import { PREVIEW_COUNT } from "./useUnitQueries.js";
 

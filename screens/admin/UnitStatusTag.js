@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import Tag from "../../components/common/Tag.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 const STATUS_TONES = { unsold: "neutral", sold: "info", delivered: "success" };
 

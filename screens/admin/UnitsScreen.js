@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import ChipRow from "../../components/common/ChipRow.js";
 import NoMatches from "../../components/common/NoMatches.js";
 import RowCard from "../../components/common/RowCard.js";
@@ -11,6 +10,7 @@ import NoUnits from "../../components/projects/NoUnits.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSearch } from "../../hooks/useSearch.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useUnits } from "../../services/queries/projects.js";
 import { joinDetails, joinNames } from "../../utils/format.js";
 import { buildEnumOptions } from "../../utils/lists.js";

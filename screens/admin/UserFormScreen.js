@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import LanguageField from "../../components/forms/LanguageField.js";
 import SelectField from "../../components/forms/SelectField.js";
 import UnitField from "../../components/forms/UnitField.js";
@@ -7,6 +6,7 @@ import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { canGrantPermissions } from "../../rules/permissions.js";
 import { userSchema } from "../../rules/users.js";
 import { useRoles, useSaveUser, useUser } from "../../services/queries/users.js";

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Avatar from "../../components/common/Avatar.js";
 import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { getAccountStatus } from "../../rules/admin.js";
 import { layout, spacing } from "../../styles/index.js";
 import { formatRoleName, joinDetails, joinUnitCodes } from "../../utils/format.js";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ChatButton from "../../components/chat/ChatButton.js";
 import Avatar from "../../components/common/Avatar.js";
@@ -14,6 +13,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { getAccountStatus } from "../../rules/admin.js";
 import { canGrantPermissions } from "../../rules/permissions.js";
 import { useRoles, useUser } from "../../services/queries/users.js";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ChipRow from "../../components/common/ChipRow.js";
 import NoMatches from "../../components/common/NoMatches.js";
@@ -8,6 +7,7 @@ import ProjectFilter from "../../components/forms/ProjectFilter.js";
 import TableScreen from "../../components/layout/TableScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSearch } from "../../hooks/useSearch.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useRoles, useUsers } from "../../services/queries/users.js";
 import { formatRoleName, joinUnitCodes } from "../../utils/format.js";
 import AccountStatusTag from "./AccountStatusTag.js";

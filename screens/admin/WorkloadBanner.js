@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useTransferableWorkload } from "./useTransferableWorkload.js";
 
 const WorkloadBanner = ({ user }) => {

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   describeTimes,
@@ -17,6 +16,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSplitSelection } from "../../hooks/useSplitSelection.js";
 import { useToday } from "../../hooks/useToday.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { isCalendarDate } from "../../rules/validation.js";
 import { useAppointments } from "../../services/queries/appointments.js";
 import { useProjects } from "../../services/queries/projects.js";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppointmentStatusTag from "../../components/appointments/AppointmentStatusTag.js";
 import {
@@ -17,6 +16,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { isUpcoming, MISSED_STATUSES } from "../../rules/appointments.js";
 import { useAppointment } from "../../services/queries/appointments.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import {
   describeInterval,
   getAppointmentTitle,
@@ -7,6 +6,7 @@ import EmptyState from "../../components/common/EmptyState.js";
 import SegmentedTabs from "../../components/common/SegmentedTabs.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useAppointments } from "../../services/queries/appointments.js";
 import { joinDetails } from "../../utils/format.js";
 import { buildEnumOptions } from "../../utils/lists.js";

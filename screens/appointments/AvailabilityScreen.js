@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { describeTimes } from "../../components/appointments/appointmentText.js";
 import MonthCalendar from "../../components/appointments/MonthCalendar.js";
 import TypeTabs, { parseTypeParam } from "../../components/appointments/TypeTabs.js";
@@ -12,6 +11,7 @@ import Columns from "../../components/layout/Columns.js";
 import QueryState from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import DayActions from "./DayActions.js";
 import ProjectLoader from "./ProjectLoader.js";
 import SlotModal from "./SlotModal.js";

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import Text from "../../components/common/Text.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useIsOnline } from "../../context/SyncContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../styles/index.js";
 import { appendQuery } from "../../utils/queryString.js";
 

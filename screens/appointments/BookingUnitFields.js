@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import ChoiceField from "../../components/common/ChoiceField.js";
 import UnitOwnerFields from "../../components/forms/UnitOwnerFields.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 
 /** Staff pick a unit and one of its owners. A client picks only among several `ownUnits`. */

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import Text from "../../components/common/Text.js";
 import Icon from "../../components/icons/Icon.js";
 import { useDevice } from "../../context/DeviceContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useAddToCalendar, useCalendarLinks } from "../../services/queries/calendar.js";
 import { colors, layout } from "../../styles/index.js";
 import { getErrorMessage } from "../../utils/errors.js";

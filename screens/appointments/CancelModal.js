@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import Text from "../../components/common/Text.js";
 import TextField from "../../components/common/TextField.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { describeStart } from "../../rules/appointments.js";
 import { cancellationSchema } from "../../rules/appointmentSchemas.js";
 import { useCancelAppointment } from "../../services/queries/appointments.js";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import Text from "../../components/common/Text.js";
@@ -6,6 +5,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { canClientChange, isUpcoming } from "../../rules/appointments.js";
 import CancelModal from "./CancelModal.js";
 

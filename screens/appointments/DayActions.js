@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import DeleteButton from "../../components/forms/DeleteButton.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useBlockDay, useClearDay } from "../../services/queries/slots.js";
 
 /** The bulk actions of one day's `slots`. `onAction` runs before each change. */

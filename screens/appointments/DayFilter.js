@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import MonthCalendar from "../../components/appointments/MonthCalendar.js";
 import Button from "../../components/common/Button.js";
@@ -7,6 +6,7 @@ import Chip from "../../components/common/Chip.js";
 import SheetModal from "../../components/modals/SheetModal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { spacing } from "../../styles/index.js";
 import { getMonth } from "../../utils/months.js";
 

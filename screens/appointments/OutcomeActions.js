@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import StartHandoverButton from "../../components/handover/StartHandoverButton.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { APPOINTMENT_OUTCOMES, canRecordOutcome } from "../../rules/appointments.js";
 import { useRecordOutcome } from "../../services/queries/appointments.js";
 

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { describeStart } from "../../rules/appointments.js";
 import { rescheduleSchema } from "../../rules/appointmentSchemas.js";
 import {

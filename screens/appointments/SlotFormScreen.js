@@ -1,5 +1,4 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { getStartTitle } from "../../components/appointments/appointmentText.js";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
@@ -7,6 +6,7 @@ import ErrorBanner from "../../components/common/ErrorBanner.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import StepFooter from "../../components/layout/StepFooter.js";
 import { useIsOnline } from "../../context/SyncContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 /** While this holds, live updates reflect the user's own booking and must not raise warnings. */
 export const isConfirming = (form) => form.isSubmitting || Boolean(form.savedState);

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { getStartTitle } from "../../components/appointments/appointmentText.js";
 import Button from "../../components/common/Button.js";
 import RowCard from "../../components/common/RowCard.js";
@@ -12,6 +11,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { slotChangeSchema } from "../../rules/slotSchemas.js";
 import { useSlotBookings } from "../../services/queries/appointments.js";
 import { useDeleteSlot, useEditSlot } from "../../services/queries/slots.js";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import MonthCalendar from "../../components/appointments/MonthCalendar.js";
 import Button from "../../components/common/Button.js";
@@ -8,6 +7,7 @@ import Columns from "../../components/layout/Columns.js";
 import MenuLinkButton from "../../components/layout/MenuLinkButton.js";
 import QueryState from "../../components/layout/QueryState.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 import { useDayHeading } from "./useDayHeading.js";

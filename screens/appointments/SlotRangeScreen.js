@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import TypeTabs, { parseTypeParam } from "../../components/appointments/TypeTabs.js";
 import Banner from "../../components/common/Banner.js";
 import CheckRow from "../../components/common/CheckRow.js";
@@ -13,6 +12,7 @@ import FormScreen from "../../components/layout/FormScreen.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useToday } from "../../hooks/useToday.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { listRangeDates, listStartTimes, WEEKDAYS } from "../../rules/slotRanges.js";
 import { slotRangeSchema } from "../../rules/slotSchemas.js";
 import { addCalendarDays } from "../../rules/time.js";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import FieldRow from "../../components/common/FieldRow.js";
 import DateTimeField from "../../components/forms/DateTimeField.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 const TimeRangeFields = ({ form, dateHint }) => {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { joinDetails } from "../../utils/format.js";
 
 /** The heading over one day's slots, such as "Thursday 21 · Medellín time". */

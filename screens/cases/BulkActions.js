@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
@@ -9,6 +8,7 @@ import SelectModal from "../../components/modals/SelectModal.js";
 import SheetModal from "../../components/modals/SheetModal.js";
 import { useHardwareBack } from "../../hooks/useHardwareBack.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { CASE_STATUSES, MAX_BULK_CASES, STAFF_TRANSITIONS } from "../../rules/cases.js";
 import { useAssignCases, useMoveCases } from "../../services/queries/cases.js";
 import { layout } from "../../styles/index.js";

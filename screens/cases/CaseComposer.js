@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import SegmentedTabs from "../../components/common/SegmentedTabs.js";
 import Composer from "../../components/forms/Composer.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useComposerDraft } from "../../hooks/useComposerDraft.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { MAX_CASE_TEXT_LENGTH } from "../../rules/caseSchemas.js";
 import { MAX_ATTACHMENTS } from "../../rules/files.js";
 import { useSubmitComment } from "../../services/queries/cases.js";

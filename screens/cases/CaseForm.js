@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import ChoiceField from "../../components/common/ChoiceField.js";
 import Text from "../../components/common/Text.js";
 import TextField from "../../components/common/TextField.js";
@@ -8,6 +7,7 @@ import DraftFormScreen from "../../components/layout/DraftFormScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { CASE_CATEGORIES, CASE_LOCATIONS, CASE_TYPES, getResponseDays } from "../../rules/cases.js";
 import { caseSchema } from "../../rules/caseSchemas.js";
 import { useSubmitCase } from "../../services/queries/cases.js";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import CaseCard from "../../components/cases/CaseCard.js";
 import PendingCaseCard from "../../components/cases/PendingCaseCard.js";
 import QueueSummary from "../../components/cases/QueueSummary.js";
@@ -15,6 +14,7 @@ import { useSession } from "../../context/SessionContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { useSplitSelection } from "../../hooks/useSplitSelection.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { isCaseActive } from "../../rules/cases.js";
 import { NEW_CASE_QUEUE_KEY, useCases } from "../../services/queries/cases.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";

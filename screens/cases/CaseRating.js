@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import RatingStars from "../../components/cases/RatingStars.js";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useRateCase } from "../../services/queries/cases.js";
 import { colors, layout } from "../../styles/index.js";
 import { showToast } from "../../utils/toasts.js";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import CaseStatusTag from "../../components/cases/CaseStatusTag.js";
 import DueText from "../../components/cases/DueText.js";
@@ -7,6 +6,7 @@ import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
 import AttachmentList from "../../components/files/AttachmentList.js";
 import WarrantyStandingTag from "../../components/warranties/WarrantyStandingTag.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
@@ -10,6 +9,7 @@ import { useSession } from "../../context/SessionContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
 import { useComposerDraft } from "../../hooks/useComposerDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { describeCaseEvent } from "../../rules/caseEvents.js";
 import { colors, layout, radii, spacing } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";

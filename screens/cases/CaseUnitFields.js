@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import SelectField from "../../components/forms/SelectField.js";
 import { describeUnit } from "../../components/forms/UnitField.js";
 import UnitOwnerFields from "../../components/forms/UnitOwnerFields.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 /** Clients pick among their own units, which works offline. Staff pick a unit and its owner. */
 const CaseUnitFields = ({ form }) => {

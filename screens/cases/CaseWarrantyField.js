@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import SelectField from "../../components/forms/SelectField.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { getWarrantyStanding } from "../../rules/warranties.js";
 
 const NO_ITEM = "none";

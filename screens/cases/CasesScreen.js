@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import CaseCard from "../../components/cases/CaseCard.js";
 import PendingCaseCard from "../../components/cases/PendingCaseCard.js";
 import EmptyState from "../../components/common/EmptyState.js";
@@ -7,6 +6,7 @@ import ListScreen from "../../components/layout/ListScreen.js";
 import SplitView from "../../components/layout/SplitView.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
 import { useSplitSelection } from "../../hooks/useSplitSelection.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { CASE_TYPES } from "../../rules/cases.js";
 import { NEW_CASE_QUEUE_KEY, useCases } from "../../services/queries/cases.js";
 import { buildEnumOptions } from "../../utils/lists.js";

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useDraft } from "../../hooks/useDraft.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { CASE_DRAFT_VERSION, getCaseDraftName } from "./caseDraft.js";
 
 /** Opens the case form, and says so if a half-written case is waiting there. */

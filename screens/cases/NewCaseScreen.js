@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import RecordLoader from "../../components/layout/RecordLoader.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import NoProjects from "../../components/projects/NoProjects.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useOutboxItems } from "../../context/SyncContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { CASE_TYPES } from "../../rules/cases.js";
 import { useCase } from "../../services/queries/cases.js";
 import { useUnit } from "../../services/queries/projects.js";

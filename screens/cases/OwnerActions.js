@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { canReopenCase, isCaseActive } from "../../rules/cases.js";
 import ResolutionPrompt from "./ResolutionPrompt.js";
 

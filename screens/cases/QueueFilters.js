@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import ChipRow from "../../components/common/ChipRow.js";
 import FilterChip from "../../components/forms/FilterChip.js";
 import ProjectFilter from "../../components/forms/ProjectFilter.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { CASE_STATUSES, CASE_TYPES } from "../../rules/cases.js";
 import { useUnit } from "../../services/queries/projects.js";
 import { useStaff } from "../../services/queries/users.js";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { getOutcomeSection } from "../../components/cases/outcomeText.js";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
@@ -6,6 +5,7 @@ import ButtonRow from "../../components/common/ButtonRow.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { canReopenCase, getReopenDeadline } from "../../rules/cases.js";
 import { useChangeCaseStatus } from "../../services/queries/cases.js";
 import StatusChangeModal from "./StatusChangeModal.js";

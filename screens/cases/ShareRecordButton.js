@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import HeaderButton from "../../components/layout/HeaderButton.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useShareDownload } from "../../services/queries/files.js";
 
 const ShareRecordButton = ({ caseRecord: { id, number } }) => {

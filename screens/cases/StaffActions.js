@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { describeAssignee } from "../../components/cases/CaseCard.js";
 import ClientRow from "../../components/clients/ClientRow.js";
 import Button from "../../components/common/Button.js";
@@ -8,6 +7,7 @@ import Card from "../../components/common/Card.js";
 import CheckRow from "../../components/common/CheckRow.js";
 import SelectField from "../../components/forms/SelectField.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { canChangeUrgency, isCaseActive, STAFF_TRANSITIONS } from "../../rules/cases.js";
 import {
   useAssignCase,

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import TextField from "../../components/common/TextField.js";
 import AttachmentsField from "../../components/files/AttachmentsField.js";
@@ -6,6 +5,7 @@ import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { canReopenCase, getReopenDeadline } from "../../rules/cases.js";
 import { statusChangeSchema } from "../../rules/caseSchemas.js";
 

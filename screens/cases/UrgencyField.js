@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import CheckRow from "../../components/common/CheckRow.js";
 import { useDevice } from "../../context/DeviceContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { showErrorToast } from "../../utils/toasts.js";
 

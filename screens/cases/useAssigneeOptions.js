@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useStaff } from "../../services/queries/users.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 

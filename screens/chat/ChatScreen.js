@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import NoMatches from "../../components/common/NoMatches.js";
@@ -12,6 +11,7 @@ import { useIsWide } from "../../hooks/useIsWide.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useOpenChat } from "../../hooks/useOpenChat.js";
 import { useSearch } from "../../hooks/useSearch.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useContacts, useConversations } from "../../services/queries/chat.js";
 import ConversationCard from "./ConversationCard.js";
 import ConversationScreen from "./ConversationScreen.js";

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import ChatButton from "../../components/chat/ChatButton.js";
 import Banner from "../../components/common/Banner.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useContacts } from "../../services/queries/chat.js";
 
 const MAX_SUGGESTED_CONTACTS = 2;

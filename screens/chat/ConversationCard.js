@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Avatar from "../../components/common/Avatar.js";
 import Badge, { useBadgeLabel } from "../../components/common/Badge.js";
@@ -8,6 +7,7 @@ import Text from "../../components/common/Text.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { summarizeMessage } from "../../rules/chat.js";
 import { colors, layout } from "../../styles/index.js";
 import { countCalendarDays, joinDetails } from "../../utils/format.js";

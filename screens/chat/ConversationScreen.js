@@ -1,5 +1,4 @@
 import { useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import Avatar from "../../components/common/Avatar.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import Composer from "../../components/forms/Composer.js";
@@ -10,6 +9,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useUnsentItems } from "../../context/SyncContext.js";
 import { useComposerDraft } from "../../hooks/useComposerDraft.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { MAX_MESSAGE_LENGTH } from "../../rules/chat.js";
 import { MAX_ATTACHMENTS } from "../../rules/files.js";
 import { useConversation, useMessages, useSendDraft } from "../../services/queries/chat.js";

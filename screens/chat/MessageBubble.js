@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ExpandablePhoto from "../../components/files/ExpandablePhoto.js";
 import PdfLink from "../../components/files/PdfLink.js";
 import VideoPlayer from "../../components/files/VideoPlayer.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { getFileKind } from "../../rules/files.js";
 import { colors } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";

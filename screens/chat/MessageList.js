@@ -1,10 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import IconButton from "../../components/common/IconButton.js";
 import { useRefreshControl } from "../../components/layout/useRefreshControl.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useMarkConversationRead } from "../../services/queries/chat.js";
 import { colors, shadows, spacing } from "../../styles/index.js";
 import MessageRow from "./MessageRow.js";

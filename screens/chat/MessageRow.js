@@ -1,10 +1,10 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Text from "../../components/common/Text.js";
 import { useColumnStyle } from "../../components/layout/ScreenFrame.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { spacing } from "../../styles/index.js";
 import { countCalendarDays } from "../../utils/format.js";
 import MessageBubble from "./MessageBubble.js";

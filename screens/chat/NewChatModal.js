@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import SelectModal from "../../components/modals/SelectModal.js";
 import { useSearch } from "../../hooks/useSearch.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useContacts } from "../../services/queries/chat.js";
 import { describeContact } from "./describeContact.js";
 

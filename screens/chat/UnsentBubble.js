@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import FileLabel from "../../components/files/FileLabel.js";
 import LocalImage from "../../components/files/LocalImage.js";
 import OutboxStatus from "../../components/sync/OutboxStatus.js";
 import { useIsOnline } from "../../context/SyncContext.js";
 import { useComposerDraft } from "../../hooks/useComposerDraft.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { getFileKind } from "../../rules/files.js";
 import { useConversation } from "../../services/queries/chat.js";
 import { spacing } from "../../styles/index.js";

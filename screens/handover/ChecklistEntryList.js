@@ -1,9 +1,9 @@
 import { Fragment, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/common/Button.js";
 import RowActions from "../../components/common/RowActions.js";
 import Text from "../../components/common/Text.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../styles/index.js";
 import { patchItemAt, removeItemAt, swapItems } from "../../utils/lists.js";
 import { ENTRY_KINDS } from "./checklistEntryKinds.js";

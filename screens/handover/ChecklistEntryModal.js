@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ChoiceField from "../../components/common/ChoiceField.js";
 import TextField from "../../components/common/TextField.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { buildEnumOptions } from "../../utils/lists.js";
 import { ENTRY_KINDS } from "./checklistEntryKinds.js";
 

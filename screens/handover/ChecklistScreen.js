@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { checklistSchema } from "../../rules/handoverSchemas.js";
 import { useChecklist, useSaveChecklist } from "../../services/queries/handover.js";
 import { useProject } from "../../services/queries/projects.js";

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import Card from "../../components/common/Card.js";
 import ErrorBanner from "../../components/common/ErrorBanner.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import ChecklistEntryList from "./ChecklistEntryList.js";
 
 export const RoomSection = ({ form }) => {

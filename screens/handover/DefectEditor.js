@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
@@ -9,6 +8,7 @@ import AttachmentsField from "../../components/files/AttachmentsField.js";
 import SelectField from "../../components/forms/SelectField.js";
 import DiscardModal from "../../components/modals/DiscardModal.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { CASE_CATEGORIES } from "../../rules/cases.js";
 import { MAX_NOTE_LENGTH } from "../../rules/handoverSchemas.js";
 import { layout } from "../../styles/index.js";

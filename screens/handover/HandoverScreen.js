@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import CaseCard from "../../components/cases/CaseCard.js";
 import Card from "../../components/common/Card.js";
 import DetailRow from "../../components/common/DetailRow.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import HandoverCard from "../../components/handover/HandoverCard.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { isCaseActive } from "../../rules/cases.js";
 import { useHandover } from "../../services/queries/handover.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";

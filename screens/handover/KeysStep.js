@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import IconButton from "../../components/common/IconButton.js";
 import RowCard from "../../components/common/RowCard.js";
 import Text from "../../components/common/Text.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { MAX_KEY_COUNT } from "../../rules/handoverSchemas.js";
 import { spacing } from "../../styles/index.js";
 import { patchItemAt } from "../../utils/lists.js";

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import Card from "../../components/common/Card.js";
 import DetailRow from "../../components/common/DetailRow.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 const ValueSection = ({ title, entries, valueKey }) =>
   entries.length > 0 && (

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import TextField from "../../components/common/TextField.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { isMeterReading } from "../../rules/handover.js";
 import { MAX_READING_LENGTH } from "../../rules/handoverSchemas.js";
 import { patchItemAt } from "../../utils/lists.js";

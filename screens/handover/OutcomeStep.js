@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import Card from "../../components/common/Card.js";
 import CheckRow from "../../components/common/CheckRow.js";
 import RowCard from "../../components/common/RowCard.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import TextField from "../../components/common/TextField.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { listAllowedOutcomes, listDefects } from "../../rules/handover.js";
 import { MAX_NOTE_LENGTH } from "../../rules/handoverSchemas.js";
 import MetersAndKeys from "./MetersAndKeys.js";

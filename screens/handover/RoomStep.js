@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import CheckRow from "../../components/common/CheckRow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { isDefect } from "../../rules/handover.js";
 import { MAX_WALK_ITEMS } from "../../rules/handoverSchemas.js";
 import { patchItemAt, removeItemAt } from "../../utils/lists.js";

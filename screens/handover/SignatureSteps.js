@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Card from "../../components/common/Card.js";
 import ChoiceField from "../../components/common/ChoiceField.js";
@@ -6,6 +5,7 @@ import Text from "../../components/common/Text.js";
 import OutcomeTag from "../../components/handover/OutcomeTag.js";
 import SignaturePad from "../../components/handover/SignaturePad.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../styles/index.js";
 import { buildRecordOptions } from "../../utils/lists.js";
 

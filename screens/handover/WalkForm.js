@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ErrorBanner from "../../components/common/ErrorBanner.js";
 import HeaderButton from "../../components/layout/HeaderButton.js";
@@ -9,6 +8,7 @@ import StepFooter from "../../components/layout/StepFooter.js";
 import DiscardModal from "../../components/modals/DiscardModal.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { amendWalk, findIncompleteStep, listDefects, listWalkSteps } from "../../rules/handover.js";
 import { useSubmitHandover } from "../../services/queries/handover.js";
 import { getErrorMessage } from "../../utils/errors.js";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
@@ -7,6 +6,7 @@ import Text from "../../components/common/Text.js";
 import LocalImage from "../../components/files/LocalImage.js";
 import { thumbnailStyles } from "../../components/files/RemoteImage.js";
 import Icon from "../../components/icons/Icon.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 

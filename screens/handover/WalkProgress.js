@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Card from "../../components/common/Card.js";
 import ProgressBar from "../../components/common/ProgressBar.js";
 import Text from "../../components/common/Text.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout } from "../../styles/index.js";
 
 const WalkProgress = ({ walk: { rooms, stepIndex }, steps }) => {

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import Spinner from "../../components/common/Spinner.js";
@@ -8,6 +7,7 @@ import { hasUsableData } from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useDevice } from "../../context/DeviceContext.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useWalkDraft } from "../../hooks/useWalkDraft.js";
 import { createWalk } from "../../rules/handover.js";
 import { useUnsentHandovers, useWalkSetup } from "../../services/queries/handover.js";

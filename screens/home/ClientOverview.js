@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import Card from "../../components/common/Card.js";
 import QueryState, { hasUsableData } from "../../components/layout/QueryState.js";
 import NoProjects from "../../components/projects/NoProjects.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useProjects } from "../../services/queries/projects.js";
 import CasePreview from "./CasePreview.js";
 import NextAppointment from "./NextAppointment.js";

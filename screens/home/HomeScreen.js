@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Avatar from "../../components/common/Avatar.js";
 import IconButton from "../../components/common/IconButton.js";
 import Touchable from "../../components/common/Touchable.js";
@@ -10,6 +9,7 @@ import { useSession } from "../../context/SessionContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useMenuItem } from "../../hooks/useMenuItem.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import ClientOverview from "./ClientOverview.js";
 import MenuTiles from "./MenuTiles.js";
 import NewsPreview from "./NewsPreview.js";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import NewsCard from "../../components/news/NewsCard.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useNewsFeed } from "../../services/queries/news.js";
 
 const PREVIEW_COUNT = 2;

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import AppointmentRow from "../../components/appointments/AppointmentRow.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { isUpcoming } from "../../rules/appointments.js";
 import { useAppointments } from "../../services/queries/appointments.js";
 

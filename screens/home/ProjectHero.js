@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
@@ -10,6 +9,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useToday } from "../../hooks/useToday.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useProjectPhases } from "../../services/queries/phases.js";
 import { useOwnUnits } from "../../services/queries/projects.js";
 import { colors, layout, spacing } from "../../styles/index.js";

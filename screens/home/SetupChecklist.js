@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Card from "../../components/common/Card.js";
 import ProgressBar from "../../components/common/ProgressBar.js";
 import RowCard from "../../components/common/RowCard.js";
@@ -6,6 +5,7 @@ import Text from "../../components/common/Text.js";
 import Grid from "../../components/layout/Grid.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useSetupStatus } from "../../services/queries/users.js";
 import { colors, layout } from "../../styles/index.js";
 

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import QueueSummary from "../../components/cases/QueueSummary.js";
 import RowCard from "../../components/common/RowCard.js";
 import PendingHandoverList from "../../components/handover/PendingHandoverList.js";
 import Columns from "../../components/layout/Columns.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useUnsentHandovers } from "../../services/queries/handover.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { formatRoleName } from "../../utils/format.js";

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import AppointmentRow from "../../components/appointments/AppointmentRow.js";
 import RowCard from "../../components/common/RowCard.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import QueryState from "../../components/layout/QueryState.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useAppointments } from "../../services/queries/appointments.js";
 
 const PREVIEW_COUNT = 3;

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 const GROUP_PAGE_SIZE = 50;
 const MAX_LISTED_ROWS = 30;

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
@@ -10,6 +9,7 @@ import SelectField from "../../components/forms/SelectField.js";
 import Grid from "../../components/layout/Grid.js";
 import MenuLinkButton from "../../components/layout/MenuLinkButton.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import {
   DATE_ORDERS,
   getColumnParam,

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
 import DetailRow from "../../components/common/DetailRow.js";
@@ -7,6 +6,7 @@ import SectionLabel from "../../components/common/SectionLabel.js";
 import Text from "../../components/common/Text.js";
 import MenuLinkButton from "../../components/layout/MenuLinkButton.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { joinDetails } from "../../utils/format.js";
 import CellMessages from "./CellMessages.js";
 

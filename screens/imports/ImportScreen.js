@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
@@ -10,6 +9,7 @@ import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import StepFooter from "../../components/layout/StepFooter.js";
 import { useDevice } from "../../context/DeviceContext.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { getColumnParam, IMPORT_FIELDS } from "../../rules/imports.js";
 import { useSendImport } from "../../services/queries/imports.js";
 import { colors } from "../../styles/index.js";

@@ -1,5 +1,4 @@
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
@@ -9,6 +8,7 @@ import HeaderButton from "../../components/layout/HeaderButton.js";
 import ScreenFrame from "../../components/layout/ScreenFrame.js";
 import { useDevice } from "../../context/DeviceContext.js";
 import { useIsOnline } from "../../context/SyncContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout } from "../../styles/index.js";
 import { getErrorMessage } from "../../utils/errors.js";
 import { showErrorToast } from "../../utils/toasts.js";

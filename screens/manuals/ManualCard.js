@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Card from "../../components/common/Card.js";
 import IconButton from "../../components/common/IconButton.js";
@@ -7,6 +6,7 @@ import Touchable from "../../components/common/Touchable.js";
 import Icon from "../../components/icons/Icon.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, radii, sizes } from "../../styles/index.js";
 import { buildDocumentLink } from "../../utils/documentLinks.js";
 import { joinDetails } from "../../utils/format.js";

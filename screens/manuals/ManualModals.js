@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import ProgressBar from "../../components/common/ProgressBar.js";
 import TextField from "../../components/common/TextField.js";
 import FileLabel from "../../components/files/FileLabel.js";
 import DeleteButton from "../../components/forms/DeleteButton.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { manualChangesSchema } from "../../rules/manuals.js";
 import {
   useDeleteManual,

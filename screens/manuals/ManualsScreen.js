@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import Text from "../../components/common/Text.js";
@@ -11,6 +10,7 @@ import { useDevice } from "../../context/DeviceContext.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useProjectSelection } from "../../hooks/useProjectSelection.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { MIME_TYPES } from "../../rules/files.js";
 import { importAsset } from "../../services/PickerService.js";
 import { useManuals } from "../../services/queries/manuals.js";

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import IconButton from "../../components/common/IconButton.js";
 import Text from "../../components/common/Text.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, sizes, spacing } from "../../styles/index.js";
 
 const ZOOM_FACTOR = 1.4;

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import ProgressBar from "../../components/common/ProgressBar.js";
 import TextField from "../../components/common/TextField.js";
 import SelectField from "../../components/forms/SelectField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { newsItemSchema } from "../../rules/news.js";
 import { useNewsItem, useSaveNewsItem } from "../../services/queries/news.js";
 import { useProjects } from "../../services/queries/projects.js";

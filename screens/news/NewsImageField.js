@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
@@ -7,6 +6,7 @@ import AttachModal from "../../components/files/AttachModal.js";
 import LocalImage from "../../components/files/LocalImage.js";
 import RemoteImage from "../../components/files/RemoteImage.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { spacing } from "../../styles/index.js";
 
 /** `value` is null, a stored picture as `{fileKey}`, or a newly picked one as `{localFile}`. */

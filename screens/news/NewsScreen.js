@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import ChipRow from "../../components/common/ChipRow.js";
 import EmptyState from "../../components/common/EmptyState.js";
@@ -7,6 +6,7 @@ import ListScreen from "../../components/layout/ListScreen.js";
 import NewsCard from "../../components/news/NewsCard.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useNewsFeed } from "../../services/queries/news.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { appendQuery } from "../../utils/queryString.js";

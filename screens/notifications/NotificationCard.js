@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
 import Icon from "../../components/icons/Icon.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
 import { useMarkNotificationRead } from "../../services/queries/notifications.js";
 import { colors, layout, radii, spacing, tones } from "../../styles/index.js";

@@ -1,10 +1,10 @@
 import { Fragment, useState } from "react";
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import Columns from "../../components/layout/Columns.js";
 import QueryState from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
 import { useNotificationRules } from "../../services/queries/notifications.js";
 import { useRoles } from "../../services/queries/users.js";

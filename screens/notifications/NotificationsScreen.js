@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
@@ -7,6 +6,7 @@ import SectionLabel from "../../components/common/SectionLabel.js";
 import ListScreen from "../../components/layout/ListScreen.js";
 import { useDevice } from "../../context/DeviceContext.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useBadges } from "../../services/queries/account.js";
 import { useNotificationPermission } from "../../services/queries/deviceNotifications.js";
 import {

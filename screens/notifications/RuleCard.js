@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
 import Toggle from "../../components/common/Toggle.js";
 import Touchable from "../../components/common/Touchable.js";
 import Icon from "../../components/icons/Icon.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { NOTIFICATION_CHANNELS } from "../../rules/notifications.js";
 import { isAdministratorRole } from "../../rules/permissions.js";
 import { useSaveNotificationRule } from "../../services/queries/notifications.js";

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import CheckRow from "../../components/common/CheckRow.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
 import Text from "../../components/common/Text.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import {
   NOTIFICATION_CHANNELS,
   NOTIFICATION_EVENTS,

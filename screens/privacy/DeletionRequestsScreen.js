@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Avatar from "../../components/common/Avatar.js";
 import Button from "../../components/common/Button.js";
@@ -12,6 +11,7 @@ import ListScreen from "../../components/layout/ListScreen.js";
 import ConfirmModal from "../../components/modals/ConfirmModal.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useAnonymizeUser, useDeletionRequests } from "../../services/queries/privacy.js";
 import { layout } from "../../styles/index.js";
 import RetentionSummary from "./RetentionSummary.js";

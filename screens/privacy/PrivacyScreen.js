@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
@@ -7,6 +6,7 @@ import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import ConfirmModal from "../../components/modals/ConfirmModal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useShareDownload } from "../../services/queries/files.js";
 import {
   useOwnDeletionRequest,

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Text from "../../components/common/Text.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors } from "../../styles/index.js";
 
 /** What anonymizing deletes and keeps. The client and the administrator read the same text. */

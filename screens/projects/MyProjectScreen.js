@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
@@ -15,6 +14,7 @@ import NoProjects from "../../components/projects/NoProjects.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useProjectSelection } from "../../hooks/useProjectSelection.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { PHASE_EDIT_PERMISSIONS } from "../../rules/phases.js";
 import { useProjectPhases } from "../../services/queries/phases.js";
 import { colors, layout } from "../../styles/index.js";

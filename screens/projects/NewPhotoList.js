@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import TextField from "../../components/common/TextField.js";
 import LocalFileList from "../../components/files/LocalFileList.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { MAX_CAPTION_LENGTH } from "../../rules/phases.js";
 import { layout, spacing } from "../../styles/index.js";
 

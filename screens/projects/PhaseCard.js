@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Card from "../../components/common/Card.js";
 import ProgressBar from "../../components/common/ProgressBar.js";
@@ -7,6 +6,7 @@ import RemoteImage from "../../components/files/RemoteImage.js";
 import Icon from "../../components/icons/Icon.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../styles/index.js";
 import PhaseStatusTag from "./PhaseStatusTag.js";
 

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import ChoiceField from "../../components/common/ChoiceField.js";
 import ProgressBar from "../../components/common/ProgressBar.js";
 import TextField from "../../components/common/TextField.js";
@@ -7,6 +6,7 @@ import AttachmentsField from "../../components/files/AttachmentsField.js";
 import FormScreen from "../../components/layout/FormScreen.js";
 import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { PHASE_STATUSES, phaseChangesSchema, resolvePhaseProgress } from "../../rules/phases.js";
 import { useAddPhasePhoto, usePhase, useSavePhase } from "../../services/queries/phases.js";
 import { buildEnumOptions } from "../../utils/lists.js";

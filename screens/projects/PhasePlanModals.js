@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import Text from "../../components/common/Text.js";
 import TextField from "../../components/common/TextField.js";
 import DateTimeField from "../../components/forms/DateTimeField.js";
 import DeleteButton from "../../components/forms/DeleteButton.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { phaseSchema, scheduleSchema } from "../../rules/phases.js";
 import {
   useCreateStandardPhases,

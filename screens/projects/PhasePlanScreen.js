@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import RowActions from "../../components/common/RowActions.js";
@@ -7,6 +6,7 @@ import RowCard from "../../components/common/RowCard.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useProjectPhases, useReorderPhases } from "../../services/queries/phases.js";
 import { useProject } from "../../services/queries/projects.js";
 import { swapItems } from "../../utils/lists.js";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Card from "../../components/common/Card.js";
 import DetailRow from "../../components/common/DetailRow.js";
@@ -12,6 +11,7 @@ import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { PHASE_EDIT_PERMISSIONS } from "../../rules/phases.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";
 import { usePhase } from "../../services/queries/phases.js";

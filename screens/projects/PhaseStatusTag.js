@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import Tag from "../../components/common/Tag.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 const STATUS_TONES = { not_started: "neutral", in_progress: "warning", done: "success" };
 

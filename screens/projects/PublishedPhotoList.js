@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import IconButton from "../../components/common/IconButton.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
@@ -9,6 +8,7 @@ import ConfirmModal from "../../components/modals/ConfirmModal.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { captionSchema } from "../../rules/phases.js";
 import { useDeletePhasePhoto, useEditPhotoCaption } from "../../services/queries/phases.js";
 import { colors, layout } from "../../styles/index.js";

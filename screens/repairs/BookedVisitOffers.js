@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   describeZonedInterval,
@@ -8,6 +7,7 @@ import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useAddCaseToVisit } from "../../services/queries/repairs.js";
 import { showToast } from "../../utils/toasts.js";
 

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppointmentRow from "../../components/appointments/AppointmentRow.js";
 import Banner from "../../components/common/Banner.js";
@@ -9,6 +8,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useModal } from "../../hooks/useModal.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { isUpcoming } from "../../rules/appointments.js";
 import { isCaseActive } from "../../rules/cases.js";
 import { useCaseVisits, useWithdrawVisitRequest } from "../../services/queries/repairs.js";

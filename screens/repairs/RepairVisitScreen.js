@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Banner from "../../components/common/Banner.js";
 import CheckRow from "../../components/common/CheckRow.js";
 import Field from "../../components/common/Field.js";
@@ -8,6 +7,7 @@ import RecordLoader from "../../components/layout/RecordLoader.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { MAX_FUTURE_BOOKINGS } from "../../rules/appointments.js";
 import { unitBookingSchema } from "../../rules/appointmentSchemas.js";
 import {

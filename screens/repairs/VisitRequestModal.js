@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import TextField from "../../components/common/TextField.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { visitRequestSchema } from "../../rules/appointmentSchemas.js";
 import { useRequestVisit } from "../../services/queries/repairs.js";
 

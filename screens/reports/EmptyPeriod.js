@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/common/EmptyState.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 const EmptyPeriod = () => {
   const { t } = useTranslation();

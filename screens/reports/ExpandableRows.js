@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 
 /** Renders `children(visibleRows)`, with a button that reveals the rows past `collapsedCount`. */
 const ExpandableRows = ({ rows, collapsedCount, children }) => {

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Card from "../../components/common/Card.js";
 import Text from "../../components/common/Text.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { MAX_RATING } from "../../rules/cases.js";
 import { colors } from "../../styles/index.js";
 import { CardRow } from "./ReportCard.js";

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import ColumnChart from "../../components/charts/ColumnChart.js";
 import Text from "../../components/common/Text.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, radii, spacing } from "../../styles/index.js";
 import ReportCard from "./ReportCard.js";
 

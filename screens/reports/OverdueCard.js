@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import CaseCard from "../../components/cases/CaseCard.js";
 import Button from "../../components/common/Button.js";
 import Table from "../../components/common/Table.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { buildCaseColumns } from "./caseColumns.js";
 import ReportCard from "./ReportCard.js";
 

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import ChoiceField from "../../components/common/ChoiceField.js";
 import DateTimeField from "../../components/forms/DateTimeField.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { dateRangeSchema, PERIOD_PRESETS } from "../../rules/reports.js";
 import { buildEnumOptions } from "../../utils/lists.js";
 

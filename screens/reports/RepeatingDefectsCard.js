@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Tag from "../../components/common/Tag.js";
 import Text from "../../components/common/Text.js";
 import Touchable from "../../components/common/Touchable.js";
 import Icon from "../../components/icons/Icon.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, sizes } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 import ExpandableRows from "./ExpandableRows.js";

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import AppointmentRow from "../../components/appointments/AppointmentRow.js";
 import AppointmentStatusTag from "../../components/appointments/AppointmentStatusTag.js";
 import { getAppointmentTitle } from "../../components/appointments/appointmentText.js";
 import TableScreen from "../../components/layout/TableScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useAppointments } from "../../services/queries/appointments.js";
 import { joinDetails } from "../../utils/format.js";
 import EmptyPeriod from "./EmptyPeriod.js";

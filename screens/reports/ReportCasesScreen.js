@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import CaseCard from "../../components/cases/CaseCard.js";
 import TableScreen from "../../components/layout/TableScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useReportCases } from "../../services/queries/reports.js";
 import { joinDetails } from "../../utils/format.js";
 import { buildCaseColumns } from "./caseColumns.js";

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import Chip from "../../components/common/Chip.js";
 import ChipRow from "../../components/common/ChipRow.js";
 import ProjectFilter from "../../components/forms/ProjectFilter.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import PeriodModal from "./PeriodModal.js";
 import { useDateRangeLabel } from "./useDateRangeLabel.js";
 

@@ -1,11 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import QueryState from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useToday } from "../../hooks/useToday.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
 import { PERIOD_PRESETS } from "../../rules/reports.js";
 import { useProjects } from "../../services/queries/projects.js";

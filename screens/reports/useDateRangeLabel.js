@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { isCalendarDate } from "../../rules/validation.js";
 
 /** Describes a range whose ends are optional. An invalid date from a link counts as absent. */

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Card from "../../components/common/Card.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import SectionLabel from "../../components/common/SectionLabel.js";
@@ -8,6 +7,7 @@ import NoProjects from "../../components/projects/NoProjects.js";
 import WarrantyCard from "../../components/warranties/WarrantyCard.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";
 import { useWarranties } from "../../services/queries/warranties.js";
 import { joinDetails } from "../../utils/format.js";

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import QueryState from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import WarrantyCard from "../../components/warranties/WarrantyCard.js";
 import { useSession } from "../../context/SessionContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";
 import { useUnit } from "../../services/queries/projects.js";
 import { useWarranties } from "../../services/queries/warranties.js";

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import TextField from "../../components/common/TextField.js";
 import DateTimeField from "../../components/forms/DateTimeField.js";
 import DeleteButton from "../../components/forms/DeleteButton.js";
 import FormModal from "../../components/modals/FormModal.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { templateItemSchema, warrantySchema } from "../../rules/warranties.js";
 import {
   useDeleteTemplateItem,

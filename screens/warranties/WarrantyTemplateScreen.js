@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
 import EmptyState from "../../components/common/EmptyState.js";
@@ -8,6 +7,7 @@ import Text from "../../components/common/Text.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import ConfirmModal from "../../components/modals/ConfirmModal.js";
 import { useModal } from "../../hooks/useModal.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useProject } from "../../services/queries/projects.js";
 import {
   useApplyTemplate,

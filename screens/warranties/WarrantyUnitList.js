@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import NoMatches from "../../components/common/NoMatches.js";
 import RowCard from "../../components/common/RowCard.js";
@@ -12,6 +11,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useManagesProject } from "../../hooks/useManagesProject.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { useSplitSelection } from "../../hooks/useSplitSelection.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { WARRANTY_TEMPLATE_PERMISSIONS } from "../../rules/warranties.js";
 import { useUnits } from "../../services/queries/projects.js";
 import { joinDetails, joinNames } from "../../utils/format.js";

@@ -1,4 +1,4 @@
-import { DEFAULT_LANGUAGE, LANGUAGES } from "../../rules/users.js";
+import { DEFAULT_LANGUAGE, LANGUAGES } from "../../rules/languages.js";
 import { assertInReach } from "../access/reach.js";
 import { getTranslator } from "../i18n.js";
 import { MANAGED_PROJECT_REACH, PROJECT_REACH } from "../projects/projectStore.js";

@@ -1,7 +1,7 @@
 import { canReopenCase, isCaseActive } from "../../rules/cases.js";
 import { MAX_NAME_LENGTH, MAX_WALK_ITEMS } from "../../rules/handoverSchemas.js";
+import { LANGUAGES } from "../../rules/languages.js";
 import { foldText } from "../../rules/text.js";
-import { LANGUAGES } from "../../rules/users.js";
 import { openCase } from "../cases/creation.js";
 import { publishCase } from "../cases/notifications.js";
 import { findCase } from "../cases/store.js";

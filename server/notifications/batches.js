@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { LANGUAGES } from "../../rules/languages.js";
 import { MINUTE_MS } from "../../rules/time.js";
-import { LANGUAGES } from "../../rules/users.js";
 import { splitIntoBatches } from "../batching.js";
 import { dequeueBatch, hasBatches, insertBatch } from "./batchStore.js";
 import { deliverNotice } from "./delivery.js";

@@ -1,6 +1,6 @@
+import { DEFAULT_LANGUAGE } from "../../rules/languages.js";
 import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
 import { hasPermission } from "../../rules/permissions.js";
-import { DEFAULT_LANGUAGE } from "../../rules/users.js";
 import { createId } from "../db/ids.js";
 import { getTranslator } from "../i18n.js";
 import { queueMail } from "../mail/queue.js";

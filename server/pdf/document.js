@@ -1,7 +1,7 @@
 import { buffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
+import { DEFAULT_LANGUAGE } from "../../rules/languages.js";
 import { PALETTE } from "../../rules/palette.js";
-import { DEFAULT_LANGUAGE } from "../../rules/users.js";
 import { getTranslator } from "../i18n.js";
 import { drawText } from "./text.js";
 import { CONTENT_WIDTH, GAP, MARGIN, PAGE_WIDTH } from "./theme.js";

@@ -1,9 +1,9 @@
+import { LANGUAGES } from "../../rules/languages.js";
 import {
   reportCasesQuerySchema,
   reportExportQuerySchema,
   reportQuerySchema,
 } from "../../rules/reports.js";
-import { LANGUAGES } from "../../rules/users.js";
 import { createEnumField } from "../../rules/validation.js";
 import { streamDownload } from "../http/streamDownload.js";
 import { getRequestLanguage } from "../i18n.js";

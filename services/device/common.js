@@ -1,5 +1,5 @@
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from "expo-crypto";
-import { getCalendars, getLocales } from "expo-localization";
+import { getCalendars } from "expo-localization";
 import { AppState, Linking } from "react-native";
 import { resizePhoto } from "./images.js";
 import { pickers } from "./pickers.js";
@@ -23,7 +23,6 @@ export const commonAdapters = {
   createId: () => randomUUID(),
   createCodeChallenge,
   createWebSocket: (url) => new WebSocket(url),
-  getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode),
   getTimeZone: () => getCalendars()[0].timeZone,
   dialPhoneNumber: (phoneNumber) => Linking.openURL(`tel:${phoneNumber.replace(/[^+\d]/g, "")}`),
   subscribeToForeground,

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext.js";
 import { useIsOnline } from "../../context/SyncContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { MAX_PAGE_SIZE } from "../../rules/validation.js";
 import { AppError, getErrorMessage } from "../../utils/errors.js";
 import { showErrorToast } from "../../utils/toasts.js";

@@ -1,11 +1,11 @@
 import { focusManager, useQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
 import { useDevice } from "../../context/DeviceContext.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useIsOnline, useSocketEvents } from "../../context/SyncContext.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
 import { useBadges } from "./account.js";
 import { markLinkRead } from "./notifications.js";
 

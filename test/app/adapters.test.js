@@ -4,10 +4,10 @@ import { act, render, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { shareAsync } from "expo-sharing";
 import { openAuthSessionAsync } from "expo-web-browser";
-import { I18nextProvider } from "react-i18next";
 import { Linking, Platform, Text, View } from "react-native";
 import BaseModal from "../../components/modals/BaseModal.js";
 import { buildRedirectPattern } from "../../dev/redirectPattern.js";
+import { TranslationProvider } from "../../hooks/useTranslation.js";
 import { createI18n } from "../../locales/index.js";
 import { createDevice } from "../../services/device/phone/index.js";
 import { IOS_DISMISSAL_MS } from "../../styles/index.js";
@@ -216,9 +216,9 @@ describe("DateTimeInput", () => {
   const openPicker = async (mode, value) => {
     const onChange = jest.fn();
     render(
-      <I18nextProvider i18n={createI18n()}>
+      <TranslationProvider i18n={createI18n()}>
         <device.DateTimeInput mode={mode} label="Start" value={value} onChange={onChange} />
-      </I18nextProvider>,
+      </TranslationProvider>,
     );
     await pressButton(/Start/);
     if (Platform.OS === "android") return [DateTimePickerAndroid.open.mock.lastCall[0], onChange];

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { I18nextProvider } from "react-i18next";
 import PendingCaseCard from "../../components/cases/PendingCaseCard.js";
+import { TranslationProvider } from "../../hooks/useTranslation.js";
 import { createI18n } from "../../locales/index.js";
 
 jest.mock("../../context/RouterContext.js", () => ({ useRouter: () => ({}) }));
@@ -9,11 +9,11 @@ jest.mock("../../context/ServicesContext.js", () => ({ useServices: () => ({}) }
 const i18n = createI18n();
 
 const buildRefusedCard = (id) => (
-  <I18nextProvider i18n={i18n}>
+  <TranslationProvider i18n={i18n}>
     <PendingCaseCard
       item={{ id, status: "refused", body: { title: id }, preview: { unit: { code: "T1-101" } } }}
     />
-  </I18nextProvider>
+  </TranslationProvider>
 );
 
 test("the discard sheet closes when its row is recycled for another case", async () => {

@@ -4,7 +4,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { chromium } from "@playwright/test";
 import { seedDemoData } from "../../dev/demo/index.js";
-import { LANGUAGES } from "../../rules/users.js";
+import { LANGUAGES } from "../../rules/languages.js";
 import { getLaunchOptions } from "../support/chromium.js";
 import { startTestServer } from "../support/testServer.js";
 import { findDefects } from "./findDefects.js";

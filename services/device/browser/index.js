@@ -18,6 +18,8 @@ export const createDevice = (apiUrl) => {
   return {
     ...commonAdapters,
     apiUrl: new URL(apiUrl || location.origin).origin,
+    // expo-localization also loads number formats, which would delay the start.
+    getPreferredLanguages: () => navigator.languages.map((tag) => tag.split("-")[0]),
     links: { prefixes: [] },
     basePath: BASE_PATH,
     preferences: AsyncStorage,

@@ -2,12 +2,12 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import Button from "../../../components/common/Button.js";
 import InputButton from "../../../components/common/InputButton.js";
 import SheetModal from "../../../components/modals/SheetModal.js";
 import { useFormat } from "../../../hooks/useFormat.js";
+import { useTranslation } from "../../../hooks/useTranslation.js";
 
 const VALUE_PATTERNS = { date: "yyyy-MM-dd", time: "HH:mm" };
 // The picker needs a full Date for a time. No time zone changed its clocks on this day.

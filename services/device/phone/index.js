@@ -2,6 +2,7 @@
 import "intl-pluralrules";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Linking from "expo-linking";
+import { getLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
 import { BackHandler } from "react-native";
 import { commonAdapters } from "../common.js";
@@ -30,6 +31,7 @@ export const createDevice = (apiUrl) => {
   return {
     ...commonAdapters,
     apiUrl: apiUrl.replace(/\/$/, ""),
+    getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode),
     links: createLinks(signInBrowser.redirectUri),
     basePath: "",
     preferences: AsyncStorage,

@@ -1,0 +1,2 @@
+export const LANGUAGES = ["en", "es"];
+export const DEFAULT_LANGUAGE = "en";

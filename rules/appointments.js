@@ -6,7 +6,6 @@ export const APPOINTMENT_TYPES = ["visit", "delivery", "inspection"];
 export const APPOINTMENT_OUTCOMES = ["done", "no_show"];
 export const APPOINTMENT_STATUSES = ["booked", "cancelled", ...APPOINTMENT_OUTCOMES];
 export const MISSED_STATUSES = ["cancelled", "no_show"];
-export const APPOINTMENT_PERMISSIONS = ["appointment.book", "appointment.manage"];
 export const MAX_FUTURE_BOOKINGS = 2;
 
 const CUTOFF_MS = 2 * HOUR_MS;

@@ -5,7 +5,6 @@ export const CASE_TYPES = ["request", "complaint", "recommendation", "technical"
 export const ACTIVE_STATUSES = ["open", "in_review", "in_progress"];
 export const CASE_STATUSES = [...ACTIVE_STATUSES, "resolved", "closed", "rejected"];
 export const QUEUE_VIEWS = ["overdue", "dueToday", "unassigned"];
-export const CASE_READ_PERMISSIONS = ["case.create", "case.manage"];
 
 export const CASE_LOCATIONS = [
   "entrance",

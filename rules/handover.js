@@ -1,8 +1,6 @@
 import { createMessage } from "./validation.js";
 
 export const HANDOVER_OUTCOMES = ["accepted", "accepted_with_defects", "refused"];
-export const HANDOVER_READ_PERMISSIONS = ["project.view", "handover.manage"];
-export const CHECKLIST_PERMISSIONS = ["handover.manage", "admin.projects"];
 
 /** The coordinate space of a signature, which is an SVG path of M and L commands. */
 export const SIGNATURE_SIZE = { width: 600, height: 300 };

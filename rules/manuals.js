@@ -6,8 +6,6 @@ import {
   REQUIRED,
 } from "./validation.js";
 
-export const MANUAL_READ_PERMISSIONS = ["manual.view", "manual.manage"];
-
 export const manualSchema = createSchema({
   projectId: createIdField().required(REQUIRED),
   title: createTextField(160).required(REQUIRED),

@@ -6,8 +6,6 @@ import {
   REQUIRED,
 } from "./validation.js";
 
-export const NEWS_READ_PERMISSIONS = ["news.view", "news.manage"];
-
 export const newsItemSchema = createSchema({
   projectId: createIdField().required(REQUIRED),
   title: createTextField(160).required(REQUIRED),

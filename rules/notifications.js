@@ -1,5 +1,4 @@
-import { APPOINTMENT_PERMISSIONS } from "./appointments.js";
-import { CASE_READ_PERMISSIONS } from "./cases.js";
+import { APPOINTMENT_PERMISSIONS, CASE_READ_PERMISSIONS } from "./permissions.js";
 import { createBooleanField, createIdField, createListField, createSchema } from "./validation.js";
 
 const MAX_RECIPIENT_ROLES = 1000;

@@ -37,6 +37,18 @@ export const PERMISSION_GROUPS = {
 export const ALL_PERMISSIONS = Object.values(PERMISSION_GROUPS).flat();
 export const STAFF_PERMISSIONS = [...PERMISSION_GROUPS.staff, ...PERMISSION_GROUPS.admin];
 
+// Any one permission of each list is sufficient.
+export const PHASE_EDIT_PERMISSIONS = ["phase.manage", "admin.projects"];
+export const PHASE_READ_PERMISSIONS = ["project.view", ...PHASE_EDIT_PERMISSIONS];
+export const APPOINTMENT_PERMISSIONS = ["appointment.book", "appointment.manage"];
+export const CASE_READ_PERMISSIONS = ["case.create", "case.manage"];
+export const WARRANTY_READ_PERMISSIONS = ["warranty.view", "warranty.manage"];
+export const WARRANTY_TEMPLATE_PERMISSIONS = ["warranty.manage", "admin.projects"];
+export const NEWS_READ_PERMISSIONS = ["news.view", "news.manage"];
+export const MANUAL_READ_PERMISSIONS = ["manual.view", "manual.manage"];
+export const HANDOVER_READ_PERMISSIONS = ["project.view", "handover.manage"];
+export const CHECKLIST_PERMISSIONS = ["handover.manage", "admin.projects"];
+
 /** Initial name and permissions of each system role, by `systemKey`. */
 export const SYSTEM_ROLES = {
   client: { name: "Client", permissions: PERMISSION_GROUPS.client },

@@ -12,8 +12,6 @@ import {
 } from "./validation.js";
 
 export const PHASE_STATUSES = ["not_started", "in_progress", "done"];
-export const PHASE_EDIT_PERMISSIONS = ["phase.manage", "admin.projects"];
-export const PHASE_READ_PERMISSIONS = ["project.view", ...PHASE_EDIT_PERMISSIONS];
 export const MAX_PHASES = 50;
 export const MAX_CAPTION_LENGTH = 200;
 

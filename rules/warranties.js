@@ -11,9 +11,6 @@ import {
   REQUIRED,
 } from "./validation.js";
 
-export const WARRANTY_READ_PERMISSIONS = ["warranty.view", "warranty.manage"];
-export const WARRANTY_TEMPLATE_PERMISSIONS = ["warranty.manage", "admin.projects"];
-
 /** Months of cover by component. The names are under `warranties.standardComponents` in locales/. */
 export const STANDARD_WARRANTY_MONTHS = {
   finishes: 12,

@@ -7,6 +7,8 @@ import { parseISO } from "date-fns/parseISO";
 const DATE_LOCALES = { en: enGB, es };
 const KILOBYTE = 1024;
 
+const hasSeparator = (number) => !Number.isInteger(number) || Math.abs(number) >= 1000;
+
 /**
  * Date formatters take an instant, shown in the device's time zone, or a calendar date
  * (YYYY-MM-DD), which never shifts.
@@ -14,7 +16,9 @@ const KILOBYTE = 1024;
 export const createFormatters = (language) => {
   const formatPattern = (value, pattern) =>
     format(parseISO(value), pattern, { locale: DATE_LOCALES[language] });
-  const formatNumber = (value) => value.toLocaleString(language, { maximumFractionDigits: 1 });
+  // The first toLocaleString call loads locale data, which Home's counts rarely need.
+  const formatNumber = (value) =>
+    hasSeparator(value) ? value.toLocaleString(language, { maximumFractionDigits: 1 }) : `${value}`;
   const formatDate = (value) => formatPattern(value, "d MMM yyyy");
   const formatTime = (value) => formatPattern(value, "HH:mm");
   const formatShortDate = (value) =>

@@ -2,7 +2,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useManagesProject } from "../../hooks/useManagesProject.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { CHECKLIST_PERMISSIONS } from "../../rules/handover.js";
+import { CHECKLIST_PERMISSIONS } from "../../rules/permissions.js";
 import Button from "../common/Button.js";
 
 /** Opens the project's checklist editor. It renders nothing for a user who may not edit it. */

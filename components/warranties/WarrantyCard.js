@@ -4,7 +4,7 @@ import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
+import { CASE_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { getWarrantyState } from "../../rules/warranties.js";
 import { colors, layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";

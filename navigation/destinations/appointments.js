@@ -1,4 +1,4 @@
-import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
+import { APPOINTMENT_PERMISSIONS } from "../../rules/permissions.js";
 import AgendaScreen from "../../screens/appointments/AgendaScreen.js";
 import AppointmentScreen from "../../screens/appointments/AppointmentScreen.js";
 import AppointmentsScreen from "../../screens/appointments/AppointmentsScreen.js";

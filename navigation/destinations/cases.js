@@ -1,4 +1,4 @@
-import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
+import { CASE_READ_PERMISSIONS } from "../../rules/permissions.js";
 import CaseQueueScreen from "../../screens/cases/CaseQueueScreen.js";
 import CaseScreen from "../../screens/cases/CaseScreen.js";
 import CasesScreen from "../../screens/cases/CasesScreen.js";

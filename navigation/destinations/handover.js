@@ -1,4 +1,4 @@
-import { CHECKLIST_PERMISSIONS, HANDOVER_READ_PERMISSIONS } from "../../rules/handover.js";
+import { CHECKLIST_PERMISSIONS, HANDOVER_READ_PERMISSIONS } from "../../rules/permissions.js";
 import ChecklistScreen from "../../screens/handover/ChecklistScreen.js";
 import HandoverScreen from "../../screens/handover/HandoverScreen.js";
 import WalkScreen from "../../screens/handover/WalkScreen.js";

@@ -1,4 +1,4 @@
-import { MANUAL_READ_PERMISSIONS } from "../../rules/manuals.js";
+import { MANUAL_READ_PERMISSIONS } from "../../rules/permissions.js";
 import DocumentScreen from "../../screens/manuals/DocumentScreen.js";
 import ManualsScreen from "../../screens/manuals/ManualsScreen.js";
 

@@ -1,4 +1,4 @@
-import { NEWS_READ_PERMISSIONS } from "../../rules/news.js";
+import { NEWS_READ_PERMISSIONS } from "../../rules/permissions.js";
 import NewsArticleScreen from "../../screens/news/NewsArticleScreen.js";
 import NewsFormScreen from "../../screens/news/NewsFormScreen.js";
 import NewsScreen from "../../screens/news/NewsScreen.js";

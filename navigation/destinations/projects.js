@@ -1,4 +1,4 @@
-import { PHASE_EDIT_PERMISSIONS, PHASE_READ_PERMISSIONS } from "../../rules/phases.js";
+import { PHASE_EDIT_PERMISSIONS, PHASE_READ_PERMISSIONS } from "../../rules/permissions.js";
 import MyProjectScreen from "../../screens/projects/MyProjectScreen.js";
 import PhaseEditScreen from "../../screens/projects/PhaseEditScreen.js";
 import PhasePlanScreen from "../../screens/projects/PhasePlanScreen.js";

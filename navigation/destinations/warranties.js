@@ -1,7 +1,7 @@
 import {
   WARRANTY_READ_PERMISSIONS,
   WARRANTY_TEMPLATE_PERMISSIONS,
-} from "../../rules/warranties.js";
+} from "../../rules/permissions.js";
 import WarrantiesScreen from "../../screens/warranties/WarrantiesScreen.js";
 import WarrantyTemplateScreen from "../../screens/warranties/WarrantyTemplateScreen.js";
 

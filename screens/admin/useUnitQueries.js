@@ -1,6 +1,5 @@
 import { useSession } from "../../context/SessionContext.js";
-import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
-import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
+import { APPOINTMENT_PERMISSIONS, CASE_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { useAppointments } from "../../services/queries/appointments.js";
 import { useCases } from "../../services/queries/cases.js";
 import { useUnitHandovers } from "../../services/queries/handover.js";

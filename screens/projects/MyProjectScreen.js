@@ -15,7 +15,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useProjectSelection } from "../../hooks/useProjectSelection.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { PHASE_EDIT_PERMISSIONS } from "../../rules/phases.js";
+import { PHASE_EDIT_PERMISSIONS } from "../../rules/permissions.js";
 import { useProjectPhases } from "../../services/queries/phases.js";
 import { colors, layout } from "../../styles/index.js";
 import { joinDetails, joinUnitCodes } from "../../utils/format.js";

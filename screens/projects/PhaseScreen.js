@@ -12,7 +12,7 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { PHASE_EDIT_PERMISSIONS } from "../../rules/phases.js";
+import { PHASE_EDIT_PERMISSIONS } from "../../rules/permissions.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";
 import { usePhase } from "../../services/queries/phases.js";
 import { colors, layout } from "../../styles/index.js";

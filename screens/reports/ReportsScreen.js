@@ -6,7 +6,7 @@ import { useSession } from "../../context/SessionContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useToday } from "../../hooks/useToday.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
+import { APPOINTMENT_PERMISSIONS } from "../../rules/permissions.js";
 import { PERIOD_PRESETS } from "../../rules/reports.js";
 import { useProjects } from "../../services/queries/projects.js";
 import { useReport } from "../../services/queries/reports.js";

@@ -12,7 +12,7 @@ import { useManagesProject } from "../../hooks/useManagesProject.js";
 import { useSearch } from "../../hooks/useSearch.js";
 import { useSplitSelection } from "../../hooks/useSplitSelection.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { WARRANTY_TEMPLATE_PERMISSIONS } from "../../rules/warranties.js";
+import { WARRANTY_TEMPLATE_PERMISSIONS } from "../../rules/permissions.js";
 import { useUnits } from "../../services/queries/projects.js";
 import { joinDetails, joinNames } from "../../utils/format.js";
 

@@ -1,4 +1,3 @@
-import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
 import {
   appointmentQuerySchema,
   bookingSchema,
@@ -6,6 +5,7 @@ import {
   outcomeSchema,
   rescheduleSchema,
 } from "../../rules/appointmentSchemas.js";
+import { APPOINTMENT_PERMISSIONS } from "../../rules/permissions.js";
 import { getTranslator } from "../i18n.js";
 import { addCasesToVisit, includeCases } from "../repairs/visits.js";
 import { getAppointment, searchAppointments } from "./agenda.js";

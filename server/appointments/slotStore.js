@@ -1,4 +1,4 @@
-import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
+import { APPOINTMENT_PERMISSIONS } from "../../rules/permissions.js";
 import { createProjectTies } from "../access/ties.js";
 import { selectItem } from "../db/paging.js";
 import { buildFilter, joinConditions } from "../db/sql.js";

@@ -1,4 +1,4 @@
-import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
+import { APPOINTMENT_PERMISSIONS } from "../../rules/permissions.js";
 import { createHouseholdTie, createManagerTie } from "../access/ties.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildFilter } from "../db/sql.js";

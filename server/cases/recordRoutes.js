@@ -1,4 +1,4 @@
-import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
+import { CASE_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { listAttachments } from "../files/store.js";
 import { getRequestLanguage } from "../i18n.js";
 import { listPhotoPaths } from "../pdf/photos.js";

@@ -1,4 +1,3 @@
-import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
 import {
   assignmentSchema,
   bulkAssignmentSchema,
@@ -10,6 +9,7 @@ import {
   statusChangeSchema,
   urgencySchema,
 } from "../../rules/caseSchemas.js";
+import { CASE_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { createCase } from "./creation.js";
 import { getQueueSummary, searchCases } from "./queue.js";
 import { rateCase } from "./rating.js";

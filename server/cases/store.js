@@ -1,4 +1,4 @@
-import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
+import { CASE_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { countReachableRows } from "../access/reach.js";
 import { createHouseholdTie, createManagerTie } from "../access/ties.js";
 import { selectItem, selectPageJson } from "../db/paging.js";

@@ -1,9 +1,9 @@
-import { CHECKLIST_PERMISSIONS, HANDOVER_READ_PERMISSIONS } from "../../rules/handover.js";
 import {
   checklistSchema,
   handoverQuerySchema,
   handoverSchema,
 } from "../../rules/handoverSchemas.js";
+import { CHECKLIST_PERMISSIONS, HANDOVER_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { getChecklist, saveChecklist } from "./checklists.js";
 import { getHandoverDetail, getWalkSetup } from "./handovers.js";
 import { listHandovers } from "./store.js";

@@ -1,4 +1,5 @@
-import { HANDOVER_READ_PERMISSIONS, listDefects } from "../../rules/handover.js";
+import { listDefects } from "../../rules/handover.js";
+import { HANDOVER_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { createHouseholdTie, createUnitTies } from "../access/ties.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildFilter } from "../db/sql.js";

@@ -1,9 +1,5 @@
-import {
-  MANUAL_READ_PERMISSIONS,
-  manualChangesSchema,
-  manualQuerySchema,
-  manualSchema,
-} from "../../rules/manuals.js";
+import { manualChangesSchema, manualQuerySchema, manualSchema } from "../../rules/manuals.js";
+import { MANUAL_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { createManual, removeManual, renameManual } from "./manuals.js";
 import { listManuals } from "./store.js";
 

@@ -1,4 +1,4 @@
-import { MANUAL_READ_PERMISSIONS } from "../../rules/manuals.js";
+import { MANUAL_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { buildSortKey } from "../../rules/text.js";
 import { createProjectTies } from "../access/ties.js";
 import { selectItem, selectPage } from "../db/paging.js";

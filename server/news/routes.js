@@ -1,9 +1,5 @@
-import {
-  NEWS_READ_PERMISSIONS,
-  newsChangesSchema,
-  newsItemSchema,
-  newsQuerySchema,
-} from "../../rules/news.js";
+import { newsChangesSchema, newsItemSchema, newsQuerySchema } from "../../rules/news.js";
+import { NEWS_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { createNewsItem, editNewsItem, getNewsItem, removeNewsItem } from "./news.js";
 import { listNewsItems } from "./store.js";
 

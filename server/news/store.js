@@ -1,4 +1,4 @@
-import { NEWS_READ_PERMISSIONS } from "../../rules/news.js";
+import { NEWS_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { createProjectTies } from "../access/ties.js";
 import { selectItem, selectPage } from "../db/paging.js";
 import { buildFilter } from "../db/sql.js";

@@ -1,6 +1,6 @@
+import { PHASE_EDIT_PERMISSIONS } from "../../rules/permissions.js";
 import {
   captionSchema,
-  PHASE_EDIT_PERMISSIONS,
   phaseChangesSchema,
   phaseOrderSchema,
   phasePhotoSchema,

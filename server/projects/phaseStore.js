@@ -1,4 +1,4 @@
-import { PHASE_READ_PERMISSIONS } from "../../rules/phases.js";
+import { PHASE_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { createProjectTies } from "../access/ties.js";
 import { createId } from "../db/ids.js";
 import { selectItem, selectPage } from "../db/paging.js";

@@ -1,6 +1,5 @@
-import { APPOINTMENT_PERMISSIONS } from "../../rules/appointments.js";
 import { caseVisitSchema, visitRequestSchema } from "../../rules/appointmentSchemas.js";
-import { CASE_READ_PERMISSIONS } from "../../rules/cases.js";
+import { APPOINTMENT_PERMISSIONS, CASE_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { getAppointment } from "../appointments/agenda.js";
 import { addCasesToVisit, getCaseVisits, requestVisit, withdrawVisitRequest } from "./visits.js";
 

@@ -1,5 +1,6 @@
 import { isUpcoming } from "../../rules/appointments.js";
-import { CASE_READ_PERMISSIONS, isCaseActive } from "../../rules/cases.js";
+import { isCaseActive } from "../../rules/cases.js";
+import { CASE_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { assertPermission, canReadRecord } from "../access/reach.js";
 import { APPOINTMENT_REACH, findAppointment } from "../appointments/store.js";
 import { publishCase, sendCaseNotification } from "../cases/notifications.js";

@@ -1,5 +1,5 @@
+import { WARRANTY_READ_PERMISSIONS } from "../../rules/permissions.js";
 import {
-  WARRANTY_READ_PERMISSIONS,
   warrantyChangesSchema,
   warrantyQuerySchema,
   warrantySchema,

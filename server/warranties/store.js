@@ -1,4 +1,5 @@
-import { calculateEndDate, WARRANTY_READ_PERMISSIONS } from "../../rules/warranties.js";
+import { WARRANTY_READ_PERMISSIONS } from "../../rules/permissions.js";
+import { calculateEndDate } from "../../rules/warranties.js";
 import { createUnitTies } from "../access/ties.js";
 import { createId } from "../db/ids.js";
 import { selectItem, selectPage } from "../db/paging.js";

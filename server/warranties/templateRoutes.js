@@ -1,8 +1,5 @@
-import {
-  templateItemChangesSchema,
-  templateItemSchema,
-  WARRANTY_TEMPLATE_PERMISSIONS,
-} from "../../rules/warranties.js";
+import { WARRANTY_TEMPLATE_PERMISSIONS } from "../../rules/permissions.js";
+import { templateItemChangesSchema, templateItemSchema } from "../../rules/warranties.js";
 import { getRequestLanguage, getTranslator } from "../i18n.js";
 import {
   applyTemplate,

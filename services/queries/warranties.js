@@ -1,5 +1,5 @@
 import { useSession } from "../../context/SessionContext.js";
-import { WARRANTY_READ_PERMISSIONS } from "../../rules/warranties.js";
+import { WARRANTY_READ_PERMISSIONS } from "../../rules/permissions.js";
 import {
   useApiMutation,
   useDeleteMutation,

@@ -117,6 +117,25 @@ describe("search", () => {
   });
 });
 
+test("the scan and the index agree on text in any script", () => {
+  const { db, actors } = createSeededDatabase({ unitCounts: [1], now: NOW });
+  const unit = fc.oneof(
+    fc.constantFrom(...'aÁß İΣςй漢字कि٣-"*:{ '),
+    fc.string({ unit: "binary", minLength: 1, maxLength: 1 }),
+  );
+  const property = fc.property(fc.string({ unit, minLength: 3 }), fc.nat(2), (fullName, start) => {
+    const q = [...fullName].slice(start, start + 3).join("");
+    updateUser(db, { ...findUser(db, actors.client.id), fullName });
+
+    // A list this short is always scanned, and its ids always come from the index.
+    assert.deepEqual(
+      getIds(listUsers(db, actors.administrator, { q }).items).sort(),
+      listUserIds(db, actors.administrator, { q }).sort(),
+    );
+  });
+  fc.assert(property, { seed: 1, numRuns: 1000 });
+});
+
 describe("a manager's clients", () => {
   const seedClients = () => createSeededDatabase({ unitCounts: [20, 20], now: NOW });
   const listClientIds = (db, actor) =>

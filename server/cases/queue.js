@@ -7,11 +7,11 @@ import { CASE_REACH, countCases, listCasesAsJson, sumActiveCaseCounts } from "./
 const VIEW_FILTERS = {
   overdue: (_db, now) => ({ active: true, dueBefore: now }),
   dueToday: (db, now) => {
-    const { json, max } = computeProjectInstants(db, (zone) =>
+    const { json, min, max } = computeProjectInstants(db, (zone) =>
       getDayEnd(getZonedDate(now, zone), zone),
     );
-    // dueBefore bounds the index range, and dayEnds refines it per project.
-    return { active: true, dueFrom: now, dueBefore: max, dayEnds: json };
+    // dueBefore bounds the index range, and dayEnds refines it if the projects differ.
+    return { active: true, dueFrom: now, dueBefore: max, dayEnds: min === max ? undefined : json };
   },
   unassigned: () => ({ active: true, unassigned: true }),
 };

@@ -94,6 +94,7 @@ export const caseQuerySchema = createPageSchema({
   unitId: createIdField(),
   assigneeId: createIdField(),
   active: createBooleanField(),
+  awaitsOwner: createBooleanField(),
   view: createEnumField(QUEUE_VIEWS),
   q: createTextField(160).nullable(),
   sort: createEnumField(["newest", "due"]),

@@ -52,6 +52,8 @@ const CASE_FILTERS = {
   dueBefore: "c.priority IN (0, 1) AND c.dueAt < @dueBefore",
   dayEnds: buildIsBeforeSql("c", "dueAt", "@dayEnds"),
   unassigned: "c.unassigned",
+  awaitsOwner: `@awaitsOwner = (c.status = 'resolved'
+    OR (c.active AND EXISTS (SELECT 1 FROM visitRequests WHERE caseId = c.id)))`,
 };
 
 const CASE_ORDERS = {

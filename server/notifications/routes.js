@@ -6,7 +6,12 @@ import {
 } from "../../rules/validation.js";
 import { assertInReach } from "../access/reach.js";
 import { markNotificationsRead } from "./inbox.js";
-import { findNotification, listNotifications, NOTIFICATION_REACH } from "./store.js";
+import {
+  countUnreadByCaseType,
+  findNotification,
+  listNotifications,
+  NOTIFICATION_REACH,
+} from "./store.js";
 
 export const notificationRoutes = [
   {
@@ -15,6 +20,12 @@ export const notificationRoutes = [
     permission: "notification.view",
     query: createPageSchema(),
     read: ({ db }, { actor, query }) => listNotifications(db, actor, query),
+  },
+  {
+    method: "get",
+    path: "/notifications/case-counts",
+    permission: "notification.view",
+    read: ({ db }, { actor }) => countUnreadByCaseType(db, actor.id),
   },
   {
     method: "post",

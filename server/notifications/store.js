@@ -58,6 +58,17 @@ export const countUnreadByEvent = (db, userId) =>
     { userId },
   );
 
+/** Returns `{[caseType]: count}`. A type with nothing unread is absent. */
+export const countUnreadByCaseType = (db, userId) => {
+  const rows = db.getRows(
+    `SELECT c.type, count(*) AS count FROM notifications n INDEXED BY unreadNotifications
+     CROSS JOIN cases c ON c.id = replace(n.link, '/cases/', '')
+     WHERE n.userId = @userId AND n.readAt IS NULL AND n.isListed GROUP BY c.type`,
+    { userId },
+  );
+  return Object.fromEntries(rows.map(({ type, count }) => [type, count]));
+};
+
 /** Marks the user's unread notifications: all, or those that match `id` or `link`. */
 export const updateReadAt = (db, { userId, now, id = null, link = null }) =>
   db.run(

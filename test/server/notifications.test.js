@@ -244,3 +244,11 @@ describe("a large audience", () => {
     assert.deepEqual(countNotifications(db), { total: AUDIENCE_SIZE, users: AUDIENCE_SIZE });
   });
 });
+
+test("unread notifications are counted by the type of their case", async (t) => {
+  const { client, caseId, changeStatus } = await startWithRule(t);
+  await changeStatus();
+  assert.deepEqual(await client.getBody("/notifications/case-counts"), { technical: 1 });
+  await client.postBody("/notifications/read-link", { link: `/cases/${caseId}` });
+  assert.deepEqual(await client.getBody("/notifications/case-counts"), {});
+});

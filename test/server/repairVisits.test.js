@@ -117,3 +117,26 @@ test("a visit hides the cases that its reader cannot open", async (t) => {
   const { id } = await bookSlot(client, slots[0], { caseIds: [coOwnerCase.id] });
   assert.deepEqual((await representative.getBody(`/appointments/${id}`)).cases, []);
 });
+
+const listCaseIds = async (user, awaitsOwner) =>
+  (await user.getItems(`/cases?awaitsOwner=${awaitsOwner}`)).map(({ id }) => id);
+
+test("a case with an unanswered request awaits its owner", async (t) => {
+  const { client, caseId } = await startWithRequest(t);
+  assert.deepEqual(await listCaseIds(client, true), [caseId]);
+  assert.deepEqual(await listCaseIds(client, false), []);
+});
+
+test("a case with a booked visit does not await its owner", async (t) => {
+  const { client, caseId } = await startWithVisit(t);
+  assert.deepEqual(await listCaseIds(client, true), []);
+  assert.deepEqual(await listCaseIds(client, false), [caseId]);
+});
+
+test("a resolved case awaits its owner until it is closed", async (t) => {
+  const { client, manager, caseId, casePath } = await startWithRequest(t);
+  await resolveCase(manager, caseId);
+  assert.deepEqual(await listCaseIds(client, true), [caseId]);
+  await client.postBody(`${casePath}/status`, { status: "closed" });
+  assert.deepEqual(await listCaseIds(client, true), []);
+});

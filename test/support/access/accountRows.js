@@ -39,6 +39,7 @@ export const buildAccountRows = () => ({
   "POST /devices": { ...signedIn, body: { token: "new-device", platform: "android" } },
   "DELETE /devices/:token": { ...signedIn, reached: ["owner"] },
   "GET /notifications": { permitted: SYSTEM_ROLES },
+  "GET /notifications/case-counts": { permitted: SYSTEM_ROLES },
   "POST /notifications/:id/read": { permitted: SYSTEM_ROLES, reached: ["owner"] },
   "POST /notifications/read-all": { permitted: SYSTEM_ROLES },
   "POST /notifications/read-link": { ...signedIn, body: { link: "/cases" } },

@@ -13,6 +13,7 @@ import { isUpcoming } from "../../rules/appointments.js";
 import { isCaseActive } from "../../rules/cases.js";
 import { useCaseVisits, useWithdrawVisitRequest } from "../../services/queries/repairs.js";
 import { colors, layout, radii, spacing } from "../../styles/index.js";
+import { appendQuery } from "../../utils/queryString.js";
 import VisitRequestModal from "./VisitRequestModal.js";
 
 const OwnerPrompt = ({ onPickTime }) => {
@@ -63,8 +64,9 @@ const CaseVisits = ({ caseRecord }) => {
 
   const visits = data.items.filter((visit) => isUpcoming(visit, now));
   const canManage = hasPermission("case.manage");
+  const { projectId, unitId, clientId } = caseRecord;
   const handlePickTime = () =>
-    openLink(`/cases/${caseRecord.id}/visit?projectId=${caseRecord.projectId}`);
+    openLink(appendQuery(`/cases/${caseRecord.id}/visit`, { projectId, unitId, clientId }));
 
   return (
     <>

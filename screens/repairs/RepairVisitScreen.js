@@ -50,16 +50,24 @@ const OtherCasesField = ({ caseRecord, value, onChange }) => {
   );
 };
 
+/** An owner books in their own name, and staff in that of the case's client. */
+const useCaseBookings = ({ projectId, unitId, clientId: caseClientId }) => {
+  const { user } = useSession();
+  const clientId = user.unitIds.includes(unitId) ? user.id : caseClientId;
+  return {
+    clientId,
+    bookings: useClientBookings(projectId, clientId),
+    unitBookings: useUnitBookings(unitId),
+  };
+};
+
 const RepairVisitForm = ({ caseRecord }) => {
   const { t } = useTranslation();
-  const { user } = useSession();
   const { openLink } = useRouter();
   const { unitId, projectId, projectName } = caseRecord;
   const project = useProject(projectId).data;
-  const clientId = user.unitIds.includes(unitId) ? user.id : caseRecord.clientId;
   const bookAppointment = useBookAppointment();
-  const bookings = useClientBookings(projectId, clientId);
-  const unitBookings = useUnitBookings(unitId);
+  const { clientId, bookings, unitBookings } = useCaseBookings(caseRecord);
   const selection = useOpenSlots({ projectId, type: SLOT_TYPE, bookings });
   const form = useForm({
     schema: unitBookingSchema,
@@ -106,8 +114,9 @@ const RepairVisitForm = ({ caseRecord }) => {
 const RepairVisitScreen = ({ params }) => {
   const { t } = useTranslation();
   const caseQuery = useCase(params.caseId);
-  // The link names the project, so that the slots load together with the case.
+  // The link names the project, unit and client, so that slots and bookings load with the case.
   useCurrentSlots({ projectId: params.projectId, type: SLOT_TYPE });
+  useCaseBookings(params);
   return (
     <RecordLoader query={caseQuery} title={t("repairs.visit")}>
       {(caseRecord) => <RepairVisitForm caseRecord={caseRecord} />}

@@ -19,7 +19,8 @@ export const useClientBookings = (projectId, clientId) =>
 
 /** A unit's upcoming bookings, by any of its owners. It is empty until they load. */
 export const useUnitBookings = (unitId) =>
-  useFullListQuery("/appointments", { unitId, view: "upcoming" }).data ?? [];
+  useFullListQuery("/appointments", { unitId, view: "upcoming" }, { enabled: Boolean(unitId) })
+    .data ?? [];
 
 export const useSlotBookings = (slotId) =>
   useFullListQuery("/appointments", { slotId, cancelled: false });

@@ -28,12 +28,13 @@ export const canRecordOutcome = ({ status, startsAt }, now) =>
   status !== "cancelled" && startsAt <= now;
 
 /** A project-local start, such as "Thu 14 Jan, 10:00". */
-export const describeStart = (t, { date, startTime }) => {
+export const describeStart = (t, { date, startTime }, { includesYear = false } = {}) => {
   const parsedDate = parseISO(date);
-  return t("appointments.start", {
+  return t(includesYear ? "appointments.startWithYear" : "appointments.start", {
     weekday: t(`shortWeekdays.${getISODay(parsedDate)}`),
     day: parsedDate.getDate(),
     month: t(`shortMonths.${parsedDate.getMonth() + 1}`),
+    year: parsedDate.getFullYear(),
     time: startTime,
   });
 };

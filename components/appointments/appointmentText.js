@@ -8,11 +8,15 @@ export const describeTimes = ({ startTime, endTime }) => `${startTime} – ${end
 
 export const getStartTitle = (t, slot) => capitalizeText(describeStart(t, slot));
 
-export const describeInterval = (t, slot) => `${getStartTitle(t, slot)} – ${slot.endTime}`;
+/** An appointment that is no longer booked can be of any age, so its year is included. */
+export const describeInterval = (t, appointment) => {
+  const start = describeStart(t, appointment, { includesYear: appointment.status !== "booked" });
+  return `${capitalizeText(start)} – ${appointment.endTime}`;
+};
 
 /** The start and end, over the name of their time zone. */
 export const describeZonedInterval = (t, appointment) =>
   [
     describeInterval(t, appointment),
-    t("appointments.cityTime", { city: appointment.projectCity }),
+    capitalizeText(t("appointments.cityTime", { city: appointment.projectCity })),
   ].join("\n");

@@ -1,6 +1,7 @@
 import { useRouter } from "../../context/RouterContext.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { useWalkDraft } from "../../hooks/useWalkDraft.js";
+import { appendQuery } from "../../utils/queryString.js";
 import Button from "../common/Button.js";
 
 /** Starts the walk of a unit, or resumes the one saved on this device. */
@@ -8,13 +9,12 @@ const StartHandoverButton = ({ unitId, appointmentId, variant }) => {
   const { t } = useTranslation();
   const { openLink } = useRouter();
   const { draft } = useWalkDraft(unitId);
-  const query = appointmentId ? `?appointmentId=${appointmentId}` : "";
   return (
     <Button
       title={t(draft ? "handover.resume" : "handover.start")}
       icon="key-outline"
       variant={variant}
-      onPress={() => openLink(`/units/${unitId}/handover${query}`)}
+      onPress={() => openLink(appendQuery(`/units/${unitId}/handover`, { appointmentId }))}
     />
   );
 };

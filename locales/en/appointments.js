@@ -72,6 +72,7 @@ export default {
   },
   appointments: {
     start: "{{weekday}} {{day}} {{month}}, {{time}}",
+    startWithYear: "{{weekday}} {{day}} {{month}} {{year}}, {{time}}",
     title: "Appointments",
     mine: "My Appointments",
     appointment: "Appointment",

@@ -73,6 +73,7 @@ export default {
   },
   appointments: {
     start: "{{weekday}} {{day}} {{month}}, {{time}}",
+    startWithYear: "{{weekday}} {{day}} {{month}} {{year}}, {{time}}",
     title: "Citas",
     mine: "Mis citas",
     appointment: "Cita",

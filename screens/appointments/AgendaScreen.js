@@ -23,6 +23,7 @@ import { useProjects } from "../../services/queries/projects.js";
 import { layout } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 import { buildEnumOptions } from "../../utils/lists.js";
+import { appendQuery } from "../../utils/queryString.js";
 import AppointmentCard from "./AppointmentCard.js";
 import AppointmentScreen from "./AppointmentScreen.js";
 import DayFilter from "./DayFilter.js";
@@ -116,9 +117,7 @@ const AgendaScreen = ({ params, setParams }) => {
             isIconOnly
             icon="add-circle-outline"
             label={t("agenda.bookForClient")}
-            onPress={() =>
-              openLink(`/appointments/book${projectId ? `?projectId=${projectId}` : ""}`)
-            }
+            onPress={() => openLink(appendQuery("/appointments/book", { projectId }))}
           />
         }
         query={query}

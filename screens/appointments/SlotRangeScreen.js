@@ -18,7 +18,7 @@ import { slotRangeSchema } from "../../rules/slotSchemas.js";
 import { addCalendarDays } from "../../rules/time.js";
 import { isCalendarDate, validateInput } from "../../rules/validation.js";
 import { useCreateSlots } from "../../services/queries/slots.js";
-import { joinDetails } from "../../utils/format.js";
+import { capitalizeText, joinDetails } from "../../utils/format.js";
 import { toggleItem } from "../../utils/lists.js";
 import { showToast } from "../../utils/toasts.js";
 import ProjectLoader from "./ProjectLoader.js";
@@ -108,7 +108,10 @@ const SlotRangeForm = ({ project, params }) => {
   return (
     <FormScreen form={form} title={t("availability.add")} subtitle={project.name}>
       <TypeTabs {...form.getField("type")} />
-      <TimeRangeFields form={form} dateHint={t("appointments.cityTime", { city: project.city })} />
+      <TimeRangeFields
+        form={form}
+        dateHint={capitalizeText(t("appointments.cityTime", { city: project.city }))}
+      />
       <FieldRow>
         <TextField
           label={t("availability.minutes")}

@@ -23,6 +23,7 @@ export const sizes = {
   touchTarget: 44,
   input: 48,
   thumbnail: 70,
+  header: 68,
   heroOverlap: 56,
   wideBreakpoint: 900,
   sideRail: 236,

@@ -17,7 +17,7 @@ const IconButton = ({ icon, label, color, size = 24, badgeCount, style, ...props
 
 const styles = StyleSheet.create({
   button: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.pill },
-  badge: { position: "absolute", top: 4, right: 2 },
+  badge: { position: "absolute", top: 4, left: 24 },
 });
 
 export default IconButton;

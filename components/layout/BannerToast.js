@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { layout, spacing } from "../../styles/index.js";
+import { colors, layout, spacing } from "../../styles/index.js";
 import Card from "../common/Card.js";
 import Text from "../common/Text.js";
 import Icon from "../icons/Icon.js";
@@ -24,6 +24,8 @@ const BannerToast = ({ text1, text2, isVisible, onPress, style }) => (
   </View>
 );
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md, borderColor: colors.teal },
+});
 
 export default BannerToast;

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRouter } from "../../context/RouterContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { colors, layout, spacing } from "../../styles/index.js";
+import { colors, layout, sizes, spacing } from "../../styles/index.js";
 import IconButton from "../common/IconButton.js";
 import Spinner from "../common/Spinner.js";
 import Text from "../common/Text.js";
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   // The status bar has light text, so it needs ink behind it on a tablet too.
   header: { borderTopColor: colors.ink },
   wideHeader: { paddingTop: spacing.sm },
-  row: { minHeight: 68, paddingVertical: spacing.md },
+  row: { minHeight: sizes.header, paddingVertical: spacing.md },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.xs },
 });
 

@@ -9,7 +9,11 @@ import BannerToast from "./BannerToast.js";
 
 const ToastCard = ({ icon, color, text1 }) =>
   Boolean(text1) && (
-    <Card role="status" aria-live="polite" style={[layout.tightRow, styles.frame, styles.card]}>
+    <Card
+      role="status"
+      aria-live="polite"
+      style={[layout.tightRow, styles.frame, styles.card, { borderColor: color }]}
+    >
       <Icon name={icon} color={color} />
       <Text variant="strong" style={layout.shrink}>
         {text1}
@@ -24,13 +28,13 @@ const TOAST_CONFIG = {
 };
 
 const ToastHost = () => (
-  <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />
+  <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + sizes.header} />
 );
 
 const styles = StyleSheet.create({
-  // The margins leave the header's back button and action uncovered.
-  frame: { maxWidth: sizes.sheet, marginHorizontal: sizes.touchTarget + spacing.lg },
-  card: { paddingVertical: spacing.md },
+  frame: { maxWidth: sizes.sheet, marginHorizontal: spacing.xl },
+  // A status toast covers content, so presses go through it.
+  card: { paddingVertical: spacing.md, pointerEvents: "none" },
 });
 
 export default ToastHost;

@@ -6,7 +6,7 @@ import { useNow } from "../../hooks/useNow.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { CASE_READ_PERMISSIONS } from "../../rules/permissions.js";
 import { getWarrantyState } from "../../rules/warranties.js";
-import { colors, layout } from "../../styles/index.js";
+import { colors, layout, spacing } from "../../styles/index.js";
 import { joinDetails } from "../../utils/format.js";
 import Button from "../common/Button.js";
 import Card from "../common/Card.js";
@@ -38,6 +38,7 @@ const WarrantyCard = ({ item, onEdit }) => {
       role="group"
       aria-label={item.component}
       variant={status === "expired" ? "flat" : "raised"}
+      style={styles.card}
     >
       <View style={layout.tightStack}>
         <View style={[layout.wrapRow, styles.spread]}>
@@ -85,6 +86,10 @@ const WarrantyCard = ({ item, onEdit }) => {
   );
 };
 
-const styles = StyleSheet.create({ spread: { justifyContent: "space-between" } });
+const styles = StyleSheet.create({
+  // A flat card keeps the padding of a raised one, so that the two align in a grid.
+  card: { paddingVertical: spacing.lg - 1 },
+  spread: { justifyContent: "space-between" },
+});
 
 export default WarrantyCard;

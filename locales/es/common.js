@@ -104,7 +104,7 @@ export default {
     noOptions: "Aún no hay opciones",
     notPermittedHint: "Tu rol no incluye esta pantalla.",
     openSettings: "Abrir ajustes",
-    percent: "{{percent}} %",
+    percent: "{{percent}}\u00a0%",
     previousStep: "Paso anterior",
     retry: "Reintentar",
     save: "Guardar",

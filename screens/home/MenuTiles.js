@@ -12,9 +12,9 @@ import { colors, layout, radii, spacing } from "../../styles/index.js";
 const MenuTile = ({ item }) => {
   const { label, badgeCount, touchableProps } = useMenuItem(item);
   return (
-    <Touchable style={[layout.tightRow, styles.tile]} {...touchableProps}>
+    <Touchable style={styles.tile} {...touchableProps}>
       <Icon name={item.icon} color={colors.tealText} />
-      <Text variant="strong" color={colors.tealText} style={layout.fill}>
+      <Text variant="strong" color={colors.tealText} style={layout.shrink}>
         {label}
       </Text>
       <Badge count={badgeCount} style={styles.badge} />
@@ -40,11 +40,17 @@ const MenuTiles = ({ section, title, columnCount = 2 }) => {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    // With large text, a long label wraps below its icon.
+    flexWrap: "wrap",
+    alignContent: "center",
     minHeight: 64,
     paddingVertical: spacing.sm,
-    gap: spacing.xs + 2,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    columnGap: spacing.xs + 2,
+    // "Disponibilidad" just fits beside its icon at 320 points.
+    paddingLeft: spacing.md - 2,
+    paddingRight: 2,
     borderRadius: radii.card,
     backgroundColor: colors.tealTint,
   },

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import Button from "../../components/common/Button.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 
@@ -15,10 +16,13 @@ const ExpandableRows = ({ rows, collapsedCount, children }) => {
           aria-expanded={isExpanded}
           title={isExpanded ? t("reports.showFewer") : t("reports.showAll", { total: rows.length })}
           onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.button}
         />
       )}
     </>
   );
 };
+
+const styles = StyleSheet.create({ button: { alignSelf: "center" } });
 
 export default ExpandableRows;

@@ -68,12 +68,14 @@ test("a banner opens its record and clears the count in the tab title", async ({
   await expect(page).toHaveTitle("Lintel");
 });
 
-test("a banner leaves the back button uncovered", async ({ scenario, server, openApp }) => {
+test("a banner appears below the header", async ({ scenario, server, openApp }) => {
   const page = await openConnectedApp({ openApp, server }, scenario.client);
   const backBox = await findButton(page, "Back").boundingBox();
   await publishNews(scenario, "The crane is up, and the first slab will be poured next week");
-  const bannerBox = await page.getByRole("status").filter({ hasText: "crane" }).boundingBox();
-  expect(bannerBox.x).toBeGreaterThanOrEqual(backBox.x + backBox.width);
+  const banner = page.getByRole("status").filter({ hasText: "crane" });
+  await expect
+    .poll(async () => (await banner.boundingBox()).y)
+    .toBeGreaterThanOrEqual(backBox.y + backBox.height);
 });
 
 test("a notification for deleted news says that the item was removed", async ({

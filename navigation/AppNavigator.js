@@ -10,7 +10,7 @@ import { layout } from "../styles/index.js";
 import BackgroundSync from "./BackgroundSync.js";
 import { DESTINATIONS } from "./destinations/index.js";
 import DestinationScreen from "./DestinationScreen.js";
-import { buildLink, createLinking, TABS_ROUTE } from "./links.js";
+import { createLinking, TABS_ROUTE } from "./links.js";
 import { createRouter, navigationRef } from "./router.js";
 import SideRail from "./SideRail.js";
 import StackEntry from "./StackEntry.js";
@@ -41,7 +41,7 @@ const AppNavigator = () => {
 
   const renderLayout = ({ state, children }) => (
     <View style={styles.frame}>
-      {isWide && <SideRail currentLink={buildLink(state)} />}
+      {isWide && <SideRail routes={state.routes} />}
       <View role="main" style={layout.fill}>
         {children}
       </View>

@@ -9,6 +9,7 @@ import Logo from "../components/icons/Logo.js";
 import { useRouter } from "../context/RouterContext.js";
 import { useMenuItem } from "../hooks/useMenuItem.js";
 import { colors, layout, radii, sizes, spacing } from "../styles/index.js";
+import { buildLink } from "./links.js";
 
 const RailItem = ({ item, isActive }) => {
   const { label, badgeCount, touchableProps } = useMenuItem(item);
@@ -37,7 +38,7 @@ const RailItem = ({ item, isActive }) => {
 };
 
 /** The item with the longest path that `link` is at or below. */
-const findActiveItem = (items, link) => {
+const findLinkItem = (items, link) => {
   const [path] = link.split("?");
   const containsPath = (prefix) => `${path}/`.startsWith(`${prefix}/`);
   return items
@@ -45,10 +46,14 @@ const findActiveItem = (items, link) => {
     .sort((first, second) => second.path.length - first.path.length)[0];
 };
 
-const SideRail = ({ currentLink }) => {
+/** A screen that is under no item, such as a document, keeps the item that it was opened from. */
+const findActiveItem = (items, routes) =>
+  routes.map((route) => findLinkItem(items, buildLink({ routes: [route] }))).findLast(Boolean);
+
+const SideRail = ({ routes }) => {
   const { tabItems } = useRouter();
   const insets = useSafeAreaInsets();
-  const activeItem = findActiveItem(tabItems, currentLink);
+  const activeItem = findActiveItem(tabItems, routes);
   return (
     <View
       role="navigation"

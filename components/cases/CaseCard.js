@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { useRouter } from "../../context/RouterContext.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useOpenCase } from "../../hooks/useOpenCase.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { isCaseActive } from "../../rules/cases.js";
 import { colors, layout } from "../../styles/index.js";
@@ -23,7 +23,7 @@ const CaseCard = ({ caseRecord, leading, ...cardProps }) => {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
   const { user, isStaff } = useSession();
-  const { openLink } = useRouter();
+  const openCase = useOpenCase();
   const needsAnswer = !isStaff && caseRecord.status === "resolved";
   const assignee =
     caseRecord.assigneeId === user.id ? t("common.you") : describeAssignee(t, caseRecord);
@@ -31,7 +31,7 @@ const CaseCard = ({ caseRecord, leading, ...cardProps }) => {
     <Card
       variant={isCaseActive(caseRecord) || needsAnswer ? "raised" : "flat"}
       style={layout.tightStack}
-      onPress={() => openLink(`/cases/${caseRecord.id}`)}
+      onPress={openCase && (() => openCase(caseRecord))}
       {...cardProps}
     >
       <View style={layout.tightRow}>

@@ -5,8 +5,8 @@ import Card from "./Card.js";
 import Text from "./Text.js";
 
 /** A one-row card: an `icon`, a title over a subtitle, then `trailing` or a chevron. */
-const RowCard = ({ icon, title, subtitle, trailing, ...props }) => (
-  <Card style={[layout.row, styles.card]} {...props}>
+const RowCard = ({ icon, title, subtitle, trailing, style, ...props }) => (
+  <Card style={[layout.row, styles.card, style]} {...props}>
     {icon && <Icon name={icon} />}
     <View style={layout.fill}>
       <Text variant="strong">{title}</Text>

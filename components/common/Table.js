@@ -36,13 +36,16 @@ const TableCell = ({ column, row }) => {
   );
 };
 
-export const TableRow = ({ columns, row, onPress }) => (
-  <Touchable onPress={() => onPress(row)} style={[layout.row, styles.row]}>
-    {columns.map((column) => (
-      <TableCell key={column.key} column={column} row={row} />
-    ))}
-  </Touchable>
-);
+export const TableRow = ({ columns, row, onPress }) => {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container onPress={onPress && (() => onPress(row))} style={[layout.row, styles.row]}>
+      {columns.map((column) => (
+        <TableCell key={column.key} column={column} row={row} />
+      ))}
+    </Container>
+  );
+};
 
 /**
  * A short table, for use inside a Card. TableScreen shows a long one.
@@ -50,7 +53,7 @@ export const TableRow = ({ columns, row, onPress }) => (
  * @param props.columns `{key, title, flex?, width?, variant?, isOptional?, render?}`; a cell shows
  *   `row[key]`, or `render(row)`, which returns text or an element
  * @param props.rows each with an `id`
- * @param props.onRowPress `(row) => void`; each row is one button, which cannot hold table roles
+ * @param props.onRowPress `(row) => void`; makes each row a button, which cannot hold table roles
  */
 const Table = ({ label, columns, rows, onRowPress }) => {
   const visibleColumns = useVisibleColumns(columns);

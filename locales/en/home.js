@@ -9,6 +9,7 @@ export default {
     workSection: "Your work",
     serviceSection: "Client service",
     homeSection: "Your home",
+    awaitingYou: "Waiting for you",
     openCases: "Open cases",
     latestNews: "Latest news",
     dueFirst: "Due first",

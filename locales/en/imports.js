@@ -49,6 +49,7 @@ export default {
     cells_one: "Row {{rows}} · {{column}}",
     cells_other: "Rows {{rows}} · {{column}}",
     manyCells: "Rows {{rows}} and {{omittedCount}} more · {{column}}",
+    needsPermission: "To import, your role also needs “{{permission}}”. Ask an administrator.",
     noProjects: "Each row names its project, so create your projects first.",
     rowCount_one: "{{count}} row",
     rowCount_other: "{{count}} rows",

@@ -49,6 +49,8 @@ export default {
     cells_one: "Fila {{rows}} · {{column}}",
     cells_other: "Filas {{rows}} · {{column}}",
     manyCells: "Filas {{rows}} y {{omittedCount}} más · {{column}}",
+    needsPermission:
+      "Para importar, tu rol también necesita «{{permission}}». Pídeselo a un administrador.",
     noProjects: "Cada fila indica su proyecto, así que crea primero los proyectos.",
     rowCount_one: "{{count}} fila",
     rowCount_other: "{{count}} filas",

@@ -40,11 +40,11 @@ const CaseForm = ({ initialValues, draftName }) => {
   const warranty = useCaseWarranty(form.values);
   const submittedType = warranty.caseFields.type;
 
-  const handleSaved = () => {
+  const handleSaved = (caseId) => {
     const path = hasPermission("case.manage")
       ? `/queue?unitId=${form.values.unit.id}`
       : `/cases?type=${submittedType}`;
-    openLink(path, { replace: true });
+    openLink(`${path}&caseId=${caseId}`, { replace: true });
   };
 
   return (

@@ -19,7 +19,7 @@ import { isCaseActive } from "../../rules/cases.js";
 import { NEW_CASE_QUEUE_KEY, useCases } from "../../services/queries/cases.js";
 import { useMarkLinkRead } from "../../services/queries/notifications.js";
 import BulkActions from "./BulkActions.js";
-import CaseScreen from "./CaseScreen.js";
+import CasePane from "./CasePane.js";
 import QueueFilters from "./QueueFilters.js";
 import { useCaseSelection } from "./useCaseSelection.js";
 
@@ -58,7 +58,7 @@ const CaseQueueScreen = ({ params: { caseId, ...filters }, setParams }) => {
   };
 
   return (
-    <SplitView detail={caseId && <CaseScreen key={caseId} params={{ caseId }} />}>
+    <SplitView detail={caseId && <CasePane caseId={caseId} />}>
       <ListScreen
         hasHero
         title={t("caseQueue.title")}

@@ -9,8 +9,9 @@ import { useSplitSelection } from "../../hooks/useSplitSelection.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { CASE_TYPES } from "../../rules/cases.js";
 import { NEW_CASE_QUEUE_KEY, useCases } from "../../services/queries/cases.js";
+import { useUnreadCaseCounts } from "../../services/queries/notifications.js";
 import { buildEnumOptions } from "../../utils/lists.js";
-import CaseScreen from "./CaseScreen.js";
+import CasePane from "./CasePane.js";
 import NewCaseButton from "./NewCaseButton.js";
 
 /** The type of the user's newest case, sent or not. It is undefined while that is loading. */
@@ -37,10 +38,16 @@ const CasesScreen = ({ params, setParams }) => {
   );
 
   const { caseId } = params;
-  const getRowProps = useSplitSelection(query, caseId, (id) => setParams({ caseId: id }));
+  // Setting `type` stops a newer case of another type from switching the tab beside an open case.
+  const getRowProps = useSplitSelection(query, caseId, (id) => setParams({ type, caseId: id }));
+  const unreadCounts = useUnreadCaseCounts();
+  const tabs = buildEnumOptions(t, "cases.tabs", CASE_TYPES).map((option) => ({
+    ...option,
+    badgeCount: unreadCounts[option.value],
+  }));
 
   return (
-    <SplitView detail={caseId && <CaseScreen key={caseId} params={{ caseId }} />}>
+    <SplitView detail={caseId && <CasePane caseId={caseId} />}>
       <ListScreen
         title={t("cases.title")}
         query={query}
@@ -56,7 +63,7 @@ const CasesScreen = ({ params, setParams }) => {
           <>
             {!type && CASE_TYPES.map((tabType) => <TabPrefetch key={tabType} type={tabType} />)}
             <SegmentedTabs
-              options={buildEnumOptions(t, "cases.tabs", CASE_TYPES)}
+              options={tabs}
               columnCount={2}
               value={type}
               onChange={(value) => setParams({ type: value, caseId: undefined })}

@@ -5,9 +5,9 @@ import { useCases } from "../../services/queries/cases.js";
 
 const PREVIEW_COUNT = 2;
 
-/** The first active cases in `sort` order. With none, it shows `emptyTitle` or nothing. */
-const CasePreview = ({ title, emptyTitle, sort }) => {
-  const { data: cases } = useCases({ active: true, sort, limit: PREVIEW_COUNT });
+/** The first active cases that match `filters`. With none, it shows `emptyTitle` or nothing. */
+const CasePreview = ({ title, emptyTitle, filters }) => {
+  const { data: cases } = useCases({ ...filters, active: true, limit: PREVIEW_COUNT });
   if (!cases || (cases.length === 0 && !emptyTitle)) return null;
   return (
     <>

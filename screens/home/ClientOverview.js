@@ -5,6 +5,7 @@ import { useSession } from "../../context/SessionContext.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { useProjects } from "../../services/queries/projects.js";
 import CasePreview from "./CasePreview.js";
+import CasePrompts from "./CasePrompts.js";
 import NextAppointment from "./NextAppointment.js";
 import ProjectHero from "./ProjectHero.js";
 
@@ -32,8 +33,11 @@ const ClientOverview = () => {
           <NoProjects />
         </Card>
       )}
+      {hasPermission("case.create") && <CasePrompts />}
       {hasPermission("appointment.book") && <NextAppointment />}
-      {hasPermission("case.create") && <CasePreview title={t("home.openCases")} sort="newest" />}
+      {hasPermission("case.create") && (
+        <CasePreview title={t("home.openCases")} filters={{ awaitsOwner: false }} />
+      )}
     </>
   );
 };

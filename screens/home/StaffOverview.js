@@ -38,7 +38,7 @@ const StaffOverview = () => {
           <CasePreview
             title={t("home.dueFirst")}
             emptyTitle={t("caseQueue.emptyTitle")}
-            sort="due"
+            filters={{ sort: "due" }}
           />
         )}
       </Columns>

@@ -2,6 +2,7 @@ import { useState } from "react";
 import Button from "../../components/common/Button.js";
 import ButtonRow from "../../components/common/ButtonRow.js";
 import Card from "../../components/common/Card.js";
+import EmptyState from "../../components/common/EmptyState.js";
 import ErrorBanner from "../../components/common/ErrorBanner.js";
 import ProgressBar from "../../components/common/ProgressBar.js";
 import Text from "../../components/common/Text.js";
@@ -9,6 +10,7 @@ import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import StepFooter from "../../components/layout/StepFooter.js";
 import { useDevice } from "../../context/DeviceContext.js";
 import { useRouter } from "../../context/RouterContext.js";
+import { useSession } from "../../context/SessionContext.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { getColumnParam, IMPORT_FIELDS } from "../../rules/imports.js";
 import { useSendImport } from "../../services/queries/imports.js";
@@ -47,7 +49,7 @@ const getNextStep = (result) => {
 const buildColumnOptions = (columns) =>
   Object.fromEntries(IMPORT_FIELDS.map((field) => [getColumnParam(field), columns[field]]));
 
-const ImportScreen = () => {
+const ImportSteps = () => {
   const { t } = useTranslation();
   const { pickers } = useDevice();
   const { goBack } = useRouter();
@@ -144,6 +146,21 @@ const ImportScreen = () => {
           />
         )}
       </ButtonRow>
+    </ScrollScreen>
+  );
+};
+
+// A row can name any project, so the server also requires `reach.all`.
+const ImportScreen = () => {
+  const { t } = useTranslation();
+  if (useSession().hasPermission("reach.all")) return <ImportSteps />;
+  return (
+    <ScrollScreen title={t("imports.title")}>
+      <EmptyState
+        icon="lock-closed-outline"
+        title={t("errors.not_permitted")}
+        message={t("imports.needsPermission", { permission: t("permissions.reach.all") })}
+      />
     </ScrollScreen>
   );
 };

@@ -1,9 +1,9 @@
 import CaseCard from "../../components/cases/CaseCard.js";
 import Button from "../../components/common/Button.js";
 import Table from "../../components/common/Table.js";
-import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { useOpenCase } from "../../hooks/useOpenCase.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { buildCaseColumns } from "./caseColumns.js";
 import ReportCard from "./ReportCard.js";
@@ -11,7 +11,7 @@ import ReportCard from "./ReportCard.js";
 const OverdueCard = ({ report: { overdue, overdueCases }, onOpenCases }) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const { openLink } = useRouter();
+  const openCase = useOpenCase();
   const isWide = useIsWide();
   const title = t("reports.subsets.overdue");
   return (
@@ -21,7 +21,7 @@ const OverdueCard = ({ report: { overdue, overdueCases }, onOpenCases }) => {
           label={title}
           columns={buildCaseColumns(t)}
           rows={overdueCases}
-          onRowPress={({ id }) => openLink(`/cases/${id}`)}
+          onRowPress={openCase}
         />
       ) : (
         overdueCases.map((caseRecord) => (

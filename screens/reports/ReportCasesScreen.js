@@ -1,6 +1,6 @@
 import CaseCard from "../../components/cases/CaseCard.js";
 import TableScreen from "../../components/layout/TableScreen.js";
-import { useRouter } from "../../context/RouterContext.js";
+import { useOpenCase } from "../../hooks/useOpenCase.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { useReportCases } from "../../services/queries/reports.js";
 import { joinDetails } from "../../utils/format.js";
@@ -21,7 +21,7 @@ const FILTER_SECTIONS = {
 /** Lists the cases behind one figure. `params` are the filters of GET /reports/cases. */
 const ReportCasesScreen = ({ params }) => {
   const { t } = useTranslation();
-  const { openLink } = useRouter();
+  const openCase = useOpenCase();
   const query = useReportCases(params);
   const rangeLabel = useDateRangeLabel(params);
   const firstCase = query.data?.[0];
@@ -39,7 +39,7 @@ const ReportCasesScreen = ({ params }) => {
       actions={<ExportButton filters={params} />}
       query={query}
       columns={buildCaseColumns(t)}
-      onRowPress={({ id }) => openLink(`/cases/${id}`)}
+      onRowPress={openCase}
       renderItem={(caseRecord) => <CaseCard caseRecord={caseRecord} />}
       empty={<EmptyPeriod />}
     />

@@ -24,7 +24,11 @@ const WarrantyUnitList = ({ selection, selectedUnitId, onSelect }) => {
   const { openLink } = useRouter();
   const search = useSearch();
   const { project } = selection;
-  const query = useUnits({ projectId: project?.id, q: search.q });
+  // Until the projects load, the first row could be a unit of any project.
+  const query = useUnits(
+    { projectId: project?.id, q: search.q },
+    { enabled: !selection.query.isLoading },
+  );
   const getRowProps = useSplitSelection(query, selectedUnitId, onSelect);
   const canEditTemplate =
     useManagesProject(project) && hasPermission(WARRANTY_TEMPLATE_PERMISSIONS);

@@ -35,13 +35,17 @@ export const useMoveCases = () =>
 export const useAssignCase = (id) =>
   useApiMutation((api, assigneeId) => api.post(`/cases/${id}/assign`, { assigneeId }), CASE_PATHS);
 
-/** Returns `(body, files, preview)`, which queues a POST. A `body.id` replaces a refused item. */
+/**
+ * Returns `(body, files, preview)`, which queues a POST and resolves to the id of the new record.
+ * A `body.id` replaces a refused item.
+ */
 const useOutboxSubmit = (request) => {
   const device = useDevice();
   const { outbox } = useServices();
-  return ({ id = device.createId(), ...fields }, files, preview) => {
+  return async ({ id = device.createId(), ...fields }, files, preview) => {
     const body = { ...fields, id, fileKeys: files.map((file) => file.id) };
-    return outbox.addItem({ ...request, id, body, files, preview });
+    await outbox.addItem({ ...request, id, body, files, preview });
+    return id;
   };
 };
 

@@ -1,6 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useServices } from "../../context/ServicesContext.js";
+import { useSession } from "../../context/SessionContext.js";
 import { useBadges } from "./account.js";
 import { useApiMutation, useApiQuery, usePagedQuery } from "./apiHooks.js";
 
@@ -8,6 +9,12 @@ export const NOTIFICATION_PATHS = ["/notifications", "/me"];
 const RULES_PATH = "/admin/notification-rules";
 
 export const useNotifications = () => usePagedQuery("/notifications");
+
+/** Unread counts by case type. A type with nothing unread is absent. */
+export const useUnreadCaseCounts = () => {
+  const enabled = useSession().hasPermission("notification.view");
+  return useApiQuery("/notifications/case-counts", undefined, { enabled }).data ?? {};
+};
 
 export const useMarkNotificationRead = () =>
   useApiMutation((api, id) => api.post(`/notifications/${id}/read`), NOTIFICATION_PATHS);

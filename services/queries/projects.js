@@ -7,7 +7,7 @@ export const useSaveProject = (id) =>
   useSaveMutation("/projects", id, ["/projects", "/admin/setup"]);
 export const useTimeZones = () => useFullListQuery("/time-zones");
 
-export const useUnits = (filters) => usePagedQuery("/units", filters);
+export const useUnits = (filters, options) => usePagedQuery("/units", filters, options);
 export const useOwnUnits = () => useFullListQuery("/units", { ownerId: useSession().user.id });
 export const useUnit = (id) => useRecordQuery("/units", id);
 export const useSaveUnit = (id) => useSaveMutation("/units", id, ["/units", "/clients", "/admin"]);

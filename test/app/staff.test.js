@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Axios } from "axios";
 import { navigationRef } from "../../navigation/router.js";
 import { emitLink, pressButton } from "./support/actions.js";
 import { setUpDemoServer } from "./support/demoServer.js";
@@ -66,4 +67,15 @@ test("a screen opens on the project last chosen on another", async () => {
 
   await screen.findByText("Upload a PDF");
   expect(await screen.findByRole("tab", { name })).toBeSelected();
+});
+
+test("Warranties requests no units before its project is known", async () => {
+  const requestSpy = jest.spyOn(Axios.prototype, "request");
+  await renderApp(demo, demo.users.manager, `/warranties?projectId=${demo.projects.building.id}`);
+
+  await screen.findAllByText(/^T2-/);
+
+  const [firstRequest] = requestSpy.mock.calls.find(([{ url }]) => url === "/units");
+  requestSpy.mockRestore();
+  expect(firstRequest.params.projectId).toBe(demo.projects.building.id);
 });

@@ -1,3 +1,4 @@
+import { createPdf } from "../support/sampleFiles.js";
 import { buildCaseInput } from "../support/scenario.js";
 import {
   chooseOption,
@@ -61,6 +62,50 @@ test("the queue opens its first case beside it, under a link that can be copied"
   const colleaguePage = await openApp(admin, page.url().split("/app")[1], DESK);
   await expect(findText(colleaguePage, description)).toBeVisible();
   await expect(findHeading(colleaguePage, "Case queue")).toBeVisible();
+});
+
+test("a new case replaces the one that was open beside the list", async ({ scenario, openApp }) => {
+  const { client, unit } = scenario;
+  const olderCase = await client.postBody("/cases", buildCaseInput(unit, { type: "request" }));
+  const page = await openApp(client, "/cases", DESK);
+  await expect(findHeading(page, olderCase.number)).toBeVisible();
+
+  await pressButton(page, "New case");
+  await fillField(page, "Title", "Spare key");
+  await fillField(page, "Description", "One more key for the storeroom.");
+  await pressButton(page, "Send case");
+
+  await expect(findHeading(page, /^PQR-\d+-0002$/)).toBeVisible();
+});
+
+test("a newer case of another type does not switch the tab beside an open case", async ({
+  scenario,
+  openApp,
+}) => {
+  const { client, manager, unit } = scenario;
+  const { number } = await client.postBody("/cases", buildCaseInput(unit, { type: "request" }));
+  const page = await openApp(client, "/cases", DESK);
+  await expect(findHeading(page, number)).toBeVisible();
+
+  await manager.postBody("/cases", buildCaseInput(unit, { clientId: client.id }));
+
+  await expect(page.getByRole("tab", { name: "Technical issues, 1 unread" })).toBeVisible();
+  await expect(page.getByRole("tab", { selected: true })).toHaveText("Requests");
+});
+
+test("the side rail keeps the section that a document was opened from", async ({
+  scenario,
+  openApp,
+}) => {
+  const { client, manager, project } = scenario;
+  const fileKey = await manager.uploadFile(await createPdf(["Welcome"]), "manual.pdf");
+  await manager.postBody("/manuals", { projectId: project.id, title: "Home guide", fileKey });
+  const page = await openApp(client, "/manuals", DESK);
+
+  await pressButton(page, /Home guide/);
+
+  await expect(findHeading(page, "Home guide")).toBeVisible();
+  await expect(findRailItem(page, "Manuals")).toHaveAttribute("aria-current", "page");
 });
 
 test("a form is completed with Tab, Space and Enter, under a visible focus ring", async ({

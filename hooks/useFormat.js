@@ -1,8 +1,9 @@
-import { useMemo } from "react";
+import { LANGUAGES } from "../rules/languages.js";
 import { createFormatters } from "../utils/format.js";
 import { useTranslation } from "./useTranslation.js";
 
-export const useFormat = () => {
-  const { language } = useTranslation().i18n;
-  return useMemo(() => createFormatters(language), [language]);
-};
+const FORMATTERS_BY_LANGUAGE = Object.fromEntries(
+  LANGUAGES.map((language) => [language, createFormatters(language)]),
+);
+
+export const useFormat = () => FORMATTERS_BY_LANGUAGE[useTranslation().i18n.language];

@@ -46,7 +46,7 @@ export const createFormatters = (language) => {
 
 /** The number of midnights between two instants, in the device's time zone. */
 export const countCalendarDays = (fromInstant, toInstant) =>
-  differenceInCalendarDays(parseISO(toInstant), parseISO(fromInstant));
+  differenceInCalendarDays(toInstant, fromInstant);
 
 export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
 

@@ -6,11 +6,11 @@ import { CompactButtonsContext } from "./CompactButtonsContext.js";
 import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
-const VARIANTS = {
-  primary: { backgroundColor: colors.teal, borderColor: colors.teal, color: colors.onInk },
-  secondary: { backgroundColor: colors.card, borderColor: colors.teal, color: colors.teal },
-  danger: { backgroundColor: colors.card, borderColor: colors.red, color: colors.red },
-  plain: { borderColor: colors.transparent, color: colors.teal, paddingHorizontal: spacing.sm },
+const TITLE_COLORS = {
+  primary: colors.onInk,
+  secondary: colors.teal,
+  danger: colors.red,
+  plain: colors.teal,
 };
 
 /** A pill button. `variant` is "primary", "secondary", "danger" or "plain". */
@@ -24,13 +24,13 @@ const Button = ({
   ...props
 }) => {
   const isCompact = useContext(CompactButtonsContext);
-  const { color, ...surface } = VARIANTS[variant];
+  const color = TITLE_COLORS[variant];
   return (
     <Touchable
       aria-label={title}
       aria-busy={loading}
       disabled={disabled || loading}
-      style={[layout.tightRow, styles.button, surface, isCompact && styles.compact, style]}
+      style={[layout.tightRow, styles.button, styles[variant], isCompact && styles.compact, style]}
       {...props}
     >
       {loading && <ActivityIndicator color={color} aria-hidden />}
@@ -52,6 +52,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.pill,
   },
+  primary: { backgroundColor: colors.teal, borderColor: colors.teal },
+  secondary: { backgroundColor: colors.card, borderColor: colors.teal },
+  danger: { backgroundColor: colors.card, borderColor: colors.red },
+  plain: { borderColor: colors.transparent, paddingHorizontal: spacing.sm },
   compact: { alignSelf: "flex-start" },
 });
 

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import IconButton from "../../components/common/IconButton.js";
 import { useRefreshControl } from "../../components/layout/useRefreshControl.js";
@@ -18,19 +18,43 @@ const SCROLL_ANCHORING = {
   animateAutoScrollToBottom: false,
 };
 
-/** Rows, oldest first: `{id, instant, message}` or `{id, instant, unsentItem}`. */
-const buildRows = (messages, unsentItems) => [
-  ...messages.map((message) => ({ id: message.id, instant: message.sentAt, message })).reverse(),
-  ...unsentItems.map((item) => ({ id: item.id, instant: item.createdAt, unsentItem: item })),
-];
+const NO_MESSAGES = [];
+
+// Rows are oldest first, and are the props of MessageRow.
+const buildMessageRows = (messages, hasOlderMessages) =>
+  messages
+    .map((message, index) => ({
+      id: message.id,
+      instant: message.sentAt,
+      previousInstant: messages[index + 1]?.sentAt,
+      isOldest: index === messages.length - 1 && !hasOlderMessages,
+      message,
+    }))
+    .reverse();
+
+const buildUnsentRows = (unsentItems, newestMessage) =>
+  unsentItems.map((unsentItem, index) => ({
+    id: unsentItem.id,
+    instant: unsentItem.createdAt,
+    previousInstant: unsentItems[index - 1]?.createdAt ?? newestMessage?.sentAt,
+    isOldest: index === 0 && !newestMessage,
+    unsentItem,
+  }));
+
+const getRowKey = (row) => row.id;
+const renderRow = ({ item }) => <MessageRow {...item} />;
 
 /** `messages` are newest first. Nearing the top loads the next page of `query`. */
-const MessageList = ({ listRef, conversationId, query, messages = [], unsentItems }) => {
+const MessageList = ({ listRef, conversationId, query, messages = NO_MESSAGES, unsentItems }) => {
   const { t } = useTranslation();
   const { user } = useSession();
   const refreshControl = useRefreshControl();
   const [isNearBottom, setIsNearBottom] = useState(true);
-  const rows = buildRows(messages, unsentItems);
+  const messageRows = useMemo(
+    () => buildMessageRows(messages, query.hasNextPage),
+    [messages, query.hasNextPage],
+  );
+  const rows = [...messageRows, ...buildUnsentRows(unsentItems, messages[0])];
   const unreadMessages = messages.filter(
     ({ recipientId, readAt }) => recipientId === user.id && !readAt,
   );
@@ -45,20 +69,12 @@ const MessageList = ({ listRef, conversationId, query, messages = [], unsentItem
     setIsNearBottom(distance <= layoutMeasurement.height * BOTTOM_THRESHOLD);
   };
 
-  const renderRow = ({ item: row, index }) => (
-    <MessageRow
-      {...row}
-      previousInstant={rows[index - 1]?.instant}
-      isOldest={index === 0 && !query.hasNextPage}
-    />
-  );
-
   return (
     <>
       <FlashList
         ref={listRef}
         data={rows}
-        keyExtractor={(row) => row.id}
+        keyExtractor={getRowKey}
         renderItem={renderRow}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={handleStartReached}

@@ -6,21 +6,19 @@ import { useRouter } from "../../context/RouterContext.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { NOTIFICATION_EVENTS } from "../../rules/notifications.js";
-import { useMarkNotificationRead } from "../../services/queries/notifications.js";
 import { colors, layout, radii, spacing, tones } from "../../styles/index.js";
 
-const NotificationCard = ({ notification }) => {
+const NotificationCard = ({ notification, onRead }) => {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { menuItems, openLink } = useRouter();
-  const markRead = useMarkNotificationRead();
   const isUnread = !notification.readAt;
   const tone = isUnread ? tones.warning : tones.neutral;
   const badge = NOTIFICATION_EVENTS[notification.event]?.badge ?? "notifications";
   const icon = menuItems.find((item) => item.badge === badge)?.icon ?? "notifications-outline";
 
   const handlePress = () => {
-    if (isUnread) markRead.mutate(notification.id);
+    if (isUnread) onRead(notification.id);
     openLink(notification.link);
   };
 

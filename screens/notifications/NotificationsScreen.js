@@ -11,6 +11,7 @@ import { useBadges } from "../../services/queries/account.js";
 import { useNotificationPermission } from "../../services/queries/deviceNotifications.js";
 import {
   useMarkAllNotificationsRead,
+  useMarkNotificationRead,
   useNotifications,
 } from "../../services/queries/notifications.js";
 import { layout } from "../../styles/index.js";
@@ -35,6 +36,7 @@ const NotificationsScreen = () => {
   const { t } = useTranslation();
   const now = useNow();
   const query = useNotifications();
+  const markRead = useMarkNotificationRead();
   const markAllRead = useMarkAllNotificationsRead();
   const enableAlerts = useEnableAlerts();
   const hasUnread = useBadges().notifications > 0;
@@ -45,7 +47,7 @@ const NotificationsScreen = () => {
     return (
       <View style={layout.stack}>
         {startsGroup && <SectionLabel>{t(`notifications.groups.${group}`)}</SectionLabel>}
-        <NotificationCard notification={notification} />
+        <NotificationCard notification={notification} onRead={markRead.mutate} />
       </View>
     );
   };

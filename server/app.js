@@ -1,5 +1,4 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
 import path from "node:path";
 import express from "express";
 import { ensureSystemRoles } from "./admin/roleStore.js";
@@ -8,6 +7,7 @@ import { createBrowserAppRouter } from "./http/browserApp.js";
 import { createErrorHandler } from "./http/errorHandler.js";
 import { ApiError } from "./http/errors.js";
 import { closeGracefully } from "./http/gracefulClose.js";
+import { createHttpServer } from "./http/httpServer.js";
 import { mountRoutes } from "./http/router.js";
 import { setApiHeaders } from "./http/securityHeaders.js";
 import { createLimiter } from "./limits/limiter.js";
@@ -17,9 +17,6 @@ import { createScheduler } from "./scheduler.js";
 import { createWorkerPool } from "./workers/pool.js";
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, "..");
-// Longer than the idle timeout of clients and proxies. With Node's default of 5 s, they can reuse
-// a connection that the server is closing, and get ECONNRESET.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
 const createExpressApp = (context, middleware) => {
@@ -43,16 +40,6 @@ const createExpressApp = (context, middleware) => {
   });
   app.use(createErrorHandler(context.logger));
   return app;
-};
-
-const createHttpServer = (limits, requestListener) => {
-  const options = {
-    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
-    headersTimeout: limits.headersTimeoutMs,
-    requestTimeout: limits.requestTimeoutMs,
-    connectionsCheckingInterval: Math.ceil(limits.headersTimeoutMs / 4),
-  };
-  return createServer(options, requestListener).setTimeout(limits.inactivityTimeoutMs);
 };
 
 /**

@@ -71,7 +71,7 @@ const BarChart = ({ rows }) => {
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget },
   denseRow: { minHeight: 30, paddingVertical: 2 },
-  label: { width: "42%", maxWidth: 140 },
+  label: { width: "48%", maxWidth: 140 },
   value: { textAlign: "right" },
 });
 

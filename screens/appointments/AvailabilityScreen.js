@@ -12,6 +12,7 @@ import QueryState from "../../components/layout/QueryState.js";
 import ScrollScreen from "../../components/layout/ScrollScreen.js";
 import { useRouter } from "../../context/RouterContext.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
+import { appendQuery } from "../../utils/queryString.js";
 import DayActions from "./DayActions.js";
 import ProjectLoader from "./ProjectLoader.js";
 import SlotModal from "./SlotModal.js";
@@ -86,8 +87,8 @@ const ProjectAvailability = ({ projectSelection, type, onChangeType }) => {
   const acceptsSlots = (day) => day >= calendarProps.today;
 
   const handleAdd = () => {
-    const path = `/availability/new?projectId=${project.id}&type=${type}`;
-    openLink(acceptsSlots(date) ? `${path}&date=${date}` : path);
+    const startDate = acceptsSlots(date) ? date : undefined;
+    openLink(appendQuery("/availability/new", { projectId: project.id, type, date: startDate }));
   };
 
   return (

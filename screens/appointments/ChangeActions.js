@@ -7,6 +7,7 @@ import { useModal } from "../../hooks/useModal.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { canClientChange, isUpcoming } from "../../rules/appointments.js";
+import { appendQuery } from "../../utils/queryString.js";
 import CancelModal from "./CancelModal.js";
 
 /** Reschedule and Cancel, or the reason why a client can no longer use them. */
@@ -33,7 +34,7 @@ const ChangeActions = ({ appointment }) => {
           title={t("appointments.reschedule")}
           variant="secondary"
           onPress={() =>
-            openLink(`/appointments/${id}/reschedule?projectId=${projectId}&type=${type}`)
+            openLink(appendQuery(`/appointments/${id}/reschedule`, { projectId, type }))
           }
         />
         <Button title={t("common.cancel")} variant="danger" onPress={cancelModal.open} />

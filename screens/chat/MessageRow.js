@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   separator: { paddingVertical: spacing.md, textAlign: "center" },
 });
 
-// Sending one message renders the list several times, as the outbox item changes state.
+// A new message rebuilds every row object, although the other rows keep their props.
 export default memo(MessageRow);

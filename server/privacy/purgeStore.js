@@ -1,4 +1,6 @@
-export const SEARCH_INDEXES = ["userSearch", "caseSearch"];
+import { CASE_WORDS, USER_WORDS } from "../db/search.js";
+
+export const SEARCH_INDEXES = [USER_WORDS.index, CASE_WORDS.index];
 const PAGES_PER_MERGE_STEP = 32;
 
 const countChanges = (db) => db.getValue("SELECT total_changes()");

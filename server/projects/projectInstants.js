@@ -4,15 +4,8 @@ import { listDistinctTimeZones } from "./projectStore.js";
 export const computeProjectInstants = (db, getInstant) => {
   const entries = listDistinctTimeZones(db).map((timeZone) => [timeZone, getInstant(timeZone)]);
   const instants = entries.map(([, instant]) => instant).sort();
-  return {
-    json: JSON.stringify({
-      ...Object.fromEntries(entries),
-      min: instants[0],
-      max: instants.at(-1),
-    }),
-    min: instants[0],
-    max: instants.at(-1),
-  };
+  const extremes = { min: instants[0], max: instants.at(-1) };
+  return { json: JSON.stringify({ ...Object.fromEntries(entries), ...extremes }), ...extremes };
 };
 
 /**
